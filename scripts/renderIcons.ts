@@ -16,10 +16,10 @@ const NO_BACKGROUND = "#background { display: none }";
 
 /** Android shows the central 72 of an adaptive icon's 108 dp, and masks the corners of that. */
 const ADAPTIVE_SAFE_ZONE =
-  "#mark { transform: translate(512, 512) scale(0.6) translate(-512, -512) }";
+  "#mark { transform: translate(512, 512) scale(0.62) translate(-512, -512) }";
 
 function createColorStyle(foregroundColor: string, needleColor: string): string {
-  return `#ticks { stroke: ${foregroundColor} } #peg { fill: ${foregroundColor} } #needle { fill: ${needleColor} }`;
+  return `svg { color: ${foregroundColor} } #needle { fill: ${needleColor} }`;
 }
 
 const VARIANTS: IconVariant[] = [
