@@ -1,0 +1,2 @@
+export type { PitchReading } from "./noteTracker";
+export { createPitchDetector, type PitchDetector } from "./pitchDetector";

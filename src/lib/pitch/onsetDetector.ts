@@ -1,0 +1,62 @@
+/** The block duration that the block counts below assume. */
+export const ONSET_BLOCK_MS = 8;
+/** 40 ms: longer than a period of B0, so that the cycles of a low note are not onsets. */
+const REFERENCE_BLOCK_COUNT = 5;
+/** 64 ms: one attack gives one onset. */
+const REFRACTORY_BLOCK_COUNT = 8;
+const ONSET_POWER_RATIO = 3;
+/** -100 dBFS: quantization noise after digital silence is not an onset. */
+const MINIMUM_POWER = 1e-10;
+
+export interface OnsetDetector {
+  /** Returns whether an attack began in `block` or the one before. Expects no DC offset. */
+  processBlock(block: Float32Array): boolean;
+}
+
+/** Returns a function that takes each block's power and returns whether it rose abruptly. */
+function createRiseDetector(): (power: number) => boolean {
+  // Infinity: a sound that is present from the first sample has no onset.
+  const referencePowers = Array.from({ length: REFERENCE_BLOCK_COUNT }, () => Infinity);
+  // The previous block is not yet a reference, because an attack can span two blocks.
+  let previousPower = Infinity;
+  return (power) => {
+    const hasRisen = power > ONSET_POWER_RATIO * Math.max(MINIMUM_POWER, ...referencePowers);
+    referencePowers.shift();
+    referencePowers.push(previousPower);
+    previousPower = power;
+    return hasRisen;
+  };
+}
+
+/**
+ * Detects a rise in the power of the signal or of its first difference. The difference emphasizes
+ * high frequencies, which reveals a pluck while an equally loud string still rings.
+ */
+export function createOnsetDetector(): OnsetDetector {
+  const detectSignalRise = createRiseDetector();
+  const detectDifferenceRise = createRiseDetector();
+  let blocksSinceOnset = Infinity;
+
+  function processBlock(block: Float32Array): boolean {
+    const { length } = block;
+    let signalEnergy = 0;
+    let differenceEnergy = 0;
+    let previousSample = block[0];
+    for (let index = 0; index < length; index++) {
+      const sample = block[index];
+      const difference = sample - previousSample;
+      signalEnergy += sample * sample;
+      differenceEnergy += difference * difference;
+      previousSample = sample;
+    }
+    const hasSignalRisen = detectSignalRise(signalEnergy / length);
+    const hasDifferenceRisen = detectDifferenceRise(differenceEnergy / length);
+    blocksSinceOnset++;
+    const isOnset =
+      (hasSignalRisen || hasDifferenceRisen) && blocksSinceOnset >= REFRACTORY_BLOCK_COUNT;
+    if (isOnset) blocksSinceOnset = 0;
+    return isOnset;
+  }
+
+  return { processBlock };
+}
