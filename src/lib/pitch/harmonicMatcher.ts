@@ -1,69 +1,83 @@
 import { calculateTotalWeight } from "@/lib/statistics";
 
+import { MAXIMUM_PARTIAL_NUMBER } from "./partials";
 import { MINIMUM_FREQUENCY_HZ } from "./peaks";
 import type { WeightedPeak } from "./peakWeighter";
 
-/** Candidate fundamentals are this many of the strongest peaks, divided by 1 to 8. */
+/** Each of this many of the strongest peaks is tried as partial 1 to 8. */
 const ANCHOR_PEAK_COUNT = 3;
-const MAXIMUM_DIVISOR = 8;
 /** 35 cents of a partial's frequency: covers string stiffness and body resonances. */
-const PARTIAL_TOLERANCE = 0.02;
+const RELATIVE_TOLERANCE = 0.02;
+/** In multiples of `resolutionHz`: how far an unresolved neighbour displaces a peak. */
+const RESOLUTION_TOLERANCE = 0.4;
 /** As a fraction of the partial spacing: stops high partial numbers from matching any peak. */
-const MAXIMUM_PARTIAL_TOLERANCE = 0.15;
+const MAXIMUM_TOLERANCE = 0.15;
 /** A partial below this fraction of the highest weight counts proportionally as a gap. */
 const FULL_PRESENCE_WEIGHT_RATIO = 0.25;
 /** The subharmonic an octave down has every second partial missing, and scores 0.5 to this power. */
 const GAP_PENALTY_EXPONENT = 0.5;
+/** A stiff string's spacing widens, so each matched partial discounts those below by this factor. */
+const SPACING_FORGETTING_FACTOR = 0.5;
 
 export interface HarmonicMatch {
+  /** Accurate to about 20 cents. */
   fundamentalHz: number;
   /** The fraction of the peak weight that the series explains, reduced by its gaps: 0 to 1. */
   score: number;
 }
 
 export interface HarmonicMatcher {
-  scoreFundamental(fundamentalHz: number): number;
+  matchSeries(candidateHz: number): HarmonicMatch;
   /** Returns null when there are no peaks. */
   findBestMatch(): HarmonicMatch | null;
 }
 
 /** Returns a matcher for one spectrum. `peaks` must be ordered by descending weight. */
-export function createHarmonicMatcher(peaks: WeightedPeak[]): HarmonicMatcher {
+export function createHarmonicMatcher(
+  peaks: WeightedPeak[],
+  resolutionHz: number,
+): HarmonicMatcher {
   const totalWeight = calculateTotalWeight(peaks);
   const ascendingPeaks = [...peaks].sort((left, right) => left.frequencyHz - right.frequencyHz);
 
-  function scoreFundamental(fundamentalHz: number): number {
-    let spacingHz = fundamentalHz;
+  function matchSeries(candidateHz: number): HarmonicMatch {
+    const match = { fundamentalHz: candidateHz, score: 0 };
+    let spacingHz = candidateHz;
+    let spacingPrecision = 0;
     let presentCount = 0;
-    let score = 0;
     for (const { frequencyHz, weight } of ascendingPeaks) {
-      const ratio = frequencyHz / spacingHz;
-      const partialNumber = Math.round(ratio);
-      const error = Math.abs(ratio - partialNumber);
-      if (error > MAXIMUM_PARTIAL_TOLERANCE || error > PARTIAL_TOLERANCE * partialNumber) continue;
+      const partialNumber = Math.max(1, Math.round(frequencyHz / spacingHz));
+      const errorHz = Math.abs(frequencyHz - partialNumber * spacingHz);
+      if (errorHz > MAXIMUM_TOLERANCE * spacingHz) continue;
+      if (errorHz > RELATIVE_TOLERANCE * frequencyHz + RESOLUTION_TOLERANCE * resolutionHz)
+        continue;
 
       const completeness = Math.min(1, (presentCount + 1) / partialNumber);
-      score += (weight / totalWeight) * completeness ** GAP_PENALTY_EXPONENT;
-      const presence = Math.min(1, weight / (FULL_PRESENCE_WEIGHT_RATIO * peaks[0].weight));
-      presentCount += presence;
-      // A stiff string's spacing widens with the partial number.
-      spacingHz += (presence * (frequencyHz / partialNumber - spacingHz)) / 2;
+      match.score += (weight / totalWeight) * completeness ** GAP_PENALTY_EXPONENT;
+      presentCount += Math.min(1, weight / (FULL_PRESENCE_WEIGHT_RATIO * peaks[0].weight));
+
+      const precision = weight * partialNumber * partialNumber;
+      spacingPrecision = SPACING_FORGETTING_FACTOR * spacingPrecision + precision;
+      // The strongest peak's weight is the prior for `candidateHz`, against a weak first match.
+      const gain = precision / (spacingPrecision + peaks[0].weight);
+      spacingHz += gain * (frequencyHz / partialNumber - spacingHz);
+      if (partialNumber <= MAXIMUM_PARTIAL_NUMBER) match.fundamentalHz = spacingHz;
     }
-    return score;
+    return match;
   }
 
   function findBestMatch(): HarmonicMatch | null {
     let bestMatch: HarmonicMatch | null = null;
     for (const anchor of peaks.slice(0, ANCHOR_PEAK_COUNT)) {
-      for (let divisor = 1; divisor <= MAXIMUM_DIVISOR; divisor++) {
-        const fundamentalHz = anchor.frequencyHz / divisor;
-        if (fundamentalHz < MINIMUM_FREQUENCY_HZ) break;
-        const score = scoreFundamental(fundamentalHz);
-        if (bestMatch === null || score > bestMatch.score) bestMatch = { fundamentalHz, score };
+      for (let partialNumber = 1; partialNumber <= MAXIMUM_PARTIAL_NUMBER; partialNumber++) {
+        const candidateHz = anchor.frequencyHz / partialNumber;
+        if (candidateHz < MINIMUM_FREQUENCY_HZ) break;
+        const match = matchSeries(candidateHz);
+        if (bestMatch === null || match.score > bestMatch.score) bestMatch = match;
       }
     }
     return bestMatch;
   }
 
-  return { scoreFundamental, findBestMatch };
+  return { matchSeries, findBestMatch };
 }

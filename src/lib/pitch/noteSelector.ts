@@ -3,20 +3,24 @@ import { calculateCents } from "@/lib/music/cents";
 import type { HarmonicMatch } from "./harmonicMatcher";
 
 /** A lower score is noise or a chord. */
-const MINIMUM_SCORE = 0.6;
+const MINIMUM_SCORE = 0.5;
+/** With this score, the first note of an attack needs no second frame. */
+const DECISIVE_SCORE = 0.75;
 /** Fundamentals within this interval are the same note. */
 const SAME_NOTE_CENTS = 60;
 
+/** A candidate needs `scoreRatio` times the current score in `frameCount` consecutive frames. */
 interface SelectionRule {
-  /** The candidate's score must exceed the current note's by this ratio... */
   scoreRatio: number;
-  /** ...in this many consecutive frames. */
   frameCount: number;
 }
 
+const IMMEDIATE_RULE: SelectionRule = { scoreRatio: 1, frameCount: 1 };
 /** The window is short during an attack, so an early choice must be easy to correct. */
 const ATTACK_RULE: SelectionRule = { scoreRatio: 1.03, frameCount: 2 };
 const SUSTAIN_RULE: SelectionRule = { scoreRatio: 1.15, frameCount: 4 };
+/** A note whose odd partials have decayed resembles its own octave. */
+const OVERTONE_RULE: SelectionRule = { scoreRatio: 1.6, frameCount: 8 };
 
 export interface SelectionFrame {
   candidate: HarmonicMatch | null;
@@ -26,7 +30,7 @@ export interface SelectionFrame {
 }
 
 export interface NoteSelector {
-  /** Returns the fundamental of a note that starts in `frame`, or null to keep the current state. */
+  /** Returns the fundamental of a note that starts in `frame`, or null when none does. */
   selectNote(frame: SelectionFrame): number | null;
 }
 
@@ -34,33 +38,31 @@ function isSameNote(firstHz: number, secondHz: number): boolean {
   return Math.abs(calculateCents(firstHz, secondHz)) <= SAME_NOTE_CENTS;
 }
 
-function isHarmonicallyRelated(firstHz: number, secondHz: number): boolean {
-  const ratio = Math.max(firstHz / secondHz, secondHz / firstHz);
-  return isSameNote(ratio, Math.round(ratio));
+function isOvertone(frequencyHz: number, fundamentalHz: number): boolean {
+  return isSameNote(frequencyHz, Math.round(frequencyHz / fundamentalHz) * fundamentalHz);
 }
 
-const RELATED_RATIO = 1.6;
-const RELATED_FRAMES = 8;
-
-function chooseRule({ candidate, current, isAttack }: SelectionFrame): SelectionRule {
-  if (isAttack) return ATTACK_RULE;
-  const isRelated =
-    candidate && current && isHarmonicallyRelated(candidate.fundamentalHz, current.fundamentalHz);
-  return isRelated ? { scoreRatio: RELATED_RATIO, frameCount: RELATED_FRAMES } : SUSTAIN_RULE;
+function selectRule(
+  candidate: HarmonicMatch,
+  current: HarmonicMatch | null,
+  isAttack: boolean,
+): SelectionRule {
+  if (isAttack) return !current && candidate.score >= DECISIVE_SCORE ? IMMEDIATE_RULE : ATTACK_RULE;
+  if (current && isOvertone(candidate.fundamentalHz, current.fundamentalHz)) return OVERTONE_RULE;
+  return SUSTAIN_RULE;
 }
 
 /** Decides, with hysteresis, when the best harmonic match becomes the tracked note. */
 export function createNoteSelector(): NoteSelector {
   let pending: { fundamentalHz: number; frameCount: number } | null = null;
 
-  function selectNote(frame: SelectionFrame): number | null {
-    const { candidate, current } = frame;
+  function selectNote({ candidate, current, isAttack }: SelectionFrame): number | null {
     const previous = pending;
     pending = null;
     if (candidate === null || candidate.score < MINIMUM_SCORE) return null;
 
     const { fundamentalHz, score } = candidate;
-    const rule = chooseRule(frame);
+    const rule = selectRule(candidate, current, isAttack);
     if (current && isSameNote(fundamentalHz, current.fundamentalHz)) return null;
     if (current && score < rule.scoreRatio * current.score) return null;
 

@@ -1,5 +1,5 @@
 import { createFundamentalTracker, type FundamentalTracker } from "./fundamentalTracker";
-import { createHarmonicMatcher, type HarmonicMatch } from "./harmonicMatcher";
+import { createHarmonicMatcher, type HarmonicMatch, type HarmonicMatcher } from "./harmonicMatcher";
 import { createHumFilter } from "./humFilter";
 import { createNoteSelector } from "./noteSelector";
 import { calculateTotalSnr, measurePartials } from "./partials";
@@ -8,9 +8,9 @@ import { createPeakWeighter } from "./peakWeighter";
 
 /** A note that is selected within this time of an onset began at that onset. */
 const ATTACK_MS = 300;
-/** How long the previous reading is held after an onset: the window that resolves B0. */
-const ONSET_HOLD_MS = 160;
-/** A note ends when its partials have been absent for this long. */
+/** For this long after an onset, the window is too short to resolve the partials of B0. */
+const SHORT_WINDOW_MS = 160;
+/** A note ends when its partials have been absent for this long: three frames. */
 const RELEASE_TIMEOUT_MS = 70;
 /** 17 dB over all partials of a new note, which noise peaks do not reach. */
 const MINIMUM_NOTE_SNR = 50;
@@ -23,7 +23,7 @@ export interface PitchReading {
   noteAgeMs: number;
 }
 
-/** Every `timeMs` is the position in the audio stream. */
+/** Every `timeMs` is a position in the audio stream. */
 export interface NoteTracker {
   registerOnset(timeMs: number): void;
   processPeaks(peaks: SpectralPeak[], resolutionHz: number, timeMs: number): void;
@@ -42,6 +42,11 @@ function isMeasurable(match: HarmonicMatch, peaks: SpectralPeak[], resolutionHz:
   return calculateTotalSnr(partials) >= MINIMUM_NOTE_SNR;
 }
 
+function scoreNote(note: Note, matcher: HarmonicMatcher): HarmonicMatch {
+  const fundamentalHz = note.fundamental.getFrequencyHz();
+  return { fundamentalHz, score: matcher.matchSeries(fundamentalHz).score };
+}
+
 /** Starts, follows and ends one note at a time, from onsets and the peaks of each spectrum. */
 export function createNoteTracker(): NoteTracker {
   const humFilter = createHumFilter();
@@ -52,23 +57,21 @@ export function createNoteTracker(): NoteTracker {
   let latestPeaks: SpectralPeak[] = [];
 
   function registerOnset(timeMs: number): void {
-    if (timeMs - onsetMs > ONSET_HOLD_MS) peakWeighter.setBackground(latestPeaks);
+    // Onsets in quick succession are one attack, whose own partials are not background.
+    if (timeMs - onsetMs > SHORT_WINDOW_MS) peakWeighter.setBackground(latestPeaks);
     onsetMs = timeMs;
   }
 
   function detectNewNote(peaks: SpectralPeak[], resolutionHz: number, timeMs: number): Note | null {
     const isAttack = timeMs - onsetMs <= ATTACK_MS;
-    const matcher = createHarmonicMatcher(peakWeighter.weightPeaks(peaks, resolutionHz));
+    const weightedPeaks = peakWeighter.weightPeaks(peaks, resolutionHz);
+    const matcher = createHarmonicMatcher(weightedPeaks, resolutionHz);
     const match = matcher.findBestMatch();
     // A note from before this attack does not compete, so a repeated pluck starts a new note.
-    const currentHz =
-      note && !(isAttack && note.startMs < onsetMs) ? note.fundamental.getFrequencyHz() : null;
+    const predatesAttack = isAttack && note !== null && note.startMs < onsetMs;
     const selectedHz = noteSelector.selectNote({
       candidate: match && isMeasurable(match, peaks, resolutionHz) ? match : null,
-      current:
-        currentHz === null
-          ? null
-          : { fundamentalHz: currentHz, score: matcher.scoreFundamental(currentHz) },
+      current: note && !predatesAttack ? scoreNote(note, matcher) : null,
       isAttack,
     });
     if (selectedHz === null) return null;
@@ -79,19 +82,18 @@ export function createNoteTracker(): NoteTracker {
     };
   }
 
+  /** The previous note's reading is held unchanged while a new attack is being identified. */
+  function isHeld({ startMs, lastDetectedMs }: Note, timeMs: number): boolean {
+    const isWindowShort = timeMs - onsetMs < SHORT_WINDOW_MS;
+    return startMs < onsetMs && isWindowShort && timeMs - lastDetectedMs < ATTACK_MS;
+  }
+
   function processPeaks(peaks: SpectralPeak[], resolutionHz: number, timeMs: number): void {
-    const onsetAgeMs = timeMs - onsetMs;
-    if (note === null && onsetAgeMs > ATTACK_MS) humFilter.learnHum(peaks, resolutionHz);
+    if (note === null && timeMs - onsetMs > ATTACK_MS) humFilter.learnHum(peaks, resolutionHz);
     latestPeaks = humFilter.removeHum(peaks, resolutionHz);
 
     note = detectNewNote(latestPeaks, resolutionHz, timeMs) ?? note;
-    if (note === null) return;
-    if (
-      note.startMs < onsetMs &&
-      onsetAgeMs < ONSET_HOLD_MS &&
-      timeMs - note.lastDetectedMs < ATTACK_MS
-    )
-      return;
+    if (note === null || isHeld(note, timeMs)) return;
 
     if (note.fundamental.trackPeaks(latestPeaks, resolutionHz)) note.lastDetectedMs = timeMs;
     else if (timeMs - note.lastDetectedMs > RELEASE_TIMEOUT_MS) note = null;

@@ -3,7 +3,7 @@ import { calculateCents } from "@/lib/music/cents";
 import type { SpectralPeak } from "./peaks";
 
 /** Higher partials decay quickly and depart from the stiff-string model. */
-const MAXIMUM_PARTIAL_NUMBER = 8;
+export const MAXIMUM_PARTIAL_NUMBER = 8;
 /** A peak further than this from a multiple of the fundamental belongs to another sound. */
 const SEARCH_RANGE_CENTS = 55;
 /** The standard deviation of a peak's frequency at an SNR of 1, in multiples of `resolutionHz`. */

@@ -8,8 +8,8 @@ import { createSpectrumAnalyzer } from "./spectrum";
 
 /** An onset is reported up to this many blocks after the attack began. */
 const ONSET_DELAY_BLOCK_COUNT = 2;
-/** 32 ms: the first window after an onset. */
-const MINIMUM_WINDOW_BLOCK_COUNT = 4;
+/** 40 ms: the first window after an onset. */
+const MINIMUM_WINDOW_BLOCK_COUNT = 5;
 /** 192 ms: resolves the partials of B0, and lags a turning peg by half of that. */
 const MAXIMUM_WINDOW_BLOCK_COUNT = 24;
 /** 24 ms between spectra. */
