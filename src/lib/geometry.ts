@@ -1,0 +1,10 @@
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** Returns the screen point at `radius` from `center`. `angleDeg` is clockwise from straight up. */
+export function getPolarPoint(center: Point, radius: number, angleDeg: number): Point {
+  const angleRad = (angleDeg * Math.PI) / 180;
+  return { x: center.x + radius * Math.sin(angleRad), y: center.y - radius * Math.cos(angleRad) };
+}

@@ -1,0 +1,35 @@
+import { calculateCents } from "../music/cents";
+import type { Target, TargetSet } from "./targets";
+
+/** Half of a fourth: every pitch between two neighbouring guitar strings belongs to one of them. */
+const MAX_STRING_DISTANCE_CENTS = 250;
+
+/** Keeps a pitch midway between two targets from alternating between them. */
+const HYSTERESIS_CENTS = 8;
+
+export interface TargetSelection {
+  targets: TargetSet;
+  lockedStringIndex: number | null;
+}
+
+/** Returns the locked string, else the nearest string within 250 cents, else the nearest degree. */
+export function selectTarget(
+  frequencyHz: number,
+  { targets, lockedStringIndex }: TargetSelection,
+  previousTarget?: Target,
+): Target {
+  if (lockedStringIndex !== null) return targets.strings[lockedStringIndex];
+
+  function getDistanceCents(target: Target): number {
+    return Math.abs(calculateCents(frequencyHz, target.frequencyHz));
+  }
+
+  const nearStrings = targets.strings.filter(
+    (target) => getDistanceCents(target) <= MAX_STRING_DISTANCE_CENTS,
+  );
+  const candidates = nearStrings.length > 0 ? nearStrings : targets.scale;
+  const distancesCents = candidates.map(
+    (target) => getDistanceCents(target) - (target === previousTarget ? HYSTERESIS_CENTS : 0),
+  );
+  return candidates[distancesCents.indexOf(Math.min(...distancesCents))];
+}

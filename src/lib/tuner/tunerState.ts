@@ -1,0 +1,133 @@
+import { calculateCents } from "../music/cents";
+import { selectTarget, type TargetSelection } from "./selectTarget";
+import type { Target } from "./targets";
+
+export const IN_TUNE_TOLERANCE_CENTS = 2;
+
+/** Bridges the gap in detection at a new pluck, so that the display does not blink. */
+const DROPOUT_HOLD_MS = 300;
+
+/** An excursion from the tolerance that is shorter than this is measurement noise. */
+const SPIKE_HOLD_MS = 150;
+
+/** A peg that is turned through the target stays within the tolerance for less than this. */
+const CONFIRMATION_MS = 400;
+
+/** A pluck starts a few cents sharp, so only a larger and lasting offset revokes a confirmation. */
+const REVOCATION = { toleranceRatio: 2, durationMs: 600 };
+
+/** This raises a string's tension by a third. Only a locked string can read so far off. */
+const TOO_TIGHT_CENTS = 250;
+
+/** Which way the player must turn the peg. */
+export type TuningDirection = "up" | "down" | "inTune";
+
+export interface TunerReading {
+  target: Target;
+  frequencyHz: number;
+  cents: number;
+  direction: TuningDirection;
+}
+
+export interface TunerState {
+  reading: TunerReading | null;
+  /** Whether the sounding note has stayed in tune for `CONFIRMATION_MS`. */
+  isConfirmed: boolean;
+  tunedStringIndexes: readonly number[];
+  /** Time since a note was last heard on this stream. */
+  silentMs: number;
+  inToleranceMs: number;
+  outOfToleranceMs: number;
+}
+
+export interface TunerOptions extends TargetSelection {
+  toleranceCents: number;
+}
+
+export interface PitchFrame {
+  /** Null when no note sounds. */
+  frequencyHz: number | null;
+  durationMs: number;
+}
+
+export const INITIAL_TUNER_STATE: TunerState = {
+  reading: null,
+  isConfirmed: false,
+  tunedStringIndexes: [],
+  silentMs: Infinity,
+  inToleranceMs: 0,
+  outOfToleranceMs: 0,
+};
+
+export function getTuningDirection(cents: number, toleranceCents: number): TuningDirection {
+  if (Math.abs(cents) <= toleranceCents) return "inTune";
+  return cents < 0 ? "up" : "down";
+}
+
+export function isStringTooTight(reading: TunerReading): boolean {
+  return reading.target.stringIndex !== null && reading.cents > TOO_TIGHT_CENTS;
+}
+
+export function clearReading(state: TunerState): TunerState {
+  return { ...INITIAL_TUNER_STATE, tunedStringIndexes: state.tunedStringIndexes };
+}
+
+export function advanceTunerState(
+  state: TunerState,
+  frame: PitchFrame,
+  options: TunerOptions,
+): TunerState {
+  const { frequencyHz, durationMs } = frame;
+  if (frequencyHz === null) return applySilence(state, durationMs);
+
+  const target = selectTarget(frequencyHz, options, state.reading?.target);
+  const cents = calculateCents(frequencyHz, target.frequencyHz);
+  const direction = getTuningDirection(cents, options.toleranceCents);
+  const targetState = target === state.reading?.target ? state : clearReading(state);
+  const nextState = applyReading(
+    targetState,
+    { target, frequencyHz, cents, direction },
+    durationMs,
+  );
+
+  const isFarOut = Math.abs(cents) > REVOCATION.toleranceRatio * options.toleranceCents;
+  if (nextState.inToleranceMs >= CONFIRMATION_MS) return setConfirmed(nextState, target, true);
+  if (isFarOut && nextState.outOfToleranceMs >= REVOCATION.durationMs)
+    return setConfirmed(nextState, target, false);
+  return nextState;
+}
+
+function applySilence(state: TunerState, durationMs: number): TunerState {
+  const silentMs = state.silentMs + durationMs;
+  return { ...(silentMs < DROPOUT_HOLD_MS ? state : clearReading(state)), silentMs };
+}
+
+function applyReading(state: TunerState, reading: TunerReading, durationMs: number): TunerState {
+  const isInTune = reading.direction === "inTune";
+  const inToleranceMs = isInTune ? state.inToleranceMs + durationMs : 0;
+  const outOfToleranceMs = isInTune ? 0 : state.outOfToleranceMs + durationMs;
+  const isSpike =
+    !isInTune && state.reading?.direction === "inTune" && outOfToleranceMs < SPIKE_HOLD_MS;
+  return {
+    ...state,
+    reading: isSpike ? state.reading : reading,
+    silentMs: 0,
+    inToleranceMs,
+    outOfToleranceMs,
+  };
+}
+
+/** Keeps the identity of `tunedStringIndexes` unless its content changes. */
+function setConfirmed(
+  state: TunerState,
+  { stringIndex }: Target,
+  isConfirmed: boolean,
+): TunerState {
+  if (stringIndex === null || state.tunedStringIndexes.includes(stringIndex) === isConfirmed) {
+    return { ...state, isConfirmed };
+  }
+  const tunedStringIndexes = isConfirmed
+    ? [...state.tunedStringIndexes, stringIndex]
+    : state.tunedStringIndexes.filter((index) => index !== stringIndex);
+  return { ...state, isConfirmed, tunedStringIndexes };
+}
