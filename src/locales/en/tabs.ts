@@ -1,0 +1,7 @@
+export const tabs = {
+  Tuner: "Tuner",
+  Metronome: "Metronome",
+  Workshop: "Workshop",
+  Practice: "Practice",
+  Setlists: "Setlists",
+};

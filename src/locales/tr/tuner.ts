@@ -1,0 +1,19 @@
+import type * as en from "../en";
+
+export const tuner: typeof en.tuner = {
+  standardGuitar: "Gitar · Standart",
+  playAnyString: "Bir tel çal",
+  playLockedString: "{{note}} telini çal",
+  direction: { up: "Tizleştir", down: "Pesleştir", inTune: "Akortlu" },
+  cents_one: "{{value}} sent",
+  cents_other: "{{value}} sent",
+  semitones_one: "{{count}} yarım ses",
+  semitones_other: "{{count}} yarım ses",
+  tooTight: "Çok gergin! Tel kopabilir",
+  string: {
+    label: "{{number}}. tel, {{note}}",
+    tunedLabel: "{{number}}. tel, {{note}}, akortlu",
+    lockHint: "Akort aletini bu tele kilitler",
+    unlockHint: "Akort aleti teli yine kendi bulur",
+  },
+};
