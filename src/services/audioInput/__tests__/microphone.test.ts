@@ -1,0 +1,81 @@
+import { createFakeServices } from "@dev/fakeServices";
+
+import { createMicrophone } from "../microphone";
+
+function createListeningMicrophone(state = {}) {
+  const { audioInput, system } = createFakeServices();
+  Object.assign(audioInput.state, state);
+  const microphone = createMicrophone(audioInput, system.isInForeground);
+  const listener = { onBuffer: jest.fn(), onStreamEnd: jest.fn() };
+  const removeListener = microphone.addListener(listener);
+  return { audioInput, system, microphone, listener, removeListener };
+}
+
+it("shares one stream between listeners", async () => {
+  const { audioInput, microphone } = createListeningMicrophone();
+
+  microphone.addListener({ onBuffer: jest.fn(), onStreamEnd: jest.fn() });
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(audioInput.state.openStreamCount).toBe(1);
+});
+
+it("closes the stream when its last listener is removed", async () => {
+  const { audioInput, removeListener } = createListeningMicrophone();
+  await jest.advanceTimersByTimeAsync(100);
+
+  removeListener();
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(audioInput.state.openStreamCount).toBe(0);
+});
+
+it("leaves no stream open when the app goes to the background while capture is starting", async () => {
+  const { audioInput, system } = createListeningMicrophone({ startDelayMs: 200 });
+  await jest.advanceTimersByTimeAsync(100);
+
+  system.isInForeground.setValue(false);
+  await jest.advanceTimersByTimeAsync(200);
+
+  expect(audioInput.state.openStreamCount).toBe(0);
+});
+
+it("restarts capture after 1 s without a buffer", async () => {
+  const { audioInput, listener } = createListeningMicrophone();
+  await jest.advanceTimersByTimeAsync(100);
+
+  audioInput.interruptStreams();
+  listener.onBuffer.mockClear();
+  await jest.advanceTimersByTimeAsync(1100);
+
+  expect(listener.onBuffer).toHaveBeenCalled();
+});
+
+it("fails when three streams in a row deliver no buffer", async () => {
+  const { audioInput, microphone } = createListeningMicrophone();
+
+  audioInput.setSource(async () => ({ stop: async () => {} }));
+  await jest.advanceTimersByTimeAsync(3100);
+
+  expect(microphone.status.getValue()).toBe("failed");
+});
+
+it("recovers without a retry when a busy input becomes free", async () => {
+  const { audioInput, microphone } = createListeningMicrophone({ isBusy: true });
+  await jest.advanceTimersByTimeAsync(100);
+
+  audioInput.state.isBusy = false;
+  await jest.advanceTimersByTimeAsync(3000);
+
+  expect(microphone.status.getValue()).toBe("listening");
+});
+
+it("reports a denial that Android's permission check calls undetermined", async () => {
+  const { audioInput, microphone } = createListeningMicrophone();
+  audioInput.permission.status = "undetermined";
+  audioInput.requestPermission = async () => "denied";
+
+  await microphone.requestPermission();
+
+  expect(microphone.status.getValue()).toBe("denied");
+});

@@ -1,0 +1,145 @@
+import { createObservable, type Observable, type Unsubscribe } from "@/lib/observable";
+import { calculateMeterLevel } from "@/lib/tuner/meterLevel";
+
+import type { AudioCapture, AudioInputService, PcmBuffer } from "./AudioInputService";
+
+/** A call or another app can end the stream without an error event. */
+const BUFFER_TIMEOUT_MS = 1000;
+
+/** After this many timeouts in a row the player is told, and restarts continue. */
+const MAX_TIMEOUT_COUNT = 3;
+
+/** A busy microphone is tried again at this interval, so that it recovers when a call ends. */
+const RETRY_INTERVAL_MS = 3000;
+
+export type MicrophoneStatus =
+  | "idle"
+  | "needsPermission"
+  | "requestingPermission"
+  | "denied"
+  | "listening"
+  | "failed";
+
+export interface MicrophoneListener {
+  onBuffer: (buffer: PcmBuffer) => void;
+  /** The stream has ended: the next buffer does not continue the previous one. */
+  onStreamEnd: () => void;
+}
+
+/** Shares one stream, which is open only while it has a listener and the app is in the foreground. */
+export interface Microphone {
+  status: Observable<MicrophoneStatus>;
+  /** From 0 (silence) to 1 (full scale). */
+  level: Observable<number>;
+  addListener: (listener: MicrophoneListener) => Unsubscribe;
+  requestPermission: () => Promise<void>;
+  restartCapture: () => void;
+}
+
+export function createMicrophone(
+  audioInput: AudioInputService,
+  isInForeground: Observable<boolean>,
+): Microphone {
+  const status = createObservable<MicrophoneStatus>("idle");
+  const level = createObservable(0);
+  const listeners = new Set<MicrophoneListener>();
+  let capture: AudioCapture | null = null;
+  let operationQueue = Promise.resolve();
+  let restartTimer: ReturnType<typeof setTimeout> | undefined;
+  let timeoutCount = 0;
+  // Android reports a permanent denial as undetermined. Only the request's result reveals it.
+  let wasRequestDenied = false;
+
+  function isCaptureNeeded(): boolean {
+    return listeners.size > 0 && isInForeground.getValue();
+  }
+
+  /** Runs operations one at a time, so that a stop never overtakes the start that it cancels. */
+  function enqueueOperation(runOperation: () => Promise<void>): void {
+    operationQueue = operationQueue.then(runOperation).catch(() => {
+      if (!isCaptureNeeded()) return;
+      status.setValue("failed");
+      setRestartTimer(restartCapture, RETRY_INTERVAL_MS);
+    });
+  }
+
+  function setRestartTimer(onTimeout: () => void, delayMs: number): void {
+    clearTimeout(restartTimer);
+    restartTimer = setTimeout(onTimeout, delayMs);
+  }
+
+  function handleBuffer(buffer: PcmBuffer): void {
+    if (capture === null) return;
+    timeoutCount = 0;
+    setRestartTimer(handleBufferTimeout, BUFFER_TIMEOUT_MS);
+    status.setValue("listening");
+    level.setValue(calculateMeterLevel(buffer.samples));
+    listeners.forEach((listener) => listener.onBuffer(buffer));
+  }
+
+  function handleBufferTimeout(): void {
+    timeoutCount += 1;
+    if (timeoutCount >= MAX_TIMEOUT_COUNT) status.setValue("failed");
+    restartCapture();
+  }
+
+  async function openCapture(): Promise<void> {
+    const permission = await audioInput.getPermission();
+    if (permission !== "granted") {
+      status.setValue(permission === "denied" || wasRequestDenied ? "denied" : "needsPermission");
+      return;
+    }
+    if (!isCaptureNeeded()) return;
+    capture = await audioInput.startCapture(handleBuffer);
+    setRestartTimer(handleBufferTimeout, BUFFER_TIMEOUT_MS);
+  }
+
+  async function closeCapture(): Promise<void> {
+    clearTimeout(restartTimer);
+    if (capture === null) return;
+    const { stop } = capture;
+    capture = null;
+    level.setValue(0);
+    listeners.forEach((listener) => listener.onStreamEnd());
+    await stop();
+  }
+
+  async function reconcileCapture(): Promise<void> {
+    if (!isCaptureNeeded()) {
+      if (status.getValue() === "listening") status.setValue("idle");
+      await closeCapture();
+    } else if (capture === null) {
+      await openCapture();
+    }
+  }
+
+  function restartCapture(): void {
+    enqueueOperation(closeCapture);
+    enqueueOperation(reconcileCapture);
+  }
+
+  isInForeground.subscribe(() => enqueueOperation(reconcileCapture));
+
+  return {
+    status,
+    level,
+    restartCapture,
+    addListener(listener) {
+      listeners.add(listener);
+      enqueueOperation(reconcileCapture);
+      return () => {
+        listeners.delete(listener);
+        listener.onStreamEnd();
+        enqueueOperation(reconcileCapture);
+      };
+    },
+    requestPermission() {
+      status.setValue("requestingPermission");
+      enqueueOperation(async () => {
+        wasRequestDenied = (await audioInput.requestPermission()) === "denied";
+      });
+      enqueueOperation(reconcileCapture);
+      return operationQueue;
+    },
+  };
+}

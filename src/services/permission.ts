@@ -1,0 +1,8 @@
+export type PermissionStatus = "undetermined" | "granted" | "denied";
+
+/** The part of a service whose hardware needs the player's consent. */
+export interface PermissionRequester {
+  getPermission: () => Promise<PermissionStatus>;
+  /** Shows the system's prompt, unless the player has already answered it for good. */
+  requestPermission: () => Promise<PermissionStatus>;
+}

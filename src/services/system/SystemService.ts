@@ -1,0 +1,10 @@
+import type { Observable } from "@/lib/observable";
+
+export type Orientation = "portrait" | "landscape" | "any";
+
+export interface SystemService {
+  isInForeground: Observable<boolean>;
+  /** Opens the app's page in the system's settings. */
+  openSettings: () => Promise<void>;
+  lockOrientation: (orientation: Orientation) => Promise<void>;
+}

@@ -1,0 +1,24 @@
+import { lockAsync, OrientationLock } from "expo-screen-orientation";
+import { AppState, Linking } from "react-native";
+
+import { createObservable } from "@/lib/observable";
+
+import type { Orientation, SystemService } from "./SystemService";
+
+const ORIENTATION_LOCKS: Record<Orientation, OrientationLock> = {
+  portrait: OrientationLock.PORTRAIT_UP,
+  landscape: OrientationLock.LANDSCAPE,
+  any: OrientationLock.DEFAULT,
+};
+
+export function createDeviceSystemService(): SystemService {
+  // iOS reports "inactive" under a system prompt or Control Center, where the app is still visible.
+  const isInForeground = createObservable(AppState.currentState !== "background");
+  AppState.addEventListener("change", (state) => isInForeground.setValue(state !== "background"));
+
+  return {
+    isInForeground,
+    openSettings: () => Linking.openSettings(),
+    lockOrientation: (orientation) => lockAsync(ORIENTATION_LOCKS[orientation]),
+  };
+}

@@ -1,0 +1,19 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+
+export type TabParamList = {
+  Tuner: undefined;
+  Metronome: undefined;
+  Workshop: undefined;
+  Practice: undefined;
+  Setlists: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}
