@@ -1,0 +1,51 @@
+import { createContext, type ReactElement, use, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+
+import { ConfirmSheet } from "./ConfirmSheet";
+import { SheetFrame, type SheetProps } from "./SheetFrame";
+
+export { SheetBody } from "./SheetBody";
+
+const UnsavedChangesContext = createContext<(hasUnsavedChanges: boolean) => void>(() => {
+  throw new Error("useDiscardGuard was called outside Sheet");
+});
+
+/** Makes the enclosing sheet ask before the player dismisses it with `hasUnsavedChanges`. */
+export function useDiscardGuard(hasUnsavedChanges: boolean): void {
+  const setHasUnsavedChanges = use(UnsavedChangesContext);
+
+  useEffect(() => {
+    setHasUnsavedChanges(hasUnsavedChanges);
+    return () => setHasUnsavedChanges(false);
+  }, [hasUnsavedChanges, setHasUnsavedChanges]);
+}
+
+export function Sheet({ onClose, children, ...frameProps }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function requestClose(): void {
+    Keyboard.dismiss();
+    if (hasUnsavedChanges) setIsConfirming(true);
+    else onClose();
+  }
+
+  return (
+    <>
+      <SheetFrame {...frameProps} onClose={requestClose}>
+        <UnsavedChangesContext value={setHasUnsavedChanges}>{children}</UnsavedChangesContext>
+      </SheetFrame>
+      <ConfirmSheet
+        isOpen={isConfirming}
+        title={t("common.discard.title")}
+        message={t("common.discard.message")}
+        confirmLabel={t("common.discard.confirm")}
+        cancelLabel={t("common.discard.cancel")}
+        onConfirm={onClose}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { SPACING } from "@/themes";
+
+interface SheetBodyProps {
+  children: ReactNode;
+  /** The main action, fixed below the content and above the keyboard. */
+  footer?: ReactNode;
+}
+
+/** The padded, scrolling content of a sheet. A sheet that holds a FlashList does without it. */
+export function SheetBody({ children, footer }: SheetBodyProps): ReactElement {
+  const bottomClearance = Math.max(useSafeAreaInsets().bottom, SPACING.lg);
+
+  return (
+    <>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: footer ? SPACING.md : bottomClearance },
+        ]}
+      >
+        {children}
+      </ScrollView>
+      {footer && <View style={[styles.footer, { paddingBottom: bottomClearance }]}>{footer}</View>}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, paddingTop: SPACING.sm, paddingHorizontal: SPACING.lg },
+  footer: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingHorizontal: SPACING.lg },
+});

@@ -1,0 +1,139 @@
+import { type ReactElement, type ReactNode, useEffect, useState } from "react";
+import { Animated, Easing, KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import useLatestCallback from "use-latest-callback";
+
+import { useAnimatedValue } from "@/hooks/useAnimatedValue";
+import { useReducedMotion } from "@/hooks/useReducedMotion";
+import { CONTENT_COLUMN, CORNERS, createStylesHook, DURATION_MS, SPACING } from "@/themes";
+
+import { Overlay } from "./Overlay";
+import { SheetHeader } from "./SheetHeader";
+
+/** A downward drag dismisses the sheet past this distance, or this speed in points per second. */
+const DISMISS_THRESHOLD = { distance: 96, velocity: 800 };
+
+export interface SheetProps {
+  isOpen: boolean;
+  title: string;
+  onClose: () => void;
+  /** Mounted only while the sheet shows, so its state starts fresh each time. */
+  children: ReactNode;
+  headerAction?: ReactNode;
+  /** For a list or a search, whose height must not follow its content. */
+  isFullHeight?: boolean;
+}
+
+/** Keeps showing the last open content until the exit animation ends. */
+export function SheetFrame(props: SheetProps): ReactElement | null {
+  const [lastOpenProps, setLastOpenProps] = useState<SheetProps | null>(null);
+  if (props.isOpen && props !== lastOpenProps) setLastOpenProps(props);
+
+  if (lastOpenProps === null) return null;
+  return (
+    <AnimatedSheet
+      {...lastOpenProps}
+      isOpen={props.isOpen}
+      onExited={() => setLastOpenProps(null)}
+    />
+  );
+}
+
+function AnimatedSheet({
+  isOpen,
+  title,
+  onClose,
+  children,
+  headerAction,
+  isFullHeight,
+  onExited,
+}: SheetProps & { onExited: () => void }): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height: frameHeight } = useSafeAreaFrame();
+  const duration = useReducedMotion() ? 0 : DURATION_MS.long;
+  const openRatio = useAnimatedValue(0);
+  const dragOffset = useAnimatedValue(0);
+  const handleExited = useLatestCallback(onExited);
+
+  useEffect(() => {
+    const easing = isOpen ? Easing.out(Easing.poly(4)) : Easing.in(Easing.quad);
+    const animation = Animated.timing(openRatio, {
+      toValue: isOpen ? 1 : 0,
+      duration,
+      easing,
+      useNativeDriver: true,
+    });
+    animation.start(({ finished }) => {
+      if (finished && !isOpen) handleExited();
+    });
+  }, [isOpen, openRatio, duration, handleExited]);
+
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(SPACING.sm)
+    .onUpdate(({ translationY }) => dragOffset.setValue(Math.max(0, translationY)))
+    .onEnd(({ translationY, velocityY }) => {
+      if (translationY > DISMISS_THRESHOLD.distance || velocityY > DISMISS_THRESHOLD.velocity)
+        onClose();
+      // The easing matches the exit animation's, so a dismissed sheet only ever moves down.
+      Animated.timing(dragOffset, {
+        toValue: 0,
+        duration,
+        easing: Easing.in(Easing.quad),
+        useNativeDriver: true,
+      }).start();
+    });
+
+  const slideOffset = openRatio.interpolate({ inputRange: [0, 1], outputRange: [frameHeight, 0] });
+  const transform = [{ translateY: slideOffset }, { translateY: dragOffset }];
+
+  return (
+    <Overlay onRequestClose={onClose}>
+      <Animated.View style={[styles.backdrop, { opacity: openRatio }]}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          disabled={!isOpen}
+          onPress={() => onClose()}
+          style={StyleSheet.absoluteFill}
+        />
+      </Animated.View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, { paddingTop: insets.top + SPACING.md }]}
+      >
+        <Animated.View
+          aria-hidden={!isOpen}
+          pointerEvents={isOpen ? "auto" : "none"}
+          style={[styles.panel, isFullHeight && styles.fullHeight, { transform }]}
+        >
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false} style={styles.header}>
+              <SheetHeader title={title} action={headerAction} onClose={onClose} />
+            </View>
+          </GestureDetector>
+          {children}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  backdrop: { position: "absolute", inset: 0, backgroundColor: palette.backdrop },
+  container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+  panel: {
+    ...CONTENT_COLUMN,
+    ...CORNERS.xl,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+    flexShrink: 1,
+    overflow: "hidden",
+    backgroundColor: palette.sheet,
+    boxShadow: `0 0 0 1px ${palette.separator}`,
+  },
+  fullHeight: { flex: 1 },
+  header: { zIndex: 1 },
+}));

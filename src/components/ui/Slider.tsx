@@ -1,0 +1,33 @@
+import NativeSlider, { type SliderProps } from "@react-native-community/slider";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { MIN_TARGET_SIZE, usePalette } from "@/themes";
+
+type RequiredPropName =
+  | "accessibilityLabel"
+  | "value"
+  | "minimumValue"
+  | "maximumValue"
+  | "onValueChange";
+
+type Props = Required<Pick<SliderProps, RequiredPropName>> & Pick<SliderProps, "step">;
+
+export function Slider(props: Props): ReactElement {
+  const palette = usePalette();
+
+  return (
+    <NativeSlider
+      minimumTrackTintColor={palette.label}
+      maximumTrackTintColor={palette.track}
+      thumbTintColor={palette.label}
+      tapToSeek
+      style={styles.slider}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  slider: { flexGrow: 1, height: MIN_TARGET_SIZE },
+});

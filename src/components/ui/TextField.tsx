@@ -1,0 +1,118 @@
+import { type ReactElement, useState } from "react";
+import { TextInput as NativeTextInput, type TextInputProps, View } from "react-native";
+
+import {
+  CORNERS,
+  createStylesHook,
+  MAX_FONT_SCALE,
+  MIN_TARGET_SIZE,
+  SPACING,
+  TYPOGRAPHY,
+  usePalette,
+} from "@/themes";
+
+import { VStack } from "./layout";
+import { Text } from "./Text";
+
+/** The bare themed input inside `TextField` and `SearchField`. */
+export function TextInput({ style, ...inputProps }: TextInputProps): ReactElement {
+  const palette = usePalette();
+  const styles = useStyles();
+
+  return (
+    <NativeTextInput
+      keyboardAppearance={palette.colorScheme}
+      placeholderTextColor={palette.secondaryLabel}
+      cursorColor={palette.inTune}
+      maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+      style={[styles.input, inputProps.multiline && styles.multilineInput, style]}
+      {...inputProps}
+    />
+  );
+}
+
+interface TextFieldProps extends Omit<TextInputProps, "onFocus" | "onBlur"> {
+  label: string;
+  unit?: string;
+  hint?: string;
+  /** Replaces `hint` and marks the field. */
+  error?: string;
+}
+
+export function TextField({
+  label,
+  unit,
+  hint,
+  error,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  const hasError = error !== undefined;
+  const message = error ?? hint;
+
+  return (
+    <VStack gap="xs">
+      <Text variant="calloutStrong" style={styles.caption}>
+        {label}
+      </Text>
+      <View style={[styles.box, isFocused && styles.focusedBox, hasError && styles.invalidBox]}>
+        <TextInput
+          accessibilityLabel={label}
+          accessibilityHint={message}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          {...inputProps}
+        />
+        {unit !== undefined && (
+          <Text
+            color="secondaryLabel"
+            maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+            style={styles.unit}
+          >
+            {unit}
+          </Text>
+        )}
+      </View>
+      {message !== undefined && (
+        <Text
+          aria-live={hasError ? "polite" : "off"}
+          variant="caption"
+          color={hasError ? "danger" : "secondaryLabel"}
+          style={styles.caption}
+        >
+          {message}
+        </Text>
+      )}
+    </VStack>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  input: {
+    ...TYPOGRAPHY.body,
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TARGET_SIZE,
+    paddingHorizontal: 0,
+    color: palette.label,
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+  multilineInput: { minHeight: 96, paddingVertical: SPACING.md, textAlignVertical: "top" },
+  box: {
+    ...CORNERS.md,
+    minHeight: 48,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    borderWidth: 1,
+    borderColor: palette.track,
+    backgroundColor: palette.card,
+  },
+  focusedBox: { borderColor: palette.label },
+  invalidBox: { borderColor: palette.danger },
+  unit: { flexShrink: 0 },
+  caption: { paddingHorizontal: SPACING.xs },
+}));

@@ -1,0 +1,32 @@
+import { useRef } from "react";
+import { Animated, Easing } from "react-native";
+
+import type { Observable } from "@/lib/observable";
+
+import { useAnimatedValue } from "./useAnimatedValue";
+import { useObservableListener } from "./useObservable";
+
+/** Each animation is replaced after a few frames, which together act as a low-pass filter. */
+const SMOOTHING = { duration: 140, easing: Easing.out(Easing.quad), useNativeDriver: true };
+
+/** Under a pixel on any meter, so not worth a new animation. */
+const MIN_CHANGE = 0.003;
+
+/** Follows a meter's position, from −1 to 1, on the native driver and without a render. */
+export function useLiveAnimatedValue<Value>(
+  observable: Observable<Value>,
+  selectPosition: (value: Value) => number,
+): Animated.Value {
+  const initialPosition = selectPosition(observable.getValue());
+  const animatedValue = useAnimatedValue(initialPosition);
+  const lastPositionRef = useRef(initialPosition);
+
+  useObservableListener(observable, (value) => {
+    const toValue = selectPosition(value);
+    if (Math.abs(toValue - lastPositionRef.current) < MIN_CHANGE) return;
+    lastPositionRef.current = toValue;
+    Animated.timing(animatedValue, { toValue, ...SMOOTHING }).start();
+  });
+
+  return animatedValue;
+}
