@@ -1,0 +1,111 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+
+import { Text } from "@/components/ui";
+import { useNumberFormat } from "@/hooks/useNumberFormat";
+import { useObservableSelector } from "@/hooks/useObservable";
+import { createRange } from "@/lib/math";
+import { usePalette } from "@/themes";
+
+import type { TunerProps } from "../useTunerSelectors";
+import {
+  calculateDeflection,
+  createTickPath,
+  GAUGE,
+  GAUGE_VIEW_BOX,
+  getScalePoint,
+  isMajorTick,
+  MAX_ANGLE_DEG,
+  RANGE_CENTS,
+  TICKS_PER_SIDE,
+} from "./geometry";
+
+const IN_TUNE_TICK_INDEXES = [-1, 0, 1];
+const OUTER_TICK_INDEXES = createRange(-TICKS_PER_SIDE, TICKS_PER_SIDE + 1).filter(
+  (tickIndex) => !IN_TUNE_TICK_INDEXES.includes(tickIndex),
+);
+const IN_TUNE_TICK_PATH = createTickPath(IN_TUNE_TICK_INDEXES);
+const MAJOR_TICK_PATH = createTickPath(OUTER_TICK_INDEXES.filter(isMajorTick));
+const MINOR_TICK_PATH = createTickPath(
+  OUTER_TICK_INDEXES.filter((tickIndex) => !isMajorTick(tickIndex)),
+);
+const CENTER_MARKER_PATH = `M${GAUGE.pivot.x} 15l-6 -9h12z`;
+const LABEL_DEFLECTIONS = [-1, -0.4, 0.4, 1];
+const LABEL_BOX_SIZE = 60;
+
+export function GaugeScale({ scale }: { scale: number }): ReactElement {
+  const palette = usePalette();
+
+  return (
+    <>
+      <Svg viewBox={GAUGE_VIEW_BOX} style={StyleSheet.absoluteFill} strokeLinecap="round">
+        <Path d={MINOR_TICK_PATH} stroke={palette.track} strokeWidth={2} />
+        <Path d={MAJOR_TICK_PATH} stroke={palette.secondaryLabel} strokeWidth={2.5} />
+        <Path d={IN_TUNE_TICK_PATH} stroke={palette.inTune} strokeWidth={2.5} />
+        <Path d={CENTER_MARKER_PATH} fill={palette.inTune} />
+      </Svg>
+      {LABEL_DEFLECTIONS.map((deflection) => (
+        <ScaleLabel key={deflection} deflection={deflection} scale={scale} />
+      ))}
+    </>
+  );
+}
+
+function ScaleLabel({ deflection, scale }: { deflection: number; scale: number }): ReactElement {
+  const { formatSigned } = useNumberFormat();
+  const { x, y } = getScalePoint(deflection, GAUGE.radius + 12);
+  const position = {
+    left: x * scale,
+    top: y * scale,
+    transform: [{ rotate: `${deflection * MAX_ANGLE_DEG}deg` }],
+  };
+
+  return (
+    <View aria-hidden style={[styles.labelBox, position]}>
+      <Text
+        variant="captionStrong"
+        color="secondaryLabel"
+        maxFontSizeMultiplier={1}
+        style={{ fontSize: Math.max(10, 11 * scale) }}
+      >
+        {formatSigned(deflection * RANGE_CENTS)}
+      </Text>
+    </View>
+  );
+}
+
+/** Colours the ticks between the in-tune band and the needle. */
+export function OffsetTicks({ tuner }: TunerProps): ReactElement {
+  const palette = usePalette();
+  const needleTickIndex = useObservableSelector(tuner, ({ reading }) =>
+    Math.round(calculateDeflection(reading?.cents ?? 0) * TICKS_PER_SIDE),
+  );
+  const tickIndexes = OUTER_TICK_INDEXES.filter(
+    (tickIndex) =>
+      tickIndex >= Math.min(0, needleTickIndex) && tickIndex <= Math.max(0, needleTickIndex),
+  );
+
+  return (
+    <Svg viewBox={GAUGE_VIEW_BOX} style={StyleSheet.absoluteFill}>
+      <Path
+        d={createTickPath(tickIndexes)}
+        stroke={palette.outOfTune}
+        strokeWidth={2.5}
+        strokeLinecap="round"
+      />
+    </Svg>
+  );
+}
+
+const styles = StyleSheet.create({
+  labelBox: {
+    position: "absolute",
+    width: LABEL_BOX_SIZE,
+    height: LABEL_BOX_SIZE / 2,
+    marginLeft: -LABEL_BOX_SIZE / 2,
+    marginTop: -LABEL_BOX_SIZE / 4,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+});

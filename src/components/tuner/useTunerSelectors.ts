@@ -1,0 +1,46 @@
+import { useTranslation } from "react-i18next";
+
+import { useNumberFormat } from "@/hooks/useNumberFormat";
+import { useObservableSelector } from "@/hooks/useObservable";
+import { CENTS_PER_SEMITONE } from "@/lib/music/cents";
+import type { Observable } from "@/lib/observable";
+import type { Target } from "@/lib/tuner/targets";
+import type { TunerReading, TunerState, TuningDirection } from "@/lib/tuner/tunerState";
+import type { ColorName } from "@/themes";
+
+/** From here on, semitones tell the player more than cents do. */
+const MIN_SEMITONE_DISPLAY_CENTS = 150;
+
+export interface TunerProps {
+  tuner: Observable<TunerState>;
+}
+
+export function useTarget(tuner: Observable<TunerState>): Target | undefined {
+  return useObservableSelector(tuner, (state) => state.reading?.target);
+}
+
+export function useDirection(tuner: Observable<TunerState>): TuningDirection | undefined {
+  return useObservableSelector(tuner, (state) => state.reading?.direction);
+}
+
+export function getDirectionColor(direction: TuningDirection | undefined): ColorName {
+  if (direction === undefined) return "secondaryLabel";
+  return direction === "inTune" ? "inTune" : "outOfTune";
+}
+
+/** Returns a function that words a reading: "Tune up · −14 cents". */
+export function useGuidanceFormat(): (
+  reading: Pick<TunerReading, "direction" | "cents">,
+) => string {
+  const { t } = useTranslation();
+  const { formatSigned } = useNumberFormat();
+
+  function formatOffset(cents: number): string {
+    const distanceCents = Math.round(Math.abs(cents));
+    return distanceCents < MIN_SEMITONE_DISPLAY_CENTS
+      ? t("tuner.cents", { count: distanceCents, value: formatSigned(cents) })
+      : t("tuner.semitones", { count: Math.round(distanceCents / CENTS_PER_SEMITONE) });
+  }
+
+  return ({ direction, cents }) => `${t(`tuner.direction.${direction}`)} · ${formatOffset(cents)}`;
+}

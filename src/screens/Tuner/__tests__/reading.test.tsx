@@ -1,0 +1,150 @@
+import { screen } from "@testing-library/react-native";
+import { notificationAsync, selectionAsync } from "expo-haptics";
+import { AccessibilityInfo } from "react-native";
+
+import { KeepAwake } from "@/components/KeepAwake";
+import { NeedleDisplay } from "@/components/tuner/NeedleDisplay";
+import { shiftByCents } from "@/lib/music/cents";
+import { createPluck, createSilence, createTone } from "@dev/audio/synthesis";
+import { advanceTime, pressControl, renderApp } from "@test/renderApp";
+
+it("acceptance 1: a 440 Hz tone shows A4 at 0 cents", async () => {
+  const { playSignal } = await renderApp();
+
+  await playSignal(createTone(440));
+
+  expect(screen.getByTestId("tuner-note")).toHaveTextContent("A4");
+  expect(screen.getByText("In tune · 0 cents")).toBeOnTheScreen();
+  expect(screen.getByTestId("needle").props.style.transform).toContainEqual({ rotate: "0deg" });
+});
+
+it.each([
+  [-14, "Tune up · −14 cents"],
+  [9, "Tune down · +9 cents"],
+])("words a D string at %d cents as %s", async (cents, expectedText) => {
+  const { playSignal } = await renderApp();
+
+  await playSignal(createPluck(shiftByCents(146.83, cents)));
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it("shows no note and no in-tune mark for 2 s of zeros", async () => {
+  const { playSignal } = await renderApp();
+
+  await playSignal(createSilence(), 2000);
+
+  expect(screen.getByTestId("tuner-note")).toHaveTextContent("");
+  expect(screen.queryByLabelText(/in tune/)).toBeNull();
+});
+
+it("keeps D3 selected when its second partial is 15 dB stronger", async () => {
+  const { playSignal } = await renderApp();
+
+  await playSignal(
+    createTone(146.83, { amplitude: 0.05, partialAmplitudes: [1, 10 ** (15 / 20)] }),
+  );
+
+  expect(screen.getByRole("button", { name: /D3/ })).toBeSelected();
+});
+
+it("marks a string that has come into tune", async () => {
+  const { playSignal } = await renderApp();
+
+  await playSignal(createPluck(110));
+
+  expect(screen.getByLabelText("String 5, A2, in tune")).toBeOnTheScreen();
+});
+
+it("stays in tune, with one haptic, at +1 cent with short spikes", async () => {
+  const { playSignal } = await renderApp();
+  await playSignal(
+    createTone(110, { getDetuneCents: (timeS) => (timeS % 0.5 > 0.48 ? 10 : 1) }),
+    200,
+  );
+
+  for (let frameIndex = 0; frameIndex < 80; frameIndex++) {
+    await advanceTime(20);
+    expect(screen.getByText(/^In tune/)).toBeOnTheScreen();
+  }
+  expect(notificationAsync).toHaveBeenCalledTimes(1);
+});
+
+it("does not re-render the screen for a reading", async () => {
+  const { playSignal } = await renderApp();
+  const initialProps = screen.UNSAFE_getByType(NeedleDisplay).props;
+
+  await playSignal(createPluck(112));
+
+  expect(screen.UNSAFE_getByType(NeedleDisplay).props).toBe(initialProps);
+});
+
+it("announces a held note every 1.5 s", async () => {
+  const { playSignal } = await renderApp();
+
+  await playSignal(createTone(110), 2900);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledTimes(2);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    "A2, In tune · 0 cents",
+  );
+});
+
+describe("keeping the screen on", () => {
+  it("starts with a note", async () => {
+    const { playSignal } = await renderApp();
+
+    await playSignal(createPluck(110));
+
+    expect(screen.UNSAFE_queryByType(KeepAwake)).not.toBeNull();
+  });
+
+  it("ends 30 s after the last note", async () => {
+    const { playSignal } = await renderApp();
+    await playSignal(createPluck(110));
+
+    await playSignal(createSilence(), 31_000);
+
+    expect(screen.UNSAFE_queryByType(KeepAwake)).toBeNull();
+  });
+});
+
+describe("with E2 locked", () => {
+  async function renderWithLock() {
+    const app = await renderApp();
+    await pressControl("String 6, E2");
+    return app;
+  }
+
+  it("has played a haptic for the tap", async () => {
+    await renderWithLock();
+
+    expect(selectionAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it("asks to tune up by 4 semitones at 65.41 Hz", async () => {
+    const { playSignal } = await renderWithLock();
+
+    await playSignal(createPluck(65.41));
+
+    expect(screen.getByText("Tune up · 4 semitones")).toBeOnTheScreen();
+  });
+
+  it("asks to tune down, and warns, at 103.83 Hz", async () => {
+    const { playSignal } = await renderWithLock();
+
+    await playSignal(createPluck(103.83));
+
+    expect(screen.getByText("Tune down · 4 semitones")).toBeOnTheScreen();
+    expect(screen.getByRole("alert")).toHaveTextContent(/Too tight/);
+  });
+
+  it("finds the string again after a second tap", async () => {
+    const { playSignal } = await renderWithLock();
+
+    await pressControl("String 6, E2");
+    await playSignal(createPluck(110));
+
+    expect(screen.getByTestId("tuner-note")).toHaveTextContent("A2");
+  });
+});

@@ -1,0 +1,12 @@
+import { createAppServices, type Services } from "@/services/services";
+import { createAppStore } from "@/store/createAppStore";
+
+import type { AppProps } from "./App";
+
+/** Creates everything that lives outside React. */
+export function startApp(platformServices: Services): AppProps {
+  const services = createAppServices(platformServices);
+  const store = createAppStore(services);
+  void services.system.lockOrientation("portrait");
+  return { services, store };
+}
