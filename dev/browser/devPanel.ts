@@ -1,0 +1,24 @@
+import type { DevControl } from "../controls/DevControl";
+
+/** Applies each control's URL parameter, and adds a field for it. */
+export function mountDevPanel(controls: DevControl[]): void {
+  const parameters = new URLSearchParams(location.search);
+  const rows = controls.map((control) => {
+    const value = parameters.get(control.name) ?? control.options[0] ?? "";
+    control.applyValue(value);
+    return createRow(control, value);
+  });
+  document.querySelector("#dev-panel")?.append(...rows);
+}
+
+function createRow(control: DevControl, value: string): HTMLLabelElement {
+  const field = document.createElement(control.options.length > 0 ? "select" : "input");
+  field.append(...control.options.map((option) => new Option(option)));
+  field.name = control.name;
+  field.value = value;
+  field.addEventListener("change", () => control.applyValue(field.value));
+
+  const row = document.createElement("label");
+  row.append(control.label, field);
+  return row;
+}

@@ -1,0 +1,22 @@
+import { updateSettings } from "@/store/settings/slice";
+
+import { createChoiceControl, type DevContext, type DevControl } from "./DevControl";
+
+export function createAppControls({ services, store }: DevContext): DevControl[] {
+  return [
+    createChoiceControl({
+      name: "appState",
+      label: "App state",
+      options: ["foreground", "background"],
+      applyValue: (value) => services.system.isInForeground.setValue(value === "foreground"),
+    }),
+    createChoiceControl({
+      name: "theme",
+      label: "Theme",
+      options: ["unchanged", "default", "retro"],
+      applyValue(theme) {
+        if (theme !== "unchanged") store.dispatch(updateSettings({ theme }));
+      },
+    }),
+  ];
+}

@@ -1,0 +1,7 @@
+import { createAppControls } from "./appControls";
+import { createAudioInputControls } from "./audioInputControls";
+import type { DevContext, DevControl } from "./DevControl";
+
+export function createDevControls(context: DevContext): DevControl[] {
+  return [...createAudioInputControls(context), ...createAppControls(context)];
+}

@@ -1,0 +1,37 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+
+import { App } from "@/App";
+import { startApp } from "@/startApp";
+import type { Signal } from "@dev/audio/synthesis";
+import { createFakeServices } from "@dev/fakeServices";
+
+export async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Presses the control with `role` and the accessible `name`, and waits for sheets to finish moving. */
+export async function pressControl(name: string | RegExp, role = "button") {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime(300);
+}
+
+/** Starts and renders the whole app on stand-ins, as the dev entry does. */
+export async function renderApp(services = createFakeServices()) {
+  const appProps = startApp(services);
+  render(<App {...appProps} />);
+  await advanceTime(200);
+  await advanceTime(100);
+
+  return {
+    services,
+    store: appProps.store,
+    async playSignal(signal: Signal, durationMs = 1000) {
+      services.audioInput.playSignal(signal);
+      await advanceTime(durationMs);
+    },
+    async setInForeground(isInForeground: boolean) {
+      act(() => services.system.isInForeground.setValue(isInForeground));
+      await advanceTime(100);
+    },
+  };
+}
