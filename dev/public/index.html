@@ -24,7 +24,7 @@
       /* A wide window shows the app and its modals in a phone-sized frame, beside the dev panel. */
       @media (min-width: 900px) {
         body {
-          background: #8c8c91;
+          background: #8c8c91 !important;
         }
         #root,
         body > div:not(#root):has([aria-modal]) {
