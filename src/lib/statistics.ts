@@ -16,8 +16,9 @@ export function calculateMean(values: readonly number[]): number {
 export function calculateQuantile(values: readonly number[], fraction: number): number {
   const sorted = [...values].sort((left, right) => left - right);
   const rank = fraction * (sorted.length - 1);
-  const lowerValue = sorted[Math.floor(rank)];
-  return lowerValue + (rank % 1) * (sorted[Math.ceil(rank)] - lowerValue);
+  if (Number.isInteger(rank)) return sorted[rank] ?? NaN;
+  const upperWeight = rank % 1;
+  return (1 - upperWeight) * sorted[Math.floor(rank)] + upperWeight * sorted[Math.ceil(rank)];
 }
 
 /** Returns NaN when `values` is empty. */

@@ -25,7 +25,7 @@ const PITCH_CHANGE_SNR = 30;
 /** In cents² per frame: the expected pitch drift. Noisier measurements are smoothed. */
 const DRIFT_VARIANCE = 0.1;
 /** The fraction of a squared pitch change that is added to the drift, to follow a turning peg. */
-const INNOVATION_FACTOR = 0.02;
+const INNOVATION_FACTOR = 0.04;
 
 export interface FundamentalTracker {
   getFrequencyHz(): number;

@@ -9,13 +9,16 @@ const ANCHOR_PEAK_COUNT = 3;
 /** 35 cents of a partial's frequency: covers string stiffness and body resonances. */
 const RELATIVE_TOLERANCE = 0.02;
 /** In multiples of `resolutionHz`: how far an unresolved neighbour displaces a peak. */
-const RESOLUTION_TOLERANCE = 0.4;
+const RESOLUTION_TOLERANCE = 0.3;
 /** As a fraction of the partial spacing: stops high partial numbers from matching any peak. */
 const MAXIMUM_TOLERANCE = 0.15;
 /** A partial below this fraction of the highest weight counts proportionally as a gap. */
-const FULL_PRESENCE_WEIGHT_RATIO = 0.25;
+const FULL_PRESENCE_WEIGHT_RATIO = 0.35;
 /** The subharmonic an octave down has every second partial missing, and scores 0.5 to this power. */
 const GAP_PENALTY_EXPONENT = 0.5;
+/** A small microphone loses a fundamental below this frequency, so it counts as partly present. */
+const MICROPHONE_CUTOFF_HZ = 90;
+const ASSUMED_PRESENCE = 0.5;
 /** A stiff string's spacing widens, so each matched partial discounts those below by this factor. */
 const SPACING_FORGETTING_FACTOR = 0.5;
 
@@ -44,7 +47,7 @@ export function createHarmonicMatcher(
     const match = { fundamentalHz: candidateHz, score: 0 };
     let spacingHz = candidateHz;
     let spacingPrecision = 0;
-    let presentCount = 0;
+    let presentCount = candidateHz < MICROPHONE_CUTOFF_HZ ? ASSUMED_PRESENCE : 0;
     for (const { frequencyHz, weight } of ascendingPeaks) {
       const partialNumber = Math.max(1, Math.round(frequencyHz / spacingHz));
       const errorHz = Math.abs(frequencyHz - partialNumber * spacingHz);

@@ -1,14 +1,14 @@
 import type { SpectralPeak } from "./peaks";
 
-const MAINS_FREQUENCIES_HZ = [50, 60];
+export const MAINS_FREQUENCIES_HZ = [50, 60];
 /** The frequency error of a weak peak, in multiples of `resolutionHz`. */
 const HUM_TOLERANCE = 0.3;
 /** Hum is recognized by its low harmonics; a note's upper partials match high ones by chance. */
 const MAXIMUM_EVIDENCE_HARMONIC = 10;
 /** A transformer can hum on harmonic 1 or 2 alone. A single higher harmonic is a note. */
 const MAXIMUM_SOLITARY_HARMONIC = 2;
-/** -34 dBFS: limits what is learned, so that a loud tone on a mains harmonic is still read. */
-const MAXIMUM_HUM_POWER = 4e-4;
+/** -26 dBFS: limits what is learned, so that a loud tone on a mains harmonic is still read. */
+const MAXIMUM_HUM_POWER = 2.5e-3;
 /** 6 dB: how far noise can raise a harmonic above its learned power. */
 const HUM_POWER_MARGIN = 4;
 /** Per learned frame: hum that has stopped is forgotten at about 10 dB per second. */

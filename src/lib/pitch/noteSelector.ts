@@ -2,31 +2,33 @@ import { calculateCents } from "@/lib/music/cents";
 
 import type { HarmonicMatch } from "./harmonicMatcher";
 
-/** A lower score is noise or a chord. */
-const MINIMUM_SCORE = 0.5;
 /** With this score, the first note of an attack needs no second frame. */
-const DECISIVE_SCORE = 0.75;
+const DECISIVE_SCORE = 0.7;
 /** Fundamentals within this interval are the same note. */
 const SAME_NOTE_CENTS = 60;
 
-/** A candidate needs `scoreRatio` times the current score in `frameCount` consecutive frames. */
+/** What a candidate must reach in `frameCount` consecutive frames. */
 interface SelectionRule {
+  /** A lower score is noise or a chord. */
+  minimumScore: number;
+  /** The candidate's score over the current note's. */
   scoreRatio: number;
   frameCount: number;
 }
 
-const IMMEDIATE_RULE: SelectionRule = { scoreRatio: 1, frameCount: 1 };
 /** The window is short during an attack, so an early choice must be easy to correct. */
-const ATTACK_RULE: SelectionRule = { scoreRatio: 1.03, frameCount: 2 };
-const SUSTAIN_RULE: SelectionRule = { scoreRatio: 1.15, frameCount: 4 };
+const ATTACK_RULE: SelectionRule = { minimumScore: 0.5, scoreRatio: 1.03, frameCount: 2 };
+const DECISIVE_RULE: SelectionRule = { ...ATTACK_RULE, frameCount: 1 };
+const SUSTAIN_RULE: SelectionRule = { minimumScore: 0.6, scoreRatio: 1.15, frameCount: 4 };
 /** A note whose odd partials have decayed resembles its own octave. */
-const OVERTONE_RULE: SelectionRule = { scoreRatio: 1.6, frameCount: 8 };
+const OVERTONE_RULE: SelectionRule = { minimumScore: 0.6, scoreRatio: 1.6, frameCount: 8 };
 
 export interface SelectionFrame {
   candidate: HarmonicMatch | null;
   /** The note that is being tracked, with its score in this frame. */
   current: HarmonicMatch | null;
-  isAttack: boolean;
+  /** "onset" is the part of an attack in which no note has been selected yet. */
+  phase: "onset" | "attack" | "sustain";
 }
 
 export interface NoteSelector {
@@ -42,30 +44,34 @@ function isOvertone(frequencyHz: number, fundamentalHz: number): boolean {
   return isSameNote(frequencyHz, Math.round(frequencyHz / fundamentalHz) * fundamentalHz);
 }
 
-function selectRule(
-  candidate: HarmonicMatch,
-  current: HarmonicMatch | null,
-  isAttack: boolean,
-): SelectionRule {
-  if (isAttack) return !current && candidate.score >= DECISIVE_SCORE ? IMMEDIATE_RULE : ATTACK_RULE;
+function selectRule(candidate: HarmonicMatch, { current, phase }: SelectionFrame): SelectionRule {
+  if (phase === "onset" && candidate.score >= DECISIVE_SCORE) return DECISIVE_RULE;
+  if (phase !== "sustain") return ATTACK_RULE;
   if (current && isOvertone(candidate.fundamentalHz, current.fundamentalHz)) return OVERTONE_RULE;
   return SUSTAIN_RULE;
+}
+
+function isEligible(candidate: HarmonicMatch, frame: SelectionFrame, rule: SelectionRule): boolean {
+  const { current, phase } = frame;
+  if (candidate.score < rule.minimumScore) return false;
+  if (current === null) return true;
+  // The same pitch after an onset is a repeated pluck, which starts a new note.
+  if (isSameNote(candidate.fundamentalHz, current.fundamentalHz)) return phase === "onset";
+  return candidate.score >= rule.scoreRatio * current.score;
 }
 
 /** Decides, with hysteresis, when the best harmonic match becomes the tracked note. */
 export function createNoteSelector(): NoteSelector {
   let pending: { fundamentalHz: number; frameCount: number } | null = null;
 
-  function selectNote({ candidate, current, isAttack }: SelectionFrame): number | null {
+  function selectNote(frame: SelectionFrame): number | null {
     const previous = pending;
     pending = null;
-    if (candidate === null || candidate.score < MINIMUM_SCORE) return null;
+    if (frame.candidate === null) return null;
+    const rule = selectRule(frame.candidate, frame);
+    if (!isEligible(frame.candidate, frame, rule)) return null;
 
-    const { fundamentalHz, score } = candidate;
-    const rule = selectRule(candidate, current, isAttack);
-    if (current && isSameNote(fundamentalHz, current.fundamentalHz)) return null;
-    if (current && score < rule.scoreRatio * current.score) return null;
-
+    const { fundamentalHz } = frame.candidate;
     const isRepeated = previous !== null && isSameNote(fundamentalHz, previous.fundamentalHz);
     const frameCount = isRepeated ? previous.frameCount + 1 : 1;
     if (frameCount >= rule.frameCount) return fundamentalHz;

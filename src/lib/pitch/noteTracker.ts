@@ -1,7 +1,8 @@
 import { createFundamentalTracker, type FundamentalTracker } from "./fundamentalTracker";
 import { createHarmonicMatcher, type HarmonicMatch, type HarmonicMatcher } from "./harmonicMatcher";
+import { createHumDetector } from "./humDetector";
 import { createHumFilter } from "./humFilter";
-import { createNoteSelector } from "./noteSelector";
+import { createNoteSelector, type SelectionFrame } from "./noteSelector";
 import { calculateTotalSnr, measurePartials } from "./partials";
 import type { SpectralPeak } from "./peaks";
 import { createPeakWeighter } from "./peakWeighter";
@@ -50,6 +51,7 @@ function scoreNote(note: Note, matcher: HarmonicMatcher): HarmonicMatch {
 /** Starts, follows and ends one note at a time, from onsets and the peaks of each spectrum. */
 export function createNoteTracker(): NoteTracker {
   const humFilter = createHumFilter();
+  const humDetector = createHumDetector();
   const peakWeighter = createPeakWeighter();
   const noteSelector = createNoteSelector();
   let note: Note | null = null;
@@ -62,22 +64,25 @@ export function createNoteTracker(): NoteTracker {
     onsetMs = timeMs;
   }
 
+  function getPhase(timeMs: number): SelectionFrame["phase"] {
+    if (timeMs - onsetMs > ATTACK_MS) return "sustain";
+    return note?.startMs === onsetMs ? "attack" : "onset";
+  }
+
   function detectNewNote(peaks: SpectralPeak[], resolutionHz: number, timeMs: number): Note | null {
-    const isAttack = timeMs - onsetMs <= ATTACK_MS;
+    const phase = getPhase(timeMs);
     const weightedPeaks = peakWeighter.weightPeaks(peaks, resolutionHz);
     const matcher = createHarmonicMatcher(weightedPeaks, resolutionHz);
     const match = matcher.findBestMatch();
-    // A note from before this attack does not compete, so a repeated pluck starts a new note.
-    const predatesAttack = isAttack && note !== null && note.startMs < onsetMs;
     const selectedHz = noteSelector.selectNote({
       candidate: match && isMeasurable(match, peaks, resolutionHz) ? match : null,
-      current: note && !predatesAttack ? scoreNote(note, matcher) : null,
-      isAttack,
+      current: note && scoreNote(note, matcher),
+      phase,
     });
     if (selectedHz === null) return null;
     return {
       fundamental: createFundamentalTracker(selectedHz),
-      startMs: isAttack ? onsetMs : timeMs,
+      startMs: phase === "sustain" ? timeMs : onsetMs,
       lastDetectedMs: timeMs,
     };
   }
@@ -88,8 +93,13 @@ export function createNoteTracker(): NoteTracker {
     return startMs < onsetMs && isWindowShort && timeMs - lastDetectedMs < ATTACK_MS;
   }
 
+  function isAmbientSound(peaks: SpectralPeak[], timeMs: number): boolean {
+    if (note === null) return timeMs - onsetMs > ATTACK_MS;
+    return humDetector.detectHum(note.fundamental.getFrequencyHz(), peaks, timeMs);
+  }
+
   function processPeaks(peaks: SpectralPeak[], resolutionHz: number, timeMs: number): void {
-    if (note === null && timeMs - onsetMs > ATTACK_MS) humFilter.learnHum(peaks, resolutionHz);
+    if (isAmbientSound(peaks, timeMs)) humFilter.learnHum(peaks, resolutionHz);
     latestPeaks = humFilter.removeHum(peaks, resolutionHz);
 
     note = detectNewNote(latestPeaks, resolutionHz, timeMs) ?? note;

@@ -5,11 +5,9 @@ const POWER_EXPONENT = 0.3;
 /** Bounds the cost of harmonic matching. */
 const MAXIMUM_PEAK_COUNT = 16;
 /** The weight factor of a peak that already sounded before the latest onset. */
-const BACKGROUND_WEIGHT_FACTOR = 0.1;
+const BACKGROUND_WEIGHT_FACTOR = 0.15;
 /** Peaks within this multiple of `resolutionHz` are the same partial. */
 const BACKGROUND_TOLERANCE = 0.7;
-/** A ringing partial only decays, so one whose power rose by this ratio was excited again. */
-const EXCITATION_POWER_RATIO = 1.5;
 
 export interface WeightedPeak {
   frequencyHz: number;
@@ -23,6 +21,13 @@ export interface PeakWeighter {
   weightPeaks(peaks: SpectralPeak[], resolutionHz: number): WeightedPeak[];
 }
 
+interface BackgroundPeak {
+  frequencyHz: number;
+  initialPower: number;
+  /** The highest power at this frequency since the onset. */
+  maximumPower: number;
+}
+
 /** Falls to 0 at the detection threshold, so that noise peaks have almost no weight. */
 function calculateWeight({ power, snr }: SpectralPeak): number {
   return power ** POWER_EXPONENT * (1 - MINIMUM_PEAK_SNR / snr);
@@ -30,30 +35,34 @@ function calculateWeight({ power, snr }: SpectralPeak): number {
 
 /** Weights peaks as evidence for the latest note, and discounts strings that still ring. */
 export function createPeakWeighter(): PeakWeighter {
-  let backgroundPeaks: SpectralPeak[] = [];
+  let backgroundPeaks: BackgroundPeak[] = [];
 
   function setBackground(peaks: SpectralPeak[]): void {
-    backgroundPeaks = [...peaks]
-      .sort((left, right) => right.power - left.power)
+    backgroundPeaks = peaks
+      .map(({ frequencyHz, power }) => ({ frequencyHz, initialPower: power, maximumPower: power }))
+      .sort((left, right) => right.initialPower - left.initialPower)
       .slice(0, 2 * MAXIMUM_PEAK_COUNT);
   }
 
-  /** Returns whether `peak` is background. An excited partial leaves the background permanently. */
-  function matchBackground(peak: SpectralPeak, toleranceHz: number): boolean {
-    const index = backgroundPeaks.findIndex(
+  /**
+   * Returns the fraction of the power of `peak` that arrived after the onset. A ringing partial
+   * only decays, so any rise is new, and it remains new when the partial decays again.
+   */
+  function updateNovelty(peak: SpectralPeak, toleranceHz: number): number {
+    const background = backgroundPeaks.find(
       ({ frequencyHz }) => Math.abs(frequencyHz - peak.frequencyHz) <= toleranceHz,
     );
-    if (index === -1) return false;
-    const isExcited = peak.power > EXCITATION_POWER_RATIO * backgroundPeaks[index].power;
-    if (isExcited) backgroundPeaks.splice(index, 1);
-    return !isExcited;
+    if (!background) return 1;
+    background.maximumPower = Math.max(background.maximumPower, peak.power);
+    return 1 - background.initialPower / background.maximumPower;
   }
 
   function weightPeaks(peaks: SpectralPeak[], resolutionHz: number): WeightedPeak[] {
     return peaks
       .map((peak) => {
-        const isBackground = matchBackground(peak, BACKGROUND_TOLERANCE * resolutionHz);
-        const weight = calculateWeight(peak) * (isBackground ? BACKGROUND_WEIGHT_FACTOR : 1);
+        const novelty = updateNovelty(peak, BACKGROUND_TOLERANCE * resolutionHz);
+        // Squared, because noise and beating also raise a ringing partial slightly.
+        const weight = calculateWeight(peak) * (BACKGROUND_WEIGHT_FACTOR + novelty * novelty);
         return { frequencyHz: peak.frequencyHz, weight };
       })
       .sort((left, right) => right.weight - left.weight)

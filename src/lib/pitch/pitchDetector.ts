@@ -6,6 +6,8 @@ import { findPeaks } from "./peaks";
 import { createSlidingWindow } from "./slidingWindow";
 import { createSpectrumAnalyzer } from "./spectrum";
 
+/** A microphone can start with zeros or fade in, which must not make ambient hum an attack. */
+const WARM_UP_MS = 190;
 /** An onset is reported up to this many blocks after the attack began. */
 const ONSET_DELAY_BLOCK_COUNT = 2;
 /** 40 ms: the first window after an onset. */
@@ -48,7 +50,8 @@ export function createPitchDetector(sampleRate: number): PitchDetector {
     timeMs += blockDurationMs;
     windowBlockCount = Math.min(windowBlockCount + 1, MAXIMUM_WINDOW_BLOCK_COUNT);
     blocksUntilSpectrum--;
-    if (onsetDetector.processBlock(block)) {
+    const isOnset = onsetDetector.processBlock(block);
+    if (isOnset && timeMs > WARM_UP_MS) {
       // The window restarts at the onset, so that it contains nothing from before the note.
       windowBlockCount = ONSET_DELAY_BLOCK_COUNT;
       blocksUntilSpectrum = MINIMUM_WINDOW_BLOCK_COUNT - ONSET_DELAY_BLOCK_COUNT;
