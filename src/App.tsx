@@ -4,6 +4,7 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import { Provider as StoreProvider } from "react-redux";
 
 import { LanguageProvider } from "@/components/providers/LanguageProvider";
+import { LaunchGate } from "@/components/providers/LaunchGate";
 import { ThemeProvider } from "@/components/providers/ThemeProvider";
 import { ToastProvider } from "@/components/ui";
 import { ServicesContext } from "@/hooks/useServices";
@@ -22,13 +23,15 @@ export function App({ services, store }: AppProps): ReactElement {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
           <StoreProvider store={store}>
-            <LanguageProvider>
-              <ThemeProvider>
-                <ToastProvider>
-                  <Navigation />
-                </ToastProvider>
-              </ThemeProvider>
-            </LanguageProvider>
+            <LaunchGate>
+              <LanguageProvider>
+                <ThemeProvider>
+                  <ToastProvider>
+                    <Navigation />
+                  </ToastProvider>
+                </ThemeProvider>
+              </LanguageProvider>
+            </LaunchGate>
           </StoreProvider>
         </ServicesContext>
       </SafeAreaProvider>

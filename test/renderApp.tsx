@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { App } from "@/App";
 import { startApp } from "@/startApp";
 import type { Signal } from "@dev/audio/synthesis";
-import { createFakeServices } from "@dev/fakeServices";
+import { createFakeServices, type FakeServices } from "@dev/fakeServices";
 
 export async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -19,8 +19,8 @@ export async function pressControl(name: string | RegExp, role = "button") {
 export async function renderApp(services = createFakeServices()) {
   const appProps = startApp(services);
   render(<App {...appProps} />);
-  await advanceTime(200);
-  await advanceTime(100);
+  // React renders between the steps: the stored state loads, a screen opens, the microphone starts.
+  for (const stepMs of [0, 200, 100]) await advanceTime(stepMs);
 
   return {
     services,
@@ -28,6 +28,13 @@ export async function renderApp(services = createFakeServices()) {
     async playSignal(signal: Signal, durationMs = 1000) {
       services.audioInput.playSignal(signal);
       await advanceTime(durationMs);
+    },
+    /** Ends the process without warning, and starts a new one on the same storage and clock. */
+    relaunchApp(overrides: Partial<FakeServices> = {}) {
+      screen.unmount();
+      jest.clearAllTimers();
+      const { clock, storage } = services;
+      return renderApp({ ...createFakeServices(), clock, storage, ...overrides });
     },
     async setInForeground(isInForeground: boolean) {
       act(() => services.system.isInForeground.setValue(isInForeground));

@@ -1,11 +1,26 @@
 import { registerApp } from "@/registerApp";
+import { createDeviceStorageService } from "@/services/storage/deviceStorageService";
+import { addAppListener } from "@/store/listeners";
+import { finishLaunch } from "@/store/persistence/slice";
 
 import { createDevControls } from "../controls";
+import { createStorageControls } from "../controls/storageControls";
 import { createFakeServices } from "../fakeServices";
+import { createFakeStorageService } from "../storage-fake";
 import { mountDevPanel } from "./devPanel";
 
 export function startBrowserPreview(): void {
-  const services = createFakeServices();
+  const services = {
+    ...createFakeServices(),
+    storage: createFakeStorageService(createDeviceStorageService()),
+  };
+  mountDevPanel(createStorageControls(services.storage));
+
   const { store } = registerApp(services);
-  mountDevPanel(createDevControls({ services, store }));
+  store.dispatch(
+    addAppListener({
+      actionCreator: finishLaunch,
+      effect: () => mountDevPanel(createDevControls({ services, store })),
+    }),
+  );
 }

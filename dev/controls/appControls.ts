@@ -4,6 +4,14 @@ import { createChoiceControl, type DevContext, type DevControl } from "./DevCont
 
 export function createAppControls({ services, store }: DevContext): DevControl[] {
   return [
+    {
+      name: "time",
+      label: "Clock, ISO 8601",
+      options: [],
+      applyValue(text) {
+        if (text !== "") services.clock.setTime(new Date(text));
+      },
+    },
     createChoiceControl({
       name: "appState",
       label: "App state",

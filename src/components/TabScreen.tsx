@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 
+import { StorageNotice } from "./StorageNotice";
 import { LargeTitleHeader, Screen, type ScreenProps } from "./ui";
 
 interface TabScreenProps extends Omit<ScreenProps, "header"> {
@@ -8,7 +9,12 @@ interface TabScreenProps extends Omit<ScreenProps, "header"> {
 }
 
 export function TabScreen({ title, headerActions, ...screenProps }: TabScreenProps): ReactElement {
-  return (
-    <Screen header={<LargeTitleHeader title={title} trailing={headerActions} />} {...screenProps} />
+  const header = (
+    <>
+      <LargeTitleHeader title={title} trailing={headerActions} />
+      <StorageNotice />
+    </>
   );
+
+  return <Screen header={header} {...screenProps} />;
 }

@@ -1,28 +1,15 @@
 // Hermes has no Intl.PluralRules, which i18next needs for counts.
 import "intl-pluralrules";
-import type { Locale } from "expo-localization";
 import { createInstance, type i18n } from "i18next";
 
 import * as en from "./en";
+import type { Language } from "./languages";
 import * as tr from "./tr";
-
-export const LANGUAGES = ["en", "tr"] as const;
-
-export type Language = (typeof LANGUAGES)[number];
 
 declare module "i18next" {
   interface CustomTypeOptions {
     resources: { translation: typeof en };
   }
-}
-
-/** Resolves "system" to the first of `systemLocales` that the app has, or to English. */
-export function resolveLanguage(setting: "system" | Language, systemLocales: Locale[]): Language {
-  if (setting !== "system") return setting;
-  const supportedLanguages = systemLocales.flatMap(({ languageCode }) =>
-    LANGUAGES.filter((language) => language === languageCode),
-  );
-  return supportedLanguages[0] ?? "en";
 }
 
 export function createTranslator(language: Language): i18n {

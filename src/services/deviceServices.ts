@@ -1,6 +1,8 @@
 import { createDeviceAudioInputService } from "./audioInput/deviceAudioInputService";
 import { createAudioSession } from "./audioSession/audioSession";
+import { createDeviceClock } from "./clock/Clock";
 import type { Services } from "./services";
+import { createDeviceStorageService } from "./storage/deviceStorageService";
 import { createDeviceSystemService } from "./system/deviceSystemService";
 
 export function createDeviceServices(): Services {
@@ -8,6 +10,8 @@ export function createDeviceServices(): Services {
 
   return {
     audioInput: createDeviceAudioInputService(audioSession),
+    clock: createDeviceClock(),
+    storage: createDeviceStorageService(),
     system: createDeviceSystemService(),
   };
 }

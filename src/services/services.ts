@@ -1,10 +1,14 @@
 import type { AudioInputService } from "./audioInput/AudioInputService";
 import { createMicrophone, type Microphone } from "./audioInput/microphone";
+import type { Clock } from "./clock/Clock";
+import type { StorageService } from "./storage/StorageService";
 import type { SystemService } from "./system/SystemService";
 
 /** What an entry point hands to `registerApp`: device adapters or their stand-ins. */
 export interface Services {
   audioInput: AudioInputService;
+  clock: Clock;
+  storage: StorageService;
   system: SystemService;
 }
 

@@ -1,4 +1,4 @@
-import { configureStore } from "@reduxjs/toolkit";
+import { configureStore, createListenerMiddleware } from "@reduxjs/toolkit";
 
 import type { AppServices } from "@/services/services";
 
@@ -6,9 +6,16 @@ import { rootReducer } from "./rootReducer";
 import type { AppStore } from "./types";
 
 export function createAppStore(services: AppServices): AppStore {
+  const listeners = createListenerMiddleware({ extra: services });
+
   return configureStore({
     reducer: rootReducer,
     middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({ thunk: { extraArgument: services } }),
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // These development checks would walk years of records on every action.
+        immutableCheck: false,
+        serializableCheck: { ignoreState: true },
+      }).prepend(listeners.middleware),
   });
 }

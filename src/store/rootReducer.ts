@@ -1,7 +1,26 @@
-import { combineSlices } from "@reduxjs/toolkit";
+import { combineSlices, createAction, type UnknownAction } from "@reduxjs/toolkit";
 
-import { settingsSlice } from "./settings/slice";
+import type { Entries, StorageFormat } from "./persistence/format";
+import { persistenceSlice } from "./persistence/slice";
+import { SETTINGS_FORMAT, settingsSlice } from "./settings/slice";
 
-export const rootReducer = combineSlices(settingsSlice);
+const reduceSlices = combineSlices(persistenceSlice, settingsSlice);
 
-export type RootState = ReturnType<typeof rootReducer>;
+export type RootState = ReturnType<typeof reduceSlices>;
+
+export const STORAGE_FORMATS: StorageFormat<keyof RootState>[] = [SETTINGS_FORMAT];
+
+export const mergeStoredEntries = createAction<{ sliceName: keyof RootState; entries: Entries }>(
+  "mergeStoredEntries",
+);
+
+export function rootReducer(
+  previousState: RootState | undefined,
+  action: UnknownAction,
+): RootState {
+  const state = reduceSlices(previousState, action);
+  if (!mergeStoredEntries.match(action)) return state;
+
+  const { sliceName, entries } = action.payload;
+  return { ...state, [sliceName]: { ...state[sliceName], ...entries } };
+}

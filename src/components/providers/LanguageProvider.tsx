@@ -3,7 +3,8 @@ import { type PropsWithChildren, type ReactElement, useEffect, useState } from "
 import { I18nextProvider } from "react-i18next";
 
 import { useSetting } from "@/hooks/useAppStore";
-import { createTranslator, resolveLanguage } from "@/locales";
+import { createTranslator } from "@/locales";
+import { resolveLanguage } from "@/locales/languages";
 
 export function LanguageProvider({ children }: PropsWithChildren): ReactElement {
   const language = resolveLanguage(useSetting("language"), useLocales());

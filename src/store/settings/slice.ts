@@ -1,27 +1,46 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { z } from "zod";
 
-import { type Spelling, STANDARD_REFERENCE_HZ } from "@/lib/music/note";
-import type { NoteNameSystem } from "@/lib/music/noteName";
-import type { Language } from "@/locales";
+import { STANDARD_REFERENCE_HZ } from "@/lib/music/note";
+import { LANGUAGES } from "@/locales/languages";
 
-export interface Settings {
-  refHz: number;
-  theme: "default" | "retro";
-  appearance: "system" | "light" | "dark";
-  language: "system" | Language;
-  noteNames: NoteNameSystem;
-  spelling: Spelling;
-  isLeftHanded: boolean;
-}
+import { defineFieldsFormat } from "../persistence/format";
+
+export const REFERENCE_RANGE_HZ = { minimum: 415, maximum: 450 } as const;
+
+const SETTINGS_SCHEMA = z.object({
+  mode: z.enum(["simple", "advanced"]),
+  refHz: z.number().min(REFERENCE_RANGE_HZ.minimum).max(REFERENCE_RANGE_HZ.maximum),
+  display: z.enum(["needle", "led", "wave"]),
+  theme: z.enum(["default", "retro"]),
+  inputPref: z.enum(["auto", "mic"]),
+  toursSeen: z.record(z.string(), z.boolean()),
+  appearance: z.enum(["system", "light", "dark"]),
+  language: z.enum(["system", ...LANGUAGES]),
+  noteNames: z.enum(["letters", "solfege", "german"]),
+  spelling: z.enum(["sharp", "flat"]),
+  isLeftHanded: z.boolean(),
+  units: z.enum(["metric", "imperial"]),
+  /** How many invalid stored entries the player has already been told about. */
+  acknowledgedInvalidCount: z.int().min(0),
+});
+
+export type Settings = z.infer<typeof SETTINGS_SCHEMA>;
 
 const DEFAULT_SETTINGS: Settings = {
+  mode: "simple",
   refHz: STANDARD_REFERENCE_HZ,
+  display: "needle",
   theme: "default",
+  inputPref: "auto",
+  toursSeen: {},
   appearance: "system",
   language: "system",
   noteNames: "letters",
   spelling: "sharp",
   isLeftHanded: false,
+  units: "metric",
+  acknowledgedInvalidCount: 0,
 };
 
 export const settingsSlice = createSlice({
@@ -36,3 +55,5 @@ export const settingsSlice = createSlice({
 });
 
 export const { updateSettings } = settingsSlice.actions;
+
+export const SETTINGS_FORMAT = defineFieldsFormat(settingsSlice.name, SETTINGS_SCHEMA);

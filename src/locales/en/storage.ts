@@ -1,0 +1,14 @@
+export const storage = {
+  read: {
+    title: "Can’t open your saved data",
+    message: "It is still on your phone. Truepeg keeps trying.",
+  },
+  write: {
+    title: "Your latest changes aren’t saved yet",
+    message: "Your phone may be full. Truepeg keeps trying.",
+  },
+  invalid: {
+    title: "Some saved items couldn’t be opened",
+    message: "They are kept as they are, and everything else is here.",
+  },
+};

@@ -1,0 +1,63 @@
+import { isPlainObject, nanoid } from "@reduxjs/toolkit";
+
+import type { StorageService } from "@/services/storage/StorageService";
+
+import { type Entries, getRowKey, type StorageFormat } from "./format";
+
+/** Returns null when `text` is not a JSON object. */
+function parseRow(text: string): Entries | null {
+  try {
+    const value: unknown = JSON.parse(text);
+    return isPlainObject(value) ? (value as Entries) : null;
+  } catch {
+    return null;
+  }
+}
+
+export interface StoredRows {
+  entries: Entries;
+  parsedRowKeys: string[];
+}
+
+/** Merges the entries of the rows at `rowKeys`, leaving out each row that cannot be parsed. */
+export async function readEntries(storage: StorageService, rowKeys: string[]): Promise<StoredRows> {
+  const texts = rowKeys.length > 0 ? await storage.readRows(rowKeys) : [];
+  const rows = texts.map((text) => parseRow(text ?? ""));
+  return {
+    entries: Object.assign({}, ...rows),
+    parsedRowKeys: rowKeys.filter((_, index) => rows[index] !== null),
+  };
+}
+
+/**
+ * Writes `changes` into their rows, where an undefined value deletes its entry. Every other entry
+ * stays as it is stored, valid or not. A row that cannot be parsed is first copied to `corrupt/`.
+ */
+export async function writeChanges(
+  storage: StorageService,
+  format: StorageFormat,
+  changes: Entries,
+): Promise<void> {
+  const changesByRowKey: Record<string, Entries> = {};
+  for (const [entryKey, value] of Object.entries(changes)) {
+    const rowKey = getRowKey(format, entryKey);
+    changesByRowKey[rowKey] ??= {};
+    changesByRowKey[rowKey][entryKey] = value;
+  }
+
+  for (const [rowKey, rowChanges] of Object.entries(changesByRowKey)) {
+    const [storedText] = await storage.readRows([rowKey]);
+    const text = storedText ?? "{}";
+    const storedEntries = parseRow(text);
+    if (storedEntries === null) await storage.writeRows([[`corrupt/${rowKey}/${nanoid()}`, text]]);
+    await storage.writeRows([[rowKey, JSON.stringify({ ...storedEntries, ...rowChanges })]]);
+  }
+}
+
+/** Returns the entries that differ, with undefined for each one that was deleted. */
+export function findChanges(previous: Entries, current: Entries): Entries {
+  const changes: Entries = {};
+  for (const key in previous) if (!(key in current)) changes[key] = undefined;
+  for (const key in current) if (current[key] !== previous[key]) changes[key] = current[key];
+  return changes;
+}

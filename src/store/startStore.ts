@@ -1,0 +1,12 @@
+import type { AppServices } from "@/services/services";
+
+import { startPersistence } from "./persistence/startPersistence";
+import type { AppStore, AppThunk } from "./types";
+
+/** Each connects a slice to its services for as long as the app runs. */
+const WATCHERS: AppThunk[] = [];
+
+export async function startStore(store: AppStore, services: AppServices): Promise<void> {
+  await startPersistence(store, services);
+  WATCHERS.forEach((watcher) => store.dispatch(watcher));
+}
