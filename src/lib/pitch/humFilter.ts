@@ -1,8 +1,9 @@
-import type { SpectralPeak } from "./peaks";
+import { estimateDeviationHz, type SpectralPeak } from "./peaks";
 
 export const MAINS_FREQUENCIES_HZ = [50, 60];
-/** The frequency error of a weak peak, in multiples of `resolutionHz`. */
-const HUM_TOLERANCE = 0.3;
+/** A peak matches a harmonic within the relative drift of the grid plus its own error. */
+const MAINS_DRIFT = 0.003;
+const DEVIATION_COUNT = 1.5;
 /** Hum is recognized by its low harmonics; a note's upper partials match high ones by chance. */
 const MAXIMUM_EVIDENCE_HARMONIC = 10;
 /** A transformer can hum on harmonic 1 or 2 alone. A single higher harmonic is a note. */
@@ -29,7 +30,9 @@ interface HumProfile {
 function findHarmonic(peak: SpectralPeak, mainsHz: number, resolutionHz: number): number | null {
   const harmonic = Math.round(peak.frequencyHz / mainsHz);
   const errorHz = Math.abs(peak.frequencyHz - harmonic * mainsHz);
-  return errorHz <= HUM_TOLERANCE * resolutionHz ? harmonic : null;
+  const toleranceHz =
+    MAINS_DRIFT * peak.frequencyHz + DEVIATION_COUNT * estimateDeviationHz(peak.snr, resolutionHz);
+  return errorHz <= toleranceHz ? harmonic : null;
 }
 
 function isHumSeries(harmonics: number[]): boolean {

@@ -19,9 +19,11 @@ interface SelectionRule {
 /** The window is short during an attack, so an early choice must be easy to correct. */
 const ATTACK_RULE: SelectionRule = { minimumScore: 0.5, scoreRatio: 1.03, frameCount: 2 };
 const DECISIVE_RULE: SelectionRule = { ...ATTACK_RULE, frameCount: 1 };
+/** A repeated pluck can excite mainly even partials, which a short window takes for the octave. */
+const ONSET_OVERTONE_RULE: SelectionRule = { ...ATTACK_RULE, frameCount: 4 };
 const SUSTAIN_RULE: SelectionRule = { minimumScore: 0.6, scoreRatio: 1.15, frameCount: 4 };
 /** A note whose odd partials have decayed resembles its own octave. */
-const OVERTONE_RULE: SelectionRule = { minimumScore: 0.6, scoreRatio: 1.6, frameCount: 8 };
+const SUSTAIN_OVERTONE_RULE: SelectionRule = { minimumScore: 0.6, scoreRatio: 1.6, frameCount: 8 };
 
 export interface SelectionFrame {
   candidate: HarmonicMatch | null;
@@ -41,14 +43,17 @@ function isSameNote(firstHz: number, secondHz: number): boolean {
 }
 
 function isOvertone(frequencyHz: number, fundamentalHz: number): boolean {
-  return isSameNote(frequencyHz, Math.round(frequencyHz / fundamentalHz) * fundamentalHz);
+  const multiple = Math.round(frequencyHz / fundamentalHz);
+  return multiple > 1 && isSameNote(frequencyHz, multiple * fundamentalHz);
 }
 
 function selectRule(candidate: HarmonicMatch, { current, phase }: SelectionFrame): SelectionRule {
-  if (phase === "onset" && candidate.score >= DECISIVE_SCORE) return DECISIVE_RULE;
-  if (phase !== "sustain") return ATTACK_RULE;
-  if (current && isOvertone(candidate.fundamentalHz, current.fundamentalHz)) return OVERTONE_RULE;
-  return SUSTAIN_RULE;
+  if (phase === "attack") return ATTACK_RULE;
+  if (current && isOvertone(candidate.fundamentalHz, current.fundamentalHz)) {
+    return phase === "onset" ? ONSET_OVERTONE_RULE : SUSTAIN_OVERTONE_RULE;
+  }
+  if (phase === "sustain") return SUSTAIN_RULE;
+  return candidate.score >= DECISIVE_SCORE ? DECISIVE_RULE : ATTACK_RULE;
 }
 
 function isEligible(candidate: HarmonicMatch, frame: SelectionFrame, rule: SelectionRule): boolean {

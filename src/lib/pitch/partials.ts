@@ -1,13 +1,11 @@
 import { calculateCents } from "@/lib/music/cents";
 
-import type { SpectralPeak } from "./peaks";
+import { estimateDeviationHz, type SpectralPeak } from "./peaks";
 
 /** Higher partials decay quickly and depart from the stiff-string model. */
 export const MAXIMUM_PARTIAL_NUMBER = 8;
 /** A peak further than this from a multiple of the fundamental belongs to another sound. */
 const SEARCH_RANGE_CENTS = 55;
-/** The standard deviation of a peak's frequency at an SNR of 1, in multiples of `resolutionHz`. */
-const UNIT_SNR_DEVIATION = 0.7;
 
 export interface PartialMeasurement {
   partialNumber: number;
@@ -33,7 +31,7 @@ export function measurePartials(
       continue;
     if (snr <= (partialByNumber.get(partialNumber)?.snr ?? 0)) continue;
 
-    const deviationHz = (UNIT_SNR_DEVIATION * resolutionHz) / Math.sqrt(snr);
+    const deviationHz = estimateDeviationHz(snr, resolutionHz);
     const variance = calculateCents(frequencyHz + deviationHz, frequencyHz) ** 2;
     partialByNumber.set(partialNumber, { partialNumber, impliedFundamentalHz, variance, snr });
   }

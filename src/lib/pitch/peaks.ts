@@ -11,12 +11,19 @@ export const MINIMUM_PEAK_SNR = 5;
 const MINIMUM_RELATIVE_POWER = 1e-6;
 /** A Hann main lobe raised to this exponent is almost a parabola, so its vertex is unbiased. */
 const INTERPOLATION_EXPONENT = 0.1135;
+/** The standard deviation of a peak's frequency at an SNR of 1, in multiples of `resolutionHz`. */
+const UNIT_SNR_DEVIATION = 0.7;
 
 export interface SpectralPeak {
   frequencyHz: number;
   power: number;
   /** `power` over the local noise power, as a ratio. */
   snr: number;
+}
+
+/** Returns the standard deviation that noise causes in the frequency of a peak. */
+export function estimateDeviationHz(snr: number, resolutionHz: number): number {
+  return (UNIT_SNR_DEVIATION * resolutionHz) / Math.sqrt(snr);
 }
 
 /** Returns the fractional bin of the local maximum at `bin`. */

@@ -25,6 +25,15 @@ it("selects the current pitch again after an onset", () => {
   expect(countFramesUntilSelection({ candidate: match, current: match, phase: "onset" })).toBe(1);
 });
 
+it("needs four frames for the current note's octave after an onset", () => {
+  const frame = {
+    candidate: createMatch(220, 0.9),
+    current: createMatch(110, 0.8),
+    phase: "onset",
+  };
+  expect(countFramesUntilSelection(frame)).toBe(4);
+});
+
 it("needs four frames without an attack", () => {
   expect(countFramesUntilSelection({ candidate: createMatch(110, 0.9) })).toBe(4);
 });

@@ -143,6 +143,14 @@ describe("a steady tone that sounds from the first sample", () => {
     expect(measureMaximumErrorCents(frames, frequencyHz, 0.3)).toBeLessThan(0.1);
   });
 
+  it.each([49, 349.23, 659.26])(
+    "is read at -60 dBFS at %d Hz, beside a mains harmonic",
+    (frequencyHz) => {
+      const frames = trackSignal(createTone(frequencyHz, { amplitude: 0.001 }), 1.5);
+      expect(measureMaximumErrorCents(frames, frequencyHz, 0.3)).toBeLessThan(0.1);
+    },
+  );
+
   it("is read for three minutes", () => {
     const detector = createPitchDetector(8000);
     const oneSecond = renderSignal(createTone(440), 1, 8000);
