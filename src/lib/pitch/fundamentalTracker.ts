@@ -23,9 +23,11 @@ const INLIER_DEVIATION_COUNT = 2.5;
 /** Partials with a lower total SNR could be noise, so they count only near the current pitch. */
 const PITCH_CHANGE_SNR = 30;
 /** In cents² per frame: the expected pitch drift. Noisier measurements are smoothed. */
-const DRIFT_VARIANCE = 0.1;
-/** The fraction of a squared pitch change that is added to the drift, to follow a turning peg. */
-const INNOVATION_FACTOR = 0.04;
+const DRIFT_VARIANCE = 0.02;
+/** The trend is a moving average of the prediction error, which persists while a peg turns. */
+const TREND_SMOOTHING_FACTOR = 0.1;
+/** This multiple of the squared trend is added to the drift, so that smoothing adds little lag. */
+const TREND_DRIFT_FACTOR = 2;
 
 export interface FundamentalTracker {
   getFrequencyHz(): number;
@@ -67,6 +69,7 @@ export function createFundamentalTracker(initialHz: number): FundamentalTracker 
   let fit = TYPICAL_STRING_FIT;
   let pitchCents = 0;
   let pitchVariance = Infinity;
+  let trendCents = 0;
 
   function getFrequencyHz(): number {
     return shiftByCents(initialHz, pitchCents + fit.fundamentalCents);
@@ -101,7 +104,8 @@ export function createFundamentalTracker(initialHz: number): FundamentalTracker 
   /** One step of a scalar Kalman filter. */
   function updatePitch(measuredCents: number, weight: number): void {
     const innovationCents = measuredCents - pitchCents;
-    const driftVariance = DRIFT_VARIANCE + INNOVATION_FACTOR * innovationCents ** 2;
+    trendCents += TREND_SMOOTHING_FACTOR * (innovationCents - trendCents);
+    const driftVariance = DRIFT_VARIANCE + TREND_DRIFT_FACTOR * trendCents ** 2;
     pitchVariance = 1 / (1 / (pitchVariance + driftVariance) + weight);
     pitchCents += pitchVariance * weight * innovationCents;
   }
