@@ -18,18 +18,18 @@ export function selectTarget(
   { targets, lockedStringIndex }: TargetSelection,
   previousTarget?: Target,
 ): Target {
-  if (lockedStringIndex !== null) return targets.strings[lockedStringIndex];
+  const lockedTarget = targets.strings.find((target) => target.stringIndex === lockedStringIndex);
+  if (lockedTarget) return lockedTarget;
 
   function getDistanceCents(target: Target): number {
-    return Math.abs(calculateCents(frequencyHz, target.frequencyHz));
+    const hysteresisCents = target === previousTarget ? HYSTERESIS_CENTS : 0;
+    return Math.abs(calculateCents(frequencyHz, target.frequencyHz)) - hysteresisCents;
   }
 
   const nearStrings = targets.strings.filter(
     (target) => getDistanceCents(target) <= MAX_STRING_DISTANCE_CENTS,
   );
   const candidates = nearStrings.length > 0 ? nearStrings : targets.scale;
-  const distancesCents = candidates.map(
-    (target) => getDistanceCents(target) - (target === previousTarget ? HYSTERESIS_CENTS : 0),
-  );
+  const distancesCents = candidates.map(getDistanceCents);
   return candidates[distancesCents.indexOf(Math.min(...distancesCents))];
 }

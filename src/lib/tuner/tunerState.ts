@@ -16,7 +16,7 @@ const CONFIRMATION_MS = 400;
 /** A pluck starts a few cents sharp, so only a larger and lasting offset revokes a confirmation. */
 const REVOCATION = { toleranceRatio: 2, durationMs: 600 };
 
-/** This raises a string's tension by a third. Only a locked string can read so far off. */
+/** This raises a string's tension by a third. */
 const TOO_TIGHT_CENTS = 250;
 
 /** Which way the player must turn the peg. */
@@ -27,6 +27,7 @@ export interface TunerReading {
   frequencyHz: number;
   cents: number;
   direction: TuningDirection;
+  isTargetLocked: boolean;
 }
 
 export interface TunerState {
@@ -38,6 +39,8 @@ export interface TunerState {
   silentMs: number;
   inToleranceMs: number;
   outOfToleranceMs: number;
+  /** Time for which the offset has exceeded the tolerance by `REVOCATION.toleranceRatio`. */
+  largeOffsetMs: number;
 }
 
 export interface TunerOptions extends TargetSelection {
@@ -57,6 +60,7 @@ export const INITIAL_TUNER_STATE: TunerState = {
   silentMs: Infinity,
   inToleranceMs: 0,
   outOfToleranceMs: 0,
+  largeOffsetMs: 0,
 };
 
 export function getTuningDirection(cents: number, toleranceCents: number): TuningDirection {
@@ -65,7 +69,7 @@ export function getTuningDirection(cents: number, toleranceCents: number): Tunin
 }
 
 export function isStringTooTight(reading: TunerReading): boolean {
-  return reading.target.stringIndex !== null && reading.cents > TOO_TIGHT_CENTS;
+  return reading.isTargetLocked && reading.cents > TOO_TIGHT_CENTS;
 }
 
 export function clearReading(state: TunerState): TunerState {
@@ -84,15 +88,17 @@ export function advanceTunerState(
   const cents = calculateCents(frequencyHz, target.frequencyHz);
   const direction = getTuningDirection(cents, options.toleranceCents);
   const targetState = target === state.reading?.target ? state : clearReading(state);
-  const nextState = applyReading(
-    targetState,
-    { target, frequencyHz, cents, direction },
-    durationMs,
-  );
+  const isTargetLocked =
+    target.stringIndex !== null && target.stringIndex === options.lockedStringIndex;
+  const reading = { target, frequencyHz, cents, direction, isTargetLocked };
+  const isOffsetLarge = Math.abs(cents) > REVOCATION.toleranceRatio * options.toleranceCents;
+  const nextState = {
+    ...applyReading(targetState, reading, durationMs),
+    largeOffsetMs: isOffsetLarge ? targetState.largeOffsetMs + durationMs : 0,
+  };
 
-  const isFarOut = Math.abs(cents) > REVOCATION.toleranceRatio * options.toleranceCents;
   if (nextState.inToleranceMs >= CONFIRMATION_MS) return setConfirmed(nextState, target, true);
-  if (isFarOut && nextState.outOfToleranceMs >= REVOCATION.durationMs)
+  if (nextState.largeOffsetMs >= REVOCATION.durationMs)
     return setConfirmed(nextState, target, false);
   return nextState;
 }
@@ -104,10 +110,12 @@ function applySilence(state: TunerState, durationMs: number): TunerState {
 
 function applyReading(state: TunerState, reading: TunerReading, durationMs: number): TunerState {
   const isInTune = reading.direction === "inTune";
-  const inToleranceMs = isInTune ? state.inToleranceMs + durationMs : 0;
   const outOfToleranceMs = isInTune ? 0 : state.outOfToleranceMs + durationMs;
   const isSpike =
     !isInTune && state.reading?.direction === "inTune" && outOfToleranceMs < SPIKE_HOLD_MS;
+  // A spike costs only its own duration, so a note that is mostly in tune is still confirmed.
+  const retainedMs = isSpike ? Math.max(0, state.inToleranceMs - durationMs) : 0;
+  const inToleranceMs = isInTune ? state.inToleranceMs + durationMs : retainedMs;
   return {
     ...state,
     reading: isSpike ? state.reading : reading,

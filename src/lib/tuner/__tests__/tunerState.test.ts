@@ -1,7 +1,7 @@
 import { shiftByCents } from "../../music/cents";
 import { parseNote } from "../../music/note";
 import { createTargetSet } from "../targets";
-import { advanceTunerState, INITIAL_TUNER_STATE } from "../tunerState";
+import { advanceTunerState, INITIAL_TUNER_STATE, isStringTooTight } from "../tunerState";
 
 const FRAME_MS = 20;
 const options = {
@@ -19,6 +19,10 @@ function runSegments(...segments) {
       durationMs: FRAME_MS,
     }))
     .reduce((state, frame) => advanceTunerState(state, frame, options), INITIAL_TUNER_STATE);
+}
+
+function repeatSegments(count, ...segments) {
+  return Array.from({ length: count }, () => segments).flat();
 }
 
 it.each([
@@ -60,4 +64,36 @@ it("holds the reading through a 100 ms dropout", () => {
 
 it("clears the reading after 300 ms of silence", () => {
   expect(runSegments([5, 100], [null, 300]).reading).toBeNull();
+});
+
+it("marks a string whose reading spikes every 200 ms", () => {
+  const segments = repeatSegments(3, [1, 180], [2.5, 20]);
+
+  expect(runSegments(...segments).tunedStringIndexes).toEqual([0]);
+});
+
+it("does not mark a string that is mostly outside the tolerance", () => {
+  const segments = repeatSegments(30, [1.9, 20], [3, 100]);
+
+  expect(runSegments(...segments).tunedStringIndexes).toEqual([]);
+});
+
+it("keeps the mark through one large spike during a small offset", () => {
+  expect(runSegments([0, 400], [3, 600], [7, 20]).tunedStringIndexes).toEqual([0]);
+});
+
+it("keeps the string when its pitch crosses the 250 cent limit by 1 cent", () => {
+  expect(runSegments([249, 20], [251, 20]).reading.target.stringIndex).toBe(0);
+});
+
+it("does not report an unlocked string as too tight", () => {
+  expect(isStringTooTight(runSegments([249, 20], [251, 20]).reading)).toBe(false);
+});
+
+it("ignores a lockedStringIndex that the tuning does not have", () => {
+  const frame = { frequencyHz: 110, durationMs: FRAME_MS };
+
+  const state = advanceTunerState(INITIAL_TUNER_STATE, frame, { ...options, lockedStringIndex: 5 });
+
+  expect(state.reading.target.stringIndex).toBe(0);
 });
