@@ -1,7 +1,7 @@
 import { AudioManager, AudioRecorder } from "react-native-audio-api";
 
 import type { AudioSession } from "../audioSession/audioSession";
-import type { AudioInputService } from "./AudioInputService";
+import type { AudioInputService, PcmBuffer } from "./AudioInputService";
 
 /** One buffer lasts 21 ms, the pitch detector's hop. */
 const CAPTURE_FORMAT = { sampleRate: 48_000, bufferLength: 1024, channelCount: 1 };
@@ -15,6 +15,19 @@ const PERMISSION_STATUSES = {
 export function createDeviceAudioInputService(audioSession: AudioSession): AudioInputService {
   const recorder = new AudioRecorder();
 
+  async function startRecorder(onBuffer: (buffer: PcmBuffer) => void): Promise<void> {
+    await audioSession.beginCapture();
+    const callbackResult = recorder.onAudioReady(CAPTURE_FORMAT, ({ buffer }) => {
+      onBuffer({ samples: buffer.getChannelData(0), sampleRate: buffer.sampleRate });
+    });
+    if (callbackResult.status === "error")
+      throw new Error(`AudioRecorder.onAudioReady failed: ${callbackResult.message}`);
+
+    const startResult = await recorder.start();
+    if (startResult.status === "error")
+      throw new Error(`AudioRecorder.start failed: ${startResult.message}`);
+  }
+
   async function releaseRecorder(): Promise<void> {
     recorder.clearOnAudioReady();
     await audioSession.endCapture();
@@ -26,21 +39,16 @@ export function createDeviceAudioInputService(audioSession: AudioSession): Audio
       PERMISSION_STATUSES[await AudioManager.requestRecordingPermissions()],
 
     async startCapture(onBuffer) {
-      await audioSession.beginCapture();
-      recorder.onAudioReady(CAPTURE_FORMAT, ({ buffer }) => {
-        onBuffer({ samples: buffer.getChannelData(0), sampleRate: buffer.sampleRate });
-      });
-
-      const result = await recorder.start();
-      if (result.status === "error") {
+      try {
+        await startRecorder(onBuffer);
+      } catch (error) {
         await releaseRecorder();
-        throw new Error(`AudioRecorder.start failed: ${result.message}`);
+        throw error;
       }
 
       return {
         async stop() {
-          await recorder.stop();
-          await releaseRecorder();
+          await recorder.stop().finally(releaseRecorder);
         },
       };
     },

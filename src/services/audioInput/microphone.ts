@@ -1,6 +1,7 @@
 import { createObservable, type Observable, type Unsubscribe } from "@/lib/observable";
 import { calculateMeterLevel } from "@/lib/tuner/meterLevel";
 
+import type { PermissionStatus } from "../permission";
 import type { AudioCapture, AudioInputService, PcmBuffer } from "./AudioInputService";
 
 /** A call or another app can end the stream without an error event. */
@@ -34,6 +35,10 @@ export interface Microphone {
   addListener: (listener: MicrophoneListener) => Unsubscribe;
   requestPermission: () => Promise<void>;
   restartCapture: () => void;
+}
+
+function isCaptureStatus(status: MicrophoneStatus): boolean {
+  return status === "listening" || status === "failed";
 }
 
 export function createMicrophone(
@@ -83,13 +88,18 @@ export function createMicrophone(
     restartCapture();
   }
 
-  async function openCapture(): Promise<void> {
-    const permission = await audioInput.getPermission();
+  function applyPermission(permission: PermissionStatus): void {
     if (permission !== "granted") {
       status.setValue(permission === "denied" || wasRequestDenied ? "denied" : "needsPermission");
-      return;
+    } else if (!isCaptureStatus(status.getValue())) {
+      status.setValue("idle");
     }
-    if (!isCaptureNeeded()) return;
+  }
+
+  async function openCapture(): Promise<void> {
+    const permission = await audioInput.getPermission();
+    applyPermission(permission);
+    if (permission !== "granted" || !isCaptureNeeded()) return;
     capture = await audioInput.startCapture(handleBuffer);
     setRestartTimer(handleBufferTimeout, BUFFER_TIMEOUT_MS);
   }
@@ -106,7 +116,8 @@ export function createMicrophone(
 
   async function reconcileCapture(): Promise<void> {
     if (!isCaptureNeeded()) {
-      if (status.getValue() === "listening") status.setValue("idle");
+      timeoutCount = 0;
+      if (isCaptureStatus(status.getValue())) status.setValue("idle");
       await closeCapture();
     } else if (capture === null) {
       await openCapture();
@@ -118,7 +129,11 @@ export function createMicrophone(
     enqueueOperation(reconcileCapture);
   }
 
-  isInForeground.subscribe(() => enqueueOperation(reconcileCapture));
+  isInForeground.subscribe((isForeground) => {
+    // The player may choose "Ask every time" in the system's settings, which allows a new request.
+    if (!isForeground) wasRequestDenied = false;
+    enqueueOperation(reconcileCapture);
+  });
 
   return {
     status,
@@ -136,7 +151,9 @@ export function createMicrophone(
     requestPermission() {
       status.setValue("requestingPermission");
       enqueueOperation(async () => {
-        wasRequestDenied = (await audioInput.requestPermission()) === "denied";
+        const permission = await audioInput.requestPermission();
+        wasRequestDenied = permission === "denied";
+        applyPermission(permission);
       });
       enqueueOperation(reconcileCapture);
       return operationQueue;

@@ -4,7 +4,7 @@ import { createAudioSession } from "../../audioSession/audioSession";
 import { createDeviceAudioInputService } from "../deviceAudioInputService";
 
 const mockRecorder = {
-  onAudioReady: jest.fn(),
+  onAudioReady: jest.fn().mockReturnValue({ status: "success" }),
   clearOnAudioReady: jest.fn(),
   start: jest.fn(async () => ({ status: "success" })),
   stop: jest.fn(async () => ({ status: "success" })),
@@ -56,6 +56,20 @@ it("deactivates the audio session when capture stops", async () => {
   const capture = await createService().startCapture(jest.fn());
 
   await capture.stop();
+
+  expect(AudioManager.setAudioSessionActivity).toHaveBeenLastCalledWith(false);
+});
+
+it("rejects when the recorder refuses the buffer callback", async () => {
+  mockRecorder.onAudioReady.mockReturnValueOnce({ status: "error", message: "Invalid format" });
+
+  await expect(createService().startCapture(jest.fn())).rejects.toThrow("Invalid format");
+});
+
+it("deactivates the audio session when the recorder's start rejects", async () => {
+  mockRecorder.start.mockRejectedValueOnce(new Error("No input"));
+
+  await expect(createService().startCapture(jest.fn())).rejects.toThrow("No input");
 
   expect(AudioManager.setAudioSessionActivity).toHaveBeenLastCalledWith(false);
 });

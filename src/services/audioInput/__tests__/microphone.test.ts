@@ -79,3 +79,54 @@ it("reports a denial that Android's permission check calls undetermined", async 
 
   expect(microphone.status.getValue()).toBe("denied");
 });
+
+it("keeps a denial when Android's prompt sends the app to the background", async () => {
+  const { audioInput, system, microphone } = createListeningMicrophone();
+  audioInput.permission.status = "undetermined";
+  audioInput.requestPermission = async () => {
+    system.isInForeground.setValue(false);
+    return "denied";
+  };
+
+  await microphone.requestPermission();
+  system.isInForeground.setValue(true);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(microphone.status.getValue()).toBe("denied");
+});
+
+it("offers a new request after the permission is reset in the system's settings", async () => {
+  const { audioInput, system, microphone } = createListeningMicrophone();
+  Object.assign(audioInput.permission, { status: "undetermined", promptAnswer: "denied" });
+  await microphone.requestPermission();
+
+  system.isInForeground.setValue(false);
+  audioInput.permission.status = "undetermined";
+  system.isInForeground.setValue(true);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(microphone.status.getValue()).toBe("needsPermission");
+});
+
+it.each([
+  ["granted", "idle"],
+  ["denied", "denied"],
+])("ends a %s request without a listener as %s", async (promptAnswer, expectedStatus) => {
+  const { audioInput, microphone, removeListener } = createListeningMicrophone();
+  Object.assign(audioInput.permission, { status: "undetermined", promptAnswer });
+  removeListener();
+
+  await microphone.requestPermission();
+
+  expect(microphone.status.getValue()).toBe(expectedStatus);
+});
+
+it("clears a failure when its last listener is removed", async () => {
+  const { microphone, removeListener } = createListeningMicrophone({ isBusy: true });
+  await jest.advanceTimersByTimeAsync(100);
+
+  removeListener();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(microphone.status.getValue()).toBe("idle");
+});
