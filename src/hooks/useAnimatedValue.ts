@@ -9,8 +9,8 @@ export function useAnimatedValue(initialValue: number): Animated.Value {
 }
 
 /** Returns a value that follows `toValue` with a short spring on the native driver. */
-export function useSpringValue(toValue: number): Animated.Value {
-  const animatedValue = useAnimatedValue(toValue);
+export function useSpringValue(toValue: number, initialValue = toValue): Animated.Value {
+  const animatedValue = useAnimatedValue(initialValue);
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {

@@ -10,9 +10,13 @@ import { CONTENT_COLUMN, CORNERS, createStylesHook, DURATION_MS, SPACING } from 
 
 import { Overlay } from "./Overlay";
 import { SheetHeader } from "./SheetHeader";
+import { ToastOutlet } from "./Toast";
 
 /** A downward drag dismisses the sheet past this distance, or this speed in points per second. */
 const DISMISS_THRESHOLD = { distance: 96, velocity: 800 };
+
+const ENTER_EASING = Easing.out(Easing.poly(4));
+const EXIT_EASING = Easing.in(Easing.quad);
 
 export interface SheetProps {
   isOpen: boolean;
@@ -58,7 +62,7 @@ function AnimatedSheet({
   const handleExited = useLatestCallback(onExited);
 
   useEffect(() => {
-    const easing = isOpen ? Easing.out(Easing.poly(4)) : Easing.in(Easing.quad);
+    const easing = isOpen ? ENTER_EASING : EXIT_EASING;
     const animation = Animated.timing(openRatio, {
       toValue: isOpen ? 1 : 0,
       duration,
@@ -70,33 +74,34 @@ function AnimatedSheet({
     });
   }, [isOpen, openRatio, duration, handleExited]);
 
+  function requestClose(): void {
+    if (isOpen) onClose();
+  }
+
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY(SPACING.sm)
     .onUpdate(({ translationY }) => dragOffset.setValue(Math.max(0, translationY)))
-    .onEnd(({ translationY, velocityY }) => {
-      if (translationY > DISMISS_THRESHOLD.distance || velocityY > DISMISS_THRESHOLD.velocity)
-        onClose();
-      // The easing matches the exit animation's, so a dismissed sheet only ever moves down.
-      Animated.timing(dragOffset, {
-        toValue: 0,
-        duration,
-        easing: Easing.in(Easing.quad),
-        useNativeDriver: true,
-      }).start();
+    .onEnd(({ translationY, velocityY }, isCompleted) => {
+      const isDismissal =
+        isCompleted &&
+        (translationY > DISMISS_THRESHOLD.distance || velocityY > DISMISS_THRESHOLD.velocity);
+      if (isDismissal) requestClose();
+      // A dismissal's easing matches the exit animation's, so that the sheet only ever moves down.
+      const easing = isDismissal ? EXIT_EASING : ENTER_EASING;
+      Animated.timing(dragOffset, { toValue: 0, duration, easing, useNativeDriver: true }).start();
     });
 
   const slideOffset = openRatio.interpolate({ inputRange: [0, 1], outputRange: [frameHeight, 0] });
   const transform = [{ translateY: slideOffset }, { translateY: dragOffset }];
 
   return (
-    <Overlay onRequestClose={onClose}>
+    <Overlay onRequestClose={requestClose}>
       <Animated.View style={[styles.backdrop, { opacity: openRatio }]}>
         <Pressable
           accessible={false}
           tabIndex={-1}
-          disabled={!isOpen}
-          onPress={() => onClose()}
+          onPress={requestClose}
           style={StyleSheet.absoluteFill}
         />
       </Animated.View>
@@ -111,12 +116,13 @@ function AnimatedSheet({
         >
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false} style={styles.header}>
-              <SheetHeader title={title} action={headerAction} onClose={onClose} />
+              <SheetHeader title={title} action={headerAction} onClose={requestClose} />
             </View>
           </GestureDetector>
           {children}
         </Animated.View>
       </KeyboardAvoidingView>
+      {isOpen && <ToastOutlet />}
     </Overlay>
   );
 }

@@ -24,5 +24,5 @@ export * from "./Stepper";
 export * from "./Text";
 export * from "./TextField";
 export * from "./Tile";
-export * from "./Toast";
+export { type Toast, ToastProvider, useShowToast } from "./Toast";
 export * from "./Touchable";

@@ -1,0 +1,108 @@
+import type { LucideIcon } from "lucide-react-native";
+import XIcon from "lucide-react-native/icons/x";
+import type { ReactElement } from "react";
+import { Animated, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useSpringValue } from "@/hooks/useAnimatedValue";
+import {
+  CONTENT_COLUMN,
+  CORNERS,
+  createStylesHook,
+  MAX_FONT_SCALE,
+  MIN_TARGET_SIZE,
+  SPACING,
+  usePalette,
+} from "@/themes";
+
+import { Text } from "../Text";
+import { Touchable } from "../Touchable";
+
+export interface Toast {
+  icon: LucideIcon;
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+/** Covers the screen's header, so a tap dismisses it. */
+export function ToastBanner({
+  icon: Icon,
+  message,
+  action,
+  onDismiss,
+}: Toast & { onDismiss: () => void }): ReactElement {
+  const palette = usePalette();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const translateY = useSpringValue(insets.top + SPACING.xs, -MIN_TARGET_SIZE);
+
+  function runAction(): void {
+    onDismiss();
+    action?.onPress();
+  }
+
+  return (
+    <Animated.View style={[styles.layer, { transform: [{ translateY }] }]}>
+      <View style={styles.banner}>
+        <Touchable
+          role="alert"
+          accessibilityLabel={message}
+          onPress={onDismiss}
+          style={styles.content}
+        >
+          <Icon size={18} color={palette.background} />
+          <Text
+            variant="calloutStrong"
+            color="background"
+            maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+            style={styles.message}
+          >
+            {message}
+          </Text>
+          {!action && <XIcon size={16} color={palette.background} />}
+        </Touchable>
+        {action && (
+          <Touchable accessibilityLabel={action.label} onPress={runAction} style={styles.action}>
+            <Text variant="calloutStrong" maxFontSizeMultiplier={MAX_FONT_SCALE.control}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </Animated.View>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  layer: {
+    ...CONTENT_COLUMN,
+    position: "absolute",
+    top: 0,
+    zIndex: 1,
+    paddingHorizontal: SPACING.sm,
+  },
+  banner: {
+    ...CORNERS.xl,
+    flexDirection: "row",
+    alignItems: "center",
+    padding: SPACING.xs,
+    backgroundColor: palette.label,
+  },
+  content: {
+    flex: 1,
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+  },
+  message: { flex: 1 },
+  action: {
+    ...CORNERS.full,
+    minHeight: MIN_TARGET_SIZE,
+    justifyContent: "center",
+    paddingHorizontal: SPACING.lg,
+    backgroundColor: palette.background,
+  },
+}));
