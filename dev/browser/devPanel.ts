@@ -9,6 +9,13 @@ export function mountDevPanel(controls: DevControl[]): void {
     return createRow(control, value);
   });
   document.querySelector("#dev-panel")?.append(...rows);
+  window.addEventListener("focus", stopPanelFocusEvent, { capture: true });
+}
+
+/** The focus trap of an open modal listens on `document`, and would take the focus back. */
+function stopPanelFocusEvent(event: FocusEvent): void {
+  if (event.target instanceof Element && event.target.closest("#dev-panel"))
+    event.stopPropagation();
 }
 
 function createRow(control: DevControl, value: string): HTMLLabelElement {

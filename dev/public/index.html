@@ -21,6 +21,14 @@
         display: none;
       }
 
+      /* As on a phone, an icon does not shrink, and `thumbColor` holds for a switch that is on. */
+      svg {
+        flex-shrink: 0;
+      }
+      div:has(+ input[role="switch"]:checked) {
+        background-color: #fff !important;
+      }
+
       /* A wide window shows the app and its modals in a phone-sized frame, beside the dev panel. */
       @media (min-width: 900px) {
         body {
