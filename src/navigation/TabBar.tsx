@@ -2,18 +2,29 @@ import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
 } from "@react-navigation/bottom-tabs";
+import { LinearGradient } from "expo-linear-gradient";
 import { type ReactElement, use } from "react";
 import { Animated, View } from "react-native";
 
 import { Glass, Text, Touchable } from "@/components/ui";
 import { useSpringValue } from "@/hooks/useAnimatedValue";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
-import { CORNERS, createStylesHook, SPACING, usePalette } from "@/themes";
+import {
+  applyOpacity,
+  CONTENT_COLUMN,
+  CORNERS,
+  createStylesHook,
+  SPACING,
+  usePalette,
+} from "@/themes";
 
 const CAPSULE_HEIGHT = 62;
 
 /** The highlight is wider than its tab, so that it holds the longest label. */
 const HIGHLIGHT_OVERHANG = 4;
+
+/** A narrower tab needs a smaller font to hold "Metronome". */
+const MIN_REGULAR_TAB_WIDTH = 62;
 
 export function TabBar({
   state,
@@ -37,6 +48,11 @@ export function TabBar({
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}
     >
+      <LinearGradient
+        colors={[applyOpacity(palette.background, 0), palette.background]}
+        locations={[0, 0.85]}
+        style={styles.contentFade}
+      />
       <Glass style={styles.capsule}>
         <View role="tablist" onLayout={handleRowLayout} style={styles.row}>
           <Animated.View style={[styles.highlight, highlightLayout]} />
@@ -61,7 +77,7 @@ export function TabBar({
                   color={color}
                   numberOfLines={1}
                   maxFontSizeMultiplier={1}
-                  style={tabWidth < 62 ? styles.narrowLabel : styles.label}
+                  style={tabWidth < MIN_REGULAR_TAB_WIDTH ? styles.narrowLabel : styles.label}
                 >
                   {title}
                 </Text>
@@ -76,16 +92,18 @@ export function TabBar({
 
 const useStyles = createStylesHook((palette) => ({
   container: {
+    ...CONTENT_COLUMN,
     position: "absolute",
     bottom: 0,
-    width: "100%",
-    maxWidth: 520,
-    alignSelf: "center",
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     pointerEvents: "box-none",
   },
+  contentFade: { position: "absolute", inset: 0, pointerEvents: "none" },
   capsule: {
+    width: "100%",
+    maxWidth: 488,
+    alignSelf: "center",
     height: CAPSULE_HEIGHT,
     borderRadius: CAPSULE_HEIGHT / 2,
     paddingVertical: SPACING.xs,

@@ -12,7 +12,7 @@ import {
 } from "@/themes";
 
 import { HStack } from "./layout";
-import { ProBadge } from "./ProBadge";
+import { ProBadge, useProHint } from "./ProBadge";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -40,11 +40,13 @@ export function Chip({
 }: ChipProps): ReactElement {
   const palette = usePalette();
   const styles = useStyles();
+  const proHint = useProHint(hasProBadge);
   const color = isSelected ? "background" : "label";
 
   return (
     <Touchable
       accessibilityLabel={accessibilityLabel}
+      accessibilityHint={proHint}
       aria-selected={isSelected}
       disabled={isDisabled}
       hasHaptic
@@ -60,7 +62,7 @@ export function Chip({
       >
         {label}
       </Text>
-      {hasProBadge && <ProBadge />}
+      {hasProBadge && <ProBadge color={isSelected ? color : "inTune"} />}
       {hasChevron && <ChevronDownIcon size={16} color={palette[color]} />}
     </Touchable>
   );

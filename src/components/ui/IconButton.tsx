@@ -20,12 +20,18 @@ export function IconButton({
   icon: Icon,
   size = MIN_TARGET_SIZE,
   isDisabled,
+  onPress,
   ...touchableProps
 }: IconButtonProps): ReactElement {
   const palette = usePalette();
 
   return (
-    <Touchable disabled={isDisabled} pressedStyle={styles.pressed} {...touchableProps}>
+    <Touchable
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      pressedStyle={styles.pressed}
+      {...touchableProps}
+    >
       <Glass style={[styles.circle, { width: size, height: size, borderRadius: size / 2 }]}>
         <Icon size={20} color={palette.label} />
       </Glass>

@@ -39,11 +39,16 @@ export function ListRow({
   const palette = usePalette();
   const styles = useStyles();
   const swipeableRef = useRef<Swipeable>(null);
+  const isSwipedRef = useRef(false);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const menuActions = [
     ...actions,
     { label: t("common.delete"), icon: TrashIcon, isDestructive: true, onPress: onDelete },
   ];
+
+  function handlePress(): void {
+    if (!isSwipedRef.current) onPress();
+  }
 
   function openMenu(): void {
     void impactAsync();
@@ -74,13 +79,24 @@ export function ListRow({
 
   return (
     <View>
-      <Swipeable ref={swipeableRef} renderRightActions={renderDeleteButton} overshootRight={false}>
+      <Swipeable
+        ref={swipeableRef}
+        renderRightActions={renderDeleteButton}
+        overshootRight={false}
+        onSwipeableOpenStartDrag={() => {
+          isSwipedRef.current = true;
+        }}
+        onSwipeableClose={() => {
+          isSwipedRef.current = false;
+        }}
+        containerStyle={CORNERS.lg}
+      >
         <View style={styles.row}>
           <Touchable
             accessibilityLabel={`${title}, ${subtitle}`}
             accessibilityActions={menuActions.map(({ label }) => ({ name: label, label }))}
             onAccessibilityAction={runAccessibilityAction}
-            onPress={() => onPress()}
+            onPress={handlePress}
             onLongPress={openMenu}
             style={styles.content}
           >
@@ -94,7 +110,7 @@ export function ListRow({
               </Text>
             </VStack>
           </Touchable>
-          {trailing}
+          {trailing && <View style={styles.trailing}>{trailing}</View>}
         </View>
       </Swipeable>
       <ActionSheet
@@ -118,6 +134,7 @@ const useStyles = createStylesHook((palette) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  trailing: { flexDirection: "row", alignItems: "center", paddingRight: SPACING.md },
   deleteButton: {
     ...CORNERS.lg,
     width: 72,

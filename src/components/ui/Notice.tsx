@@ -1,12 +1,15 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { type ColorName, SPACING, usePalette } from "@/themes";
 
 import { Card } from "./Card";
-import { VStack } from "./layout";
+import { HStack, VStack } from "./layout";
 import { Text } from "./Text";
+
+/** With less width for the icon and text at the default text size, `trailing` moves below them. */
+const MIN_CONTENT_WIDTH = 190;
 
 interface NoticeProps {
   icon: LucideIcon;
@@ -25,23 +28,33 @@ export function Notice({
   trailing,
 }: NoticeProps): ReactElement {
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
 
   return (
     <Card style={styles.notice}>
-      <Icon size={20} color={palette[iconColor]} />
-      <VStack accessible aria-live="polite" gap="xxs" isFlexible>
-        <Text variant="calloutStrong">{title}</Text>
-        {message !== undefined && (
-          <Text variant="callout" color="secondaryLabel">
-            {message}
-          </Text>
-        )}
-      </VStack>
+      <HStack gap="md" style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}>
+        <Icon size={20} color={palette[iconColor]} />
+        <VStack accessible aria-live="polite" gap="xxs" isFlexible>
+          <Text variant="calloutStrong">{title}</Text>
+          {message !== undefined && (
+            <Text variant="callout" color="secondaryLabel">
+              {message}
+            </Text>
+          )}
+        </VStack>
+      </HStack>
       {trailing}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: "row", alignItems: "center", paddingVertical: SPACING.md },
+  content: { flexGrow: 1, flexShrink: 1 },
+  notice: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    alignItems: "center",
+    paddingVertical: SPACING.md,
+  },
 });

@@ -1,20 +1,27 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { CORNERS, createStylesHook, MAX_FONT_SCALE } from "@/themes";
+import { type ColorName, CORNERS, MAX_FONT_SCALE, usePalette } from "@/themes";
 
 import { Text } from "./Text";
 
-export function ProBadge(): ReactElement {
+/** Returns the accessibility hint of a control that shows a `ProBadge`, which its label hides. */
+export function useProHint(hasProBadge: boolean | undefined): string | undefined {
   const { t } = useTranslation();
-  const styles = useStyles();
+  return hasProBadge ? t("common.pro") : undefined;
+}
+
+export function ProBadge({ color = "inTune" }: { color?: ColorName }): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
 
   return (
-    <View style={styles.badge}>
+    <View style={[styles.badge, { borderColor: palette[color] }]}>
       <Text
         variant="sectionLabel"
-        color="inTune"
+        color={color}
+        style={styles.label}
         maxFontSizeMultiplier={MAX_FONT_SCALE.fixedControl}
       >
         {t("common.pro").toUpperCase()}
@@ -23,12 +30,12 @@ export function ProBadge(): ReactElement {
   );
 }
 
-const useStyles = createStylesHook((palette) => ({
+const styles = StyleSheet.create({
   badge: {
     ...CORNERS.full,
-    paddingHorizontal: 6,
+    paddingHorizontal: 5,
     paddingVertical: 1,
     borderWidth: 1,
-    borderColor: palette.inTune,
   },
-}));
+  label: { fontSize: 10, letterSpacing: 0.4 },
+});

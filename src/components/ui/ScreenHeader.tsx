@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { MAX_FONT_SCALE, MIN_TARGET_SIZE, SPACING } from "@/themes";
 
 import { HStack } from "./layout";
@@ -33,9 +34,13 @@ interface ScreenHeaderProps extends LargeTitleHeaderProps {
 }
 
 export function ScreenHeader({ title, leading, trailing }: ScreenHeaderProps): ReactElement {
+  const [trailingSize, handleTrailingLayout] = useLayoutSize();
+  const excessTrailingWidth = Math.max(0, trailingSize.width - MIN_TARGET_SIZE);
+
   return (
-    <HStack style={styles.header}>
+    <View style={styles.header}>
       <HStack style={styles.side}>{leading}</HStack>
+      <View style={[styles.spacer, { maxWidth: excessTrailingWidth }]} />
       <Text
         role="heading"
         variant="headline"
@@ -46,17 +51,24 @@ export function ScreenHeader({ title, leading, trailing }: ScreenHeaderProps): R
       >
         {title}
       </Text>
-      <HStack justify="flex-end" style={styles.side}>
+      <HStack justify="flex-end" onLayout={handleTrailingLayout} style={styles.side}>
         {trailing}
       </HStack>
-    </HStack>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: MIN_TARGET_SIZE + 2 * SPACING.sm, paddingVertical: SPACING.sm },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: MIN_TARGET_SIZE + 2 * SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
   largeTitle: { flexShrink: 0 },
   actions: { flexShrink: 1 },
   side: { minWidth: MIN_TARGET_SIZE },
-  title: { flex: 1 },
+  // Takes free width before the title does, which centres a short title beside a wide `trailing`.
+  spacer: { flexGrow: 100 },
+  title: { flexGrow: 1, marginHorizontal: SPACING.sm },
 });

@@ -11,7 +11,8 @@ type RequiredPropName =
   | "maximumValue"
   | "onValueChange";
 
-type Props = Required<Pick<SliderProps, RequiredPropName>> & Pick<SliderProps, "step">;
+type Props = Required<Pick<SliderProps, RequiredPropName>> &
+  Pick<SliderProps, "step" | "onSlidingComplete">;
 
 export function Slider(props: Props): ReactElement {
   const palette = usePalette();
@@ -29,5 +30,6 @@ export function Slider(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  slider: { flexGrow: 1, height: MIN_TARGET_SIZE },
+  // A native slider has no intrinsic width in a row, and `flexGrow` must not stretch it in a column.
+  slider: { flexGrow: 1, minWidth: 150, height: MIN_TARGET_SIZE, maxHeight: MIN_TARGET_SIZE },
 });

@@ -1,5 +1,9 @@
-import { type ReactElement, useState } from "react";
-import { TextInput as NativeTextInput, type TextInputProps, View } from "react-native";
+import { type ReactElement, type Ref, useState } from "react";
+import {
+  TextInput as NativeTextInput,
+  type TextInputProps as NativeTextInputProps,
+  View,
+} from "react-native";
 
 import {
   CORNERS,
@@ -14,6 +18,10 @@ import {
 import { VStack } from "./layout";
 import { Text } from "./Text";
 
+interface TextInputProps extends NativeTextInputProps {
+  ref?: Ref<NativeTextInput>;
+}
+
 /** The bare themed input inside `TextField` and `SearchField`. */
 export function TextInput({ style, ...inputProps }: TextInputProps): ReactElement {
   const palette = usePalette();
@@ -23,6 +31,8 @@ export function TextInput({ style, ...inputProps }: TextInputProps): ReactElemen
     <NativeTextInput
       keyboardAppearance={palette.colorScheme}
       placeholderTextColor={palette.secondaryLabel}
+      // An iOS number pad has no return key, and gets a Done button only with `returnKeyType`.
+      returnKeyType={inputProps.multiline ? undefined : "done"}
       cursorColor={palette.inTune}
       maxFontSizeMultiplier={MAX_FONT_SCALE.control}
       style={[styles.input, inputProps.multiline && styles.multilineInput, style]}
@@ -31,7 +41,7 @@ export function TextInput({ style, ...inputProps }: TextInputProps): ReactElemen
   );
 }
 
-interface TextFieldProps extends Omit<TextInputProps, "onFocus" | "onBlur"> {
+interface TextFieldProps extends TextInputProps {
   label: string;
   unit?: string;
   hint?: string;
@@ -44,6 +54,8 @@ export function TextField({
   unit,
   hint,
   error,
+  onFocus,
+  onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
@@ -60,8 +72,14 @@ export function TextField({
         <TextInput
           accessibilityLabel={label}
           accessibilityHint={message}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
           {...inputProps}
         />
         {unit !== undefined && (

@@ -1,6 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { PropsWithChildren, ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { type ColorName, createStylesHook, MAX_FONT_SCALE, SPACING } from "@/themes";
@@ -8,7 +7,7 @@ import { type ColorName, createStylesHook, MAX_FONT_SCALE, SPACING } from "@/the
 import { createCardSurface } from "./Card";
 import { IconWell } from "./IconWell";
 import { HStack, VStack } from "./layout";
-import { ProBadge } from "./ProBadge";
+import { ProBadge, useProHint } from "./ProBadge";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -29,13 +28,13 @@ export function Tile({
   hasProBadge,
   onPress,
 }: TileProps): ReactElement {
-  const { t } = useTranslation();
+  const proHint = useProHint(hasProBadge);
   const styles = useStyles();
 
   return (
     <Touchable
       accessibilityLabel={`${title}, ${status}`}
-      accessibilityHint={hasProBadge ? t("common.pro") : undefined}
+      accessibilityHint={proHint}
       hasHaptic
       onPress={() => onPress()}
       style={styles.tile}
@@ -83,5 +82,5 @@ const useStyles = createStylesHook((palette) => ({
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.md + 1,
   },
-  badge: { position: "absolute", top: SPACING.sm, right: SPACING.sm },
+  badge: { position: "absolute", top: SPACING.sm, right: 6 },
 }));

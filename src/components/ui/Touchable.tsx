@@ -39,7 +39,7 @@ export function Touchable({
       style={({ pressed }) => [
         style,
         pressed && pressedStyle,
-        pressableProps.disabled && styles.disabled,
+        pressableProps.disabled && !pressableProps["aria-busy"] && styles.disabled,
       ]}
       {...pressableProps}
     />

@@ -7,8 +7,8 @@ import { Switch, View } from "react-native";
 import { type ColorName, createStylesHook, SPACING, usePalette } from "@/themes";
 
 import { createCardSurface } from "./Card";
-import { VStack } from "./layout";
-import { ProBadge } from "./ProBadge";
+import { HStack, VStack } from "./layout";
+import { ProBadge, useProHint } from "./ProBadge";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -31,13 +31,15 @@ interface RowLabelProps {
   hasProBadge?: boolean;
 }
 
+/** `children` is the row's value, which moves below the title when both do not fit on a line. */
 function RowLabel({
   title,
   subtitle,
   icon: Icon,
   color = "label",
   hasProBadge,
-}: RowLabelProps): ReactElement {
+  children,
+}: PropsWithChildren<RowLabelProps>): ReactElement {
   const palette = usePalette();
   const styles = useStyles();
 
@@ -45,7 +47,10 @@ function RowLabel({
     <>
       {Icon && <Icon size={20} color={palette[color]} />}
       <VStack gap="xxs" style={styles.label}>
-        <Text color={color}>{title}</Text>
+        <HStack justify="space-between" isWrapping style={styles.titleLine}>
+          <Text color={color}>{title}</Text>
+          {children}
+        </HStack>
         {subtitle !== undefined && (
           <Text variant="callout" color="secondaryLabel">
             {subtitle}
@@ -72,10 +77,11 @@ export function ValueRow({ title, value, valueColor }: ValueRowProps): ReactElem
 
   return (
     <View accessible style={styles.row}>
-      <RowLabel title={title} color="secondaryLabel" />
-      <Text variant="bodyStrong" color={valueColor} isTabular style={styles.value}>
-        {value}
-      </Text>
+      <RowLabel title={title} color="secondaryLabel">
+        <Text variant="bodyStrong" color={valueColor} isTabular>
+          {value}
+        </Text>
+      </RowLabel>
     </View>
   );
 }
@@ -93,21 +99,20 @@ export function ActionRow({
   hasChevron,
   ...labelProps
 }: ActionRowProps): ReactElement {
+  const proHint = useProHint(labelProps.hasProBadge);
   const palette = usePalette();
   const styles = useStyles();
 
   return (
     <Touchable
       accessibilityLabel={joinLabels(labelProps.title, labelProps.subtitle, value)}
+      accessibilityHint={proHint}
       onPress={() => onPress()}
       style={styles.row}
     >
-      <RowLabel {...labelProps} />
-      {value !== undefined && (
-        <Text color="secondaryLabel" style={styles.value}>
-          {value}
-        </Text>
-      )}
+      <RowLabel {...labelProps}>
+        {value !== undefined && <Text color="secondaryLabel">{value}</Text>}
+      </RowLabel>
       {hasChevron && <ChevronRightIcon size={18} color={palette.secondaryLabel} />}
     </Touchable>
   );
@@ -119,6 +124,7 @@ interface OptionRowProps extends RowLabelProps {
 }
 
 export function OptionRow({ isSelected, onPress, ...labelProps }: OptionRowProps): ReactElement {
+  const proHint = useProHint(labelProps.hasProBadge);
   const palette = usePalette();
   const styles = useStyles();
 
@@ -126,6 +132,7 @@ export function OptionRow({ isSelected, onPress, ...labelProps }: OptionRowProps
     <Touchable
       role="radio"
       accessibilityLabel={joinLabels(labelProps.title, labelProps.subtitle)}
+      accessibilityHint={proHint}
       aria-checked={isSelected}
       hasHaptic
       onPress={() => onPress()}
@@ -144,6 +151,7 @@ interface SwitchRowProps extends RowLabelProps {
 
 /** The whole row is the control, because a system switch alone is under 44 points high. */
 export function SwitchRow({ isOn, onChange, ...labelProps }: SwitchRowProps): ReactElement {
+  const proHint = useProHint(labelProps.hasProBadge);
   const palette = usePalette();
   const styles = useStyles();
 
@@ -151,7 +159,7 @@ export function SwitchRow({ isOn, onChange, ...labelProps }: SwitchRowProps): Re
     <Touchable
       role="switch"
       accessibilityLabel={labelProps.title}
-      accessibilityHint={labelProps.subtitle}
+      accessibilityHint={joinLabels(labelProps.subtitle, proHint)}
       aria-checked={isOn}
       hasHaptic
       onPress={() => onChange(!isOn)}
@@ -179,7 +187,9 @@ export function ControlRow({ children, ...labelProps }: ControlRowProps): ReactE
 
   return (
     <View style={[styles.row, styles.wrappingRow]}>
-      <RowLabel {...labelProps} />
+      <HStack gap="md" style={styles.label}>
+        <RowLabel {...labelProps} />
+      </HStack>
       {children}
     </View>
   );
@@ -197,8 +207,8 @@ const useStyles = createStylesHook((palette) => ({
     borderTopWidth: 1,
     borderTopColor: palette.separator,
   },
-  wrappingRow: { flexWrap: "wrap", rowGap: SPACING.sm },
+  wrappingRow: { flexWrap: "wrap", justifyContent: "flex-end", rowGap: SPACING.sm },
   label: { flexGrow: 1, flexShrink: 1 },
-  value: { flexShrink: 0, maxWidth: "55%", textAlign: "right" },
+  titleLine: { rowGap: SPACING.xxs },
   switch: { pointerEvents: "none" },
 }));

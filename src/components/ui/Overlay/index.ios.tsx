@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useLayoutEffect } from "react";
+import { Keyboard } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { FullWindowOverlay } from "react-native-screens";
 
@@ -6,6 +7,9 @@ import type { OverlayProps } from "./types";
 
 /** Covers the whole window. UIKit would drop a `Modal` that opens while a sibling is closing. */
 export function Overlay({ children, onRequestClose }: OverlayProps): ReactElement {
+  // A field below the overlay would keep its focus, and its keyboard would cover `children`.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
   return (
     <FullWindowOverlay>
       <GestureHandlerRootView onAccessibilityEscape={onRequestClose}>

@@ -6,11 +6,12 @@ import { renderComponent } from "@test/renderComponent";
 import { ListRow } from "..";
 
 function renderRow() {
+  const onPress = jest.fn();
   const onDelete = jest.fn();
   renderComponent(
-    <ListRow title="Friday set" subtitle="12 songs" onPress={jest.fn()} onDelete={onDelete} />,
+    <ListRow title="Friday set" subtitle="12 songs" onPress={onPress} onDelete={onDelete} />,
   );
-  return { onDelete, row: screen.getByRole("button", { name: "Friday set, 12 songs" }) };
+  return { onPress, onDelete, row: screen.getByRole("button", { name: "Friday set, 12 songs" }) };
 }
 
 it("offers Delete on a long press", async () => {
@@ -28,4 +29,13 @@ it("offers Delete as an accessibility action", () => {
   fireEvent(row, "accessibilityAction", { nativeEvent: { actionName: "Delete" } });
 
   expect(onDelete).toHaveBeenCalledTimes(1);
+});
+
+it("ignores the press that ends a swipe", () => {
+  const { onPress, row } = renderRow();
+
+  fireEvent(row, "swipeableOpenStartDrag");
+  fireEvent.press(row);
+
+  expect(onPress).not.toHaveBeenCalled();
 });
