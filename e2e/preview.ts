@@ -3,10 +3,10 @@ import { type Page, test as baseTest, expect } from "@playwright/test";
 /** Drives the browser preview through the dev panel's controls. */
 function createPreview(page: Page, defaultControls: Record<string, string>) {
   return {
-    /** Opens the deep link `path` with `controls` as URL parameters. The room is silent by default. */
+    /** Opens the deep link `path` with `controls` as URL parameters. Sound and tours default to off. */
     async open(path = "/", controls: Record<string, string> = {}) {
       await page.goto(
-        `${path}?${new URLSearchParams({ sound: "silence", ...defaultControls, ...controls })}`,
+        `${path}?${new URLSearchParams({ sound: "silence", tours: "off", ...defaultControls, ...controls })}`,
       );
       await page.locator("#root").getByRole("heading").first().waitFor();
     },

@@ -1,4 +1,5 @@
 import "react-native-gesture-handler/jestSetup";
+import { View } from "react-native";
 
 // Libraries that components use directly. Everything behind a service has a stand-in in dev/.
 jest.mock("expo-haptics", () => ({
@@ -10,7 +11,8 @@ jest.mock("expo-haptics", () => ({
 jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
 jest.mock("expo-localization", () => {
   const locales = [{ languageCode: "en", languageTag: "en-GB", measurementSystem: "metric" }];
-  return { getLocales: () => locales, useLocales: () => locales };
+  const calendars = [{ uses24hourClock: true }];
+  return { getLocales: () => locales, useLocales: () => locales, useCalendars: () => calendars };
 });
 jest.mock(
   "react-native-safe-area-context",
@@ -21,6 +23,11 @@ jest.mock(
 jest.mock("@react-native-segmented-control/segmented-control", () =>
   jest.requireActual("@react-native-segmented-control/segmented-control/js/SegmentedControl.js"),
 );
+
+// Jest has no layout, and the preset's mock never calls back.
+jest
+  .mocked(View.prototype.measureInWindow)
+  .mockImplementation((onMeasured) => onMeasured(0, 0, 390, 844));
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());

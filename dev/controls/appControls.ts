@@ -26,5 +26,23 @@ export function createAppControls({ services, store }: DevContext): DevControl[]
         if (theme !== "unchanged") store.dispatch(updateSettings({ theme }));
       },
     }),
+    createChoiceControl({
+      name: "tours",
+      label: "Tours",
+      options: ["unchanged", "off", "replay"],
+      applyValue(value) {
+        if (value === "off") store.dispatch(updateSettings({ areToursEnabled: false }));
+        if (value === "replay")
+          store.dispatch(updateSettings({ areToursEnabled: true, toursSeen: {} }));
+      },
+    }),
+    createChoiceControl({
+      name: "renderError",
+      label: "Error in Settings and About",
+      options: ["off", "on"],
+      applyValue(value) {
+        services.system.state.isAppVersionFailing = value === "on";
+      },
+    }),
   ];
 }

@@ -1,6 +1,11 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
+import { TourHost } from "@/components/tour";
+import { AboutScreen } from "@/screens/About";
+import { PrivacyScreen } from "@/screens/Privacy";
+import { SettingsScreen } from "@/screens/Settings";
+import { TermsScreen } from "@/screens/Terms";
 import type { RootStackParamList } from "@/types/routes";
 
 import { Tabs } from "./Tabs";
@@ -9,8 +14,15 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootStack(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TourHost>{children}</TourHost>}
+    >
       <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="Terms" component={TermsScreen} />
     </Stack.Navigator>
   );
 }

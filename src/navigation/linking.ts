@@ -16,6 +16,10 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
           Setlists: "setlists",
         },
       },
+      Settings: "settings",
+      About: "about",
+      Privacy: "privacy",
+      Terms: "terms",
     },
   },
 };

@@ -10,6 +10,10 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Terms: undefined;
+  Privacy: undefined;
+  About: undefined;
+  Settings: undefined;
 };
 
 declare global {

@@ -1,9 +1,11 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { type ReactElement, type ReactNode, type Ref, use } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { type ReactElement, type ReactNode, type RefObject, use } from "react";
+import { KeyboardAvoidingView, type ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CONTENT_COLUMN, createStylesHook, SPACING } from "@/themes";
+
+import { ScreenScrollView } from "./ScreenScrollView";
 
 export interface ScreenProps {
   header: ReactNode;
@@ -12,7 +14,7 @@ export interface ScreenProps {
   footer?: ReactNode;
   /** Set when the content is a list. The list pads its own end with `useBottomClearance`. */
   hasOwnScrollView?: boolean;
-  scrollViewRef?: Ref<ScrollView>;
+  scrollViewRef?: RefObject<ScrollView | null>;
 }
 
 /** Returns the space that the end of the content needs to clear the tab bar or the home bar. */
@@ -42,18 +44,13 @@ export function Screen({
       {hasOwnScrollView ? (
         <View style={[styles.column, styles.fixedContent]}>{children}</View>
       ) : (
-        <ScrollView
+        <ScreenScrollView
           ref={scrollViewRef}
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            styles.column,
-            styles.scrollContent,
-            { paddingBottom: footer ? SPACING.sm : bottomClearance },
-          ]}
+          bottomClearance={footer ? SPACING.sm : bottomClearance}
+          contentContainerStyle={[styles.column, styles.scrollContent]}
         >
           {children}
-        </ScrollView>
+        </ScreenScrollView>
       )}
       {footer && (
         <View style={[styles.column, styles.footer, { paddingBottom: bottomClearance }]}>

@@ -8,6 +8,7 @@ import { useAnimatedValue } from "@/hooks/useAnimatedValue";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
 import { CONTENT_COLUMN, CORNERS, createStylesHook, DURATION_MS, SPACING } from "@/themes";
 
+import { useOpenSheetRegistration } from "./openSheets";
 import { Overlay } from "./Overlay";
 import { SheetHeader } from "./SheetHeader";
 import { ToastOutlet } from "./Toast";
@@ -60,6 +61,7 @@ function AnimatedSheet({
   const openRatio = useAnimatedValue(0);
   const dragOffset = useAnimatedValue(0);
   const handleExited = useLatestCallback(onExited);
+  useOpenSheetRegistration();
 
   useEffect(() => {
     const easing = isOpen ? ENTER_EASING : EXIT_EASING;

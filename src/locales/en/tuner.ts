@@ -14,4 +14,21 @@ export const tuner = {
     lockHint: "Locks the tuner to this string",
     unlockHint: "Lets the tuner find the string again",
   },
+  tour: {
+    display: {
+      title: "Play one string",
+      message:
+        "Left of centre is too low, and right is too high. Turn the peg until the needle stands upright.",
+    },
+    strings: {
+      title: "Lock a string",
+      message:
+        "Truepeg finds the string for you. Tap one to stay on it, which helps with new strings.",
+    },
+    input: {
+      title: "What the tuner hears",
+      message: "The bars move with your sound. Nothing is recorded.",
+    },
+    menu: { title: "Everything else", message: "Settings are in the menu, and so is this tour." },
+  },
 };

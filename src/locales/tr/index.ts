@@ -1,5 +1,11 @@
+export { about } from "./about";
 export { common } from "./common";
+export { dates } from "./dates";
+export { legal } from "./legal";
+export { menu } from "./menu";
 export { microphone } from "./microphone";
+export { settings } from "./settings";
 export { storage } from "./storage";
 export { tabs } from "./tabs";
+export { tour } from "./tour";
 export { tuner } from "./tuner";

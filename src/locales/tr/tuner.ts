@@ -16,4 +16,20 @@ export const tuner: typeof en.tuner = {
     lockHint: "Akort aletini bu tele kilitler",
     unlockHint: "Akort aleti teli yine kendi bulur",
   },
+  tour: {
+    display: {
+      title: "Tek bir tel çal",
+      message: "İbre soldaysa ses pes, sağdaysa tizdir. İbre dik durana kadar burguyu çevir.",
+    },
+    strings: {
+      title: "Bir tele kilitle",
+      message:
+        "Truepeg teli kendi bulur. Tek telde kalmak için ona dokun; yeni tellerde işine yarar.",
+    },
+    input: {
+      title: "Akort aleti ne duyuyor?",
+      message: "Çubuklar sesinle birlikte oynar. Hiçbir şey kaydedilmez.",
+    },
+    menu: { title: "Geri kalan her şey", message: "Ayarlar da bu tur da menüde." },
+  },
 };

@@ -1,8 +1,10 @@
 import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { MicrophoneGate } from "@/components/MicrophoneGate";
 import { TabScreen } from "@/components/TabScreen";
+import { TourTarget } from "@/components/tour";
 import { InputBadge } from "@/components/tuner/InputBadge";
 import { NeedleDisplay } from "@/components/tuner/NeedleDisplay";
 import { TunerFeedback } from "@/components/tuner/TunerFeedback";
@@ -39,23 +41,40 @@ export function TunerScreen(): ReactElement {
     : t("tuner.playAnyString");
 
   return (
-    <TabScreen title={t("tabs.Tuner")} headerActions={<InputBadge />}>
+    <TabScreen
+      title={t("tabs.Tuner")}
+      headerActions={
+        <TourTarget name="input" style={styles.input}>
+          <InputBadge />
+        </TourTarget>
+      }
+      tour={{ id: "Tuner", steps: t("tuner.tour", { returnObjects: true }) }}
+    >
       <MicrophoneGate>
         <Text variant="calloutStrong" color="secondaryLabel">
           {t("tuner.standardGuitar")}
         </Text>
         <VStack gap="xs" isFlexible>
-          <NeedleDisplay tuner={tuner} lockedTarget={lockedTarget} />
+          <TourTarget name="display">
+            <NeedleDisplay tuner={tuner} lockedTarget={lockedTarget} />
+          </TourTarget>
           <TuningGuidance tuner={tuner} prompt={prompt} />
-          <Headstock
-            tuner={tuner}
-            strings={targets.strings}
-            lockedStringIndex={lockedStringIndex}
-            onLockChange={setLockedStringIndex}
-          />
+          <TourTarget name="strings" style={styles.strings}>
+            <Headstock
+              tuner={tuner}
+              strings={targets.strings}
+              lockedStringIndex={lockedStringIndex}
+              onLockChange={setLockedStringIndex}
+            />
+          </TourTarget>
         </VStack>
         <TunerFeedback tuner={tuner} />
       </MicrophoneGate>
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  input: { flexShrink: 1 },
+  strings: { flexGrow: 1 },
+});

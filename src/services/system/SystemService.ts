@@ -1,3 +1,5 @@
+import type { ColorSchemeName } from "react-native";
+
 import type { Observable } from "@/lib/observable";
 
 export type Orientation = "portrait" | "landscape" | "any";
@@ -7,4 +9,7 @@ export interface SystemService {
   /** Opens the app's page in the system's settings. */
   openSettings: () => Promise<void>;
   lockOrientation: (orientation: Orientation) => Promise<void>;
+  /** Sets the scheme of native dialogs, pickers and keyboards. "unspecified" follows the phone. */
+  setColorScheme: (colorScheme: ColorSchemeName) => void;
+  getAppVersion: () => string;
 }

@@ -1,5 +1,6 @@
+import Constants from "expo-constants";
 import { lockAsync, OrientationLock } from "expo-screen-orientation";
-import { AppState, Linking } from "react-native";
+import { Appearance, AppState, Linking } from "react-native";
 
 import { createObservable } from "@/lib/observable";
 
@@ -20,5 +21,7 @@ export function createDeviceSystemService(): SystemService {
     isInForeground,
     openSettings: () => Linking.openSettings(),
     lockOrientation: (orientation) => lockAsync(ORIENTATION_LOCKS[orientation]),
+    setColorScheme: (colorScheme) => Appearance.setColorScheme(colorScheme),
+    getAppVersion: () => Constants.expoConfig?.version ?? "",
   };
 }

@@ -8,13 +8,15 @@ import { defineFieldsFormat } from "../persistence/format";
 
 export const REFERENCE_RANGE_HZ = { minimum: 415, maximum: 450 } as const;
 
-const SETTINGS_SCHEMA = z.object({
+export const SETTINGS_SCHEMA = z.object({
   mode: z.enum(["simple", "advanced"]),
   refHz: z.number().min(REFERENCE_RANGE_HZ.minimum).max(REFERENCE_RANGE_HZ.maximum),
   display: z.enum(["needle", "led", "wave"]),
   theme: z.enum(["default", "retro"]),
   inputPref: z.enum(["auto", "mic"]),
   toursSeen: z.record(z.string(), z.boolean()),
+  /** Whether a screen starts its tour by itself on the first visit. */
+  areToursEnabled: z.boolean(),
   appearance: z.enum(["system", "light", "dark"]),
   language: z.enum(["system", ...LANGUAGES]),
   noteNames: z.enum(["letters", "solfege", "german"]),
@@ -34,6 +36,7 @@ const DEFAULT_SETTINGS: Settings = {
   theme: "default",
   inputPref: "auto",
   toursSeen: {},
+  areToursEnabled: true,
   appearance: "system",
   language: "system",
   noteNames: "letters",
@@ -51,9 +54,17 @@ export const settingsSlice = createSlice({
       ...settings,
       ...action.payload,
     }),
+    markTourSeen(settings, action: PayloadAction<string>) {
+      settings.toursSeen[action.payload] = true;
+    },
+  },
+  selectors: {
+    selectIsTourDue: (settings, tourId: string) =>
+      settings.areToursEnabled && !settings.toursSeen[tourId],
   },
 });
 
-export const { updateSettings } = settingsSlice.actions;
+export const { markTourSeen, updateSettings } = settingsSlice.actions;
+export const { selectIsTourDue } = settingsSlice.selectors;
 
 export const SETTINGS_FORMAT = defineFieldsFormat(settingsSlice.name, SETTINGS_SCHEMA);

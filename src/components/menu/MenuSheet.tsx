@@ -1,0 +1,60 @@
+import { useNavigation } from "@react-navigation/native";
+import CircleQuestionMarkIcon from "lucide-react-native/icons/circle-question-mark";
+import InfoIcon from "lucide-react-native/icons/info";
+import SlidersHorizontalIcon from "lucide-react-native/icons/sliders-horizontal";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ActionRow, RowGroup, Sheet, SheetBody } from "../ui";
+import { AppearanceRow, ChoiceSettingRow, SwitchSettingRow } from "./settingRows";
+
+interface MenuSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  /** Undefined while the tab has no tour to show. */
+  onReplayTour?: () => void;
+}
+
+export function MenuSheet({ isOpen, onClose, onReplayTour }: MenuSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  // A sheet covers every screen, so it closes before another one opens.
+  function closeAndRun(action: () => void): void {
+    onClose();
+    action();
+  }
+
+  return (
+    <Sheet isOpen={isOpen} title={t("menu.title")} onClose={onClose}>
+      <SheetBody>
+        <RowGroup>
+          <AppearanceRow />
+          <ChoiceSettingRow name="spelling" />
+          <SwitchSettingRow name="isLeftHanded" />
+        </RowGroup>
+        <RowGroup>
+          <ActionRow
+            icon={SlidersHorizontalIcon}
+            title={t("settings.title")}
+            hasChevron
+            onPress={() => closeAndRun(() => navigation.navigate("Settings"))}
+          />
+          <ActionRow
+            icon={InfoIcon}
+            title={t("about.title")}
+            hasChevron
+            onPress={() => closeAndRun(() => navigation.navigate("About"))}
+          />
+          {onReplayTour && (
+            <ActionRow
+              icon={CircleQuestionMarkIcon}
+              title={t("tour.replay")}
+              onPress={() => closeAndRun(onReplayTour)}
+            />
+          )}
+        </RowGroup>
+      </SheetBody>
+    </Sheet>
+  );
+}

@@ -1,0 +1,62 @@
+import { type ReactElement, useEffect, useRef, useState } from "react";
+import { BackHandler, Keyboard, Platform, View } from "react-native";
+import useLatestCallback from "use-latest-callback";
+
+import { createStylesHook } from "@/themes";
+
+import { CalloutContent } from "./CalloutContent";
+import type { ActiveTour } from "./context";
+import { Spotlight } from "./Spotlight";
+import { useTargetLayout } from "./useTargetLayout";
+
+export function TourOverlay({ steps, onEnd }: ActiveTour): ReactElement {
+  const styles = useStyles();
+  const overlayRef = useRef<View>(null);
+  const [requestedIndex, setRequestedIndex] = useState(0);
+  // A target can unmount during the tour, which shortens `steps`.
+  const stepIndex = Math.min(requestedIndex, steps.length - 1);
+  const { target, ...text } = steps[stepIndex];
+  const layout = useTargetLayout(target, overlayRef);
+
+  const handleEnd = useLatestCallback(() => {
+    steps[0].target.scrollIntoView();
+    onEnd();
+  });
+
+  useEffect(() => Keyboard.dismiss(), []);
+
+  useEffect(() => {
+    if (Platform.OS !== "android") return undefined;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      handleEnd();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [handleEnd]);
+
+  return (
+    <View
+      ref={overlayRef}
+      collapsable={false}
+      onAccessibilityEscape={handleEnd}
+      style={[styles.overlay, layout === null && styles.backdrop]}
+    >
+      {layout && (
+        <Spotlight targetRect={layout.targetRect} frame={layout.frame}>
+          <CalloutContent
+            {...text}
+            stepIndex={stepIndex}
+            stepCount={steps.length}
+            onNext={() => setRequestedIndex(stepIndex + 1)}
+            onEnd={handleEnd}
+          />
+        </Spotlight>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  overlay: { position: "absolute", inset: 0 },
+  backdrop: { backgroundColor: palette.backdrop },
+}));

@@ -1,0 +1,59 @@
+import { createContext, type ReactElement, type RefObject, useRef } from "react";
+import { ScrollView, type ScrollViewProps, type View } from "react-native";
+import useLatestCallback from "use-latest-callback";
+
+import { useReducedMotion } from "@/hooks/useReducedMotion";
+import { SPACING } from "@/themes";
+
+import { measureView } from "./measureView";
+
+/** Scrolls a descendant into view. Null outside a `ScreenScrollView`. */
+export const ScrollIntoViewContext = createContext<((view: View) => Promise<void>) | null>(null);
+
+interface ScreenScrollViewProps extends Omit<ScrollViewProps, "onScroll"> {
+  /** The height at the bottom that the tab bar or the home bar covers. */
+  bottomClearance: number;
+  ref?: RefObject<ScrollView | null>;
+}
+
+export function ScreenScrollView({
+  bottomClearance,
+  contentContainerStyle,
+  ref,
+  ...scrollViewProps
+}: ScreenScrollViewProps): ReactElement {
+  const defaultRef = useRef<ScrollView>(null);
+  const scrollViewRef = ref ?? defaultRef;
+  const scrollOffsetRef = useRef(0);
+  const isMotionReduced = useReducedMotion();
+
+  const scrollIntoView = useLatestCallback(async (view: View) => {
+    const viewportView = scrollViewRef.current?.getNativeScrollRef();
+    if (!viewportView) return;
+
+    const [viewport, target] = await Promise.all([measureView(viewportView), measureView(view)]);
+    const targetTop = target.y - viewport.y;
+    if (targetTop >= 0 && targetTop + target.height <= viewport.height - bottomClearance) return;
+
+    scrollViewRef.current?.scrollTo({
+      y: Math.max(0, scrollOffsetRef.current + targetTop - SPACING.md),
+      animated: !isMotionReduced,
+    });
+  });
+
+  return (
+    <ScrollIntoViewContext value={scrollIntoView}>
+      <ScrollView
+        ref={scrollViewRef}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        onScroll={(event) => {
+          scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
+        }}
+        contentContainerStyle={[contentContainerStyle, { paddingBottom: bottomClearance }]}
+        {...scrollViewProps}
+      />
+    </ScrollIntoViewContext>
+  );
+}

@@ -1,0 +1,59 @@
+import type { Point, Rect } from "../geometry";
+import { clamp } from "../math";
+
+/** Space between a control and the edge of its spotlight. */
+const SPOTLIGHT_PADDING = 6;
+
+/** Space between the spotlight and the callout, which holds the arrow. */
+const CALLOUT_GAP = 14;
+
+/** Keeps the arrow clear of the callout's rounded corners. */
+const ARROW_INSET = 28;
+
+export interface CalloutPlacement extends Point {
+  /** On the callout's edge, relative to the callout. Null when the callout overlaps the spotlight. */
+  arrow: Point | null;
+}
+
+/** Returns `target` with padding, clipped to `frame`. */
+export function getSpotlightRect(target: Rect, frame: Rect): Rect {
+  const clampX = (x: number): number => clamp(x, frame.x, frame.x + frame.width);
+  const clampY = (y: number): number => clamp(y, frame.y, frame.y + frame.height);
+  const x = clampX(target.x - SPOTLIGHT_PADDING);
+  const y = clampY(target.y - SPOTLIGHT_PADDING);
+
+  return {
+    x,
+    y,
+    width: clampX(target.x + target.width + SPOTLIGHT_PADDING) - x,
+    height: clampY(target.y + target.height + SPOTLIGHT_PADDING) - y,
+  };
+}
+
+/** Positions a callout inside `bounds`, on the first side of `spotlight` where it fits. */
+export function positionCallout(
+  spotlight: Rect,
+  { width, height }: Pick<Rect, "width" | "height">,
+  bounds: Rect,
+): CalloutPlacement {
+  const maxX = bounds.x + bounds.width - width;
+  const maxY = bounds.y + bounds.height - height;
+
+  const centerX = spotlight.x + spotlight.width / 2;
+  const x = clamp(centerX - width / 2, bounds.x, maxX);
+  const arrowX = clamp(centerX - x, ARROW_INSET, width - ARROW_INSET);
+  const belowY = Math.max(spotlight.y + spotlight.height + CALLOUT_GAP, bounds.y);
+  const aboveY = Math.min(spotlight.y - CALLOUT_GAP - height, maxY);
+  if (belowY <= maxY) return { x, y: belowY, arrow: { x: arrowX, y: 0 } };
+  if (aboveY >= bounds.y) return { x, y: aboveY, arrow: { x: arrowX, y: height } };
+
+  const centerY = spotlight.y + spotlight.height / 2;
+  const y = clamp(centerY - height / 2, bounds.y, maxY);
+  const arrowY = clamp(centerY - y, ARROW_INSET, height - ARROW_INSET);
+  const rightX = Math.max(spotlight.x + spotlight.width + CALLOUT_GAP, bounds.x);
+  const leftX = Math.min(spotlight.x - CALLOUT_GAP - width, maxX);
+  if (rightX <= maxX) return { x: rightX, y, arrow: { x: 0, y: arrowY } };
+  if (leftX >= bounds.x) return { x: leftX, y, arrow: { x: width, y: arrowY } };
+
+  return { x, y: maxY, arrow: null };
+}

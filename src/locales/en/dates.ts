@@ -1,0 +1,6 @@
+export const dates = {
+  yesterday: "yesterday",
+  today: "today",
+  tomorrow: "tomorrow",
+  twelveHourPattern: "h:mm a",
+};

@@ -1,0 +1,8 @@
+import type * as en from "../en";
+
+export const dates: typeof en.dates = {
+  yesterday: "dün",
+  today: "bugün",
+  tomorrow: "yarın",
+  twelveHourPattern: "a h:mm",
+};

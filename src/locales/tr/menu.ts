@@ -1,0 +1,5 @@
+import type * as en from "../en";
+
+export const menu: typeof en.menu = {
+  title: "Menü",
+};

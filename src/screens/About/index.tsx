@@ -1,0 +1,45 @@
+import { useNavigation } from "@react-navigation/native";
+import FileTextIcon from "lucide-react-native/icons/file-text";
+import ShieldCheckIcon from "lucide-react-native/icons/shield-check";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { StackScreen } from "@/components/StackScreen";
+import { TourTarget } from "@/components/tour";
+import { ActionRow, RowGroup } from "@/components/ui";
+
+import { AppIdentity } from "./AppIdentity";
+import { PrinciplesCard } from "./PrinciplesCard";
+
+export function AboutScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <StackScreen
+      title={t("about.title")}
+      tour={{ id: "About", steps: t("about.tour", { returnObjects: true }) }}
+    >
+      <TourTarget name="version">
+        <AppIdentity />
+      </TourTarget>
+      <PrinciplesCard />
+      <TourTarget name="documents">
+        <RowGroup>
+          <ActionRow
+            icon={ShieldCheckIcon}
+            title={t("legal.privacy.title")}
+            hasChevron
+            onPress={() => navigation.navigate("Privacy")}
+          />
+          <ActionRow
+            icon={FileTextIcon}
+            title={t("legal.terms.title")}
+            hasChevron
+            onPress={() => navigation.navigate("Terms")}
+          />
+        </RowGroup>
+      </TourTarget>
+    </StackScreen>
+  );
+}
