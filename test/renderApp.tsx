@@ -41,12 +41,12 @@ export async function renderApp(services = createFakeServices()) {
       services.audioInput.playSignal(signal);
       await advanceTime(durationMs);
     },
-    /** Ends the process without warning, and starts a new one on the same storage and clock. */
+    /** Kills the process, and starts a new one on the same storage, clock and store account. */
     relaunchApp(overrides: Partial<FakeServices> = {}) {
       screen.unmount();
       jest.clearAllTimers();
-      const { clock, storage } = services;
-      return renderApp({ ...createFakeServices(), clock, storage, ...overrides });
+      const { billing, clock, storage } = services;
+      return renderApp({ ...createFakeServices(), billing, clock, storage, ...overrides });
     },
     async setInForeground(isInForeground: boolean) {
       act(() => services.system.isInForeground.setValue(isInForeground));

@@ -1,7 +1,12 @@
 import { createAppControls } from "./appControls";
 import { createAudioInputControls } from "./audioInputControls";
+import { createBillingControls } from "./billingControls";
 import type { DevContext, DevControl } from "./DevControl";
 
 export function createDevControls(context: DevContext): DevControl[] {
-  return [...createAudioInputControls(context), ...createAppControls(context)];
+  return [
+    ...createAudioInputControls(context),
+    ...createAppControls(context),
+    ...createBillingControls(context.services.billing),
+  ];
 }

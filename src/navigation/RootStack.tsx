@@ -3,8 +3,10 @@ import type { ReactElement } from "react";
 
 import { TourHost } from "@/components/tour";
 import { AboutScreen } from "@/screens/About";
+import { PaywallScreen } from "@/screens/Paywall";
 import { PrivacyScreen } from "@/screens/Privacy";
 import { SettingsScreen } from "@/screens/Settings";
+import { SubscriptionScreen } from "@/screens/Subscription";
 import { TermsScreen } from "@/screens/Terms";
 import type { RootStackParamList } from "@/types/routes";
 
@@ -23,6 +25,12 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="Terms" component={TermsScreen} />
+      <Stack.Screen name="Subscription" component={SubscriptionScreen} />
+      <Stack.Screen
+        name="Paywall"
+        component={PaywallScreen}
+        options={{ animation: "slide_from_bottom" }}
+      />
     </Stack.Navigator>
   );
 }

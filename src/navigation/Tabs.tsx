@@ -11,6 +11,7 @@ import WrenchIcon from "lucide-react-native/icons/wrench";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { LockedSetlistsTab } from "@/components/pro/LockedSetlistsTab";
 import { MetronomeScreen } from "@/screens/Metronome";
 import { PracticeScreen } from "@/screens/Practice";
 import { SetlistsScreen } from "@/screens/Setlists";
@@ -19,8 +20,13 @@ import { WorkshopScreen } from "@/screens/Workshop";
 import type { TabParamList } from "@/types/routes";
 
 import { TabBar } from "./TabBar";
+import { withProGate } from "./withProGate";
 
 const Tab = createBottomTabNavigator<TabParamList>();
+
+const ProSetlistsScreen = withProGate(SetlistsScreen, "setlists", {
+  LockedScreen: LockedSetlistsTab,
+});
 
 const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
   Tuner: GaugeIcon,
@@ -51,7 +57,7 @@ export function Tabs(): ReactElement {
       <Tab.Screen name="Metronome" component={MetronomeScreen} />
       <Tab.Screen name="Workshop" component={WorkshopScreen} />
       <Tab.Screen name="Practice" component={PracticeScreen} />
-      <Tab.Screen name="Setlists" component={SetlistsScreen} />
+      <Tab.Screen name="Setlists" component={ProSetlistsScreen} />
     </Tab.Navigator>
   );
 }

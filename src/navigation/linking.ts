@@ -1,5 +1,6 @@
 import type { LinkingOptions } from "@react-navigation/native";
 
+import { parseProFeature } from "@/types/proFeatures";
 import type { RootStackParamList } from "@/types/routes";
 
 export const LINKING: LinkingOptions<RootStackParamList> = {
@@ -20,6 +21,8 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
       About: "about",
       Privacy: "privacy",
       Terms: "terms",
+      Subscription: "subscription",
+      Paywall: { path: "pro/:feature?", parse: { feature: parseProFeature } },
     },
   },
 };

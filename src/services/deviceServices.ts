@@ -1,5 +1,6 @@
 import { createDeviceAudioInputService } from "./audioInput/deviceAudioInputService";
 import { createAudioSession } from "./audioSession/audioSession";
+import { createDeviceBillingService } from "./billing/deviceBillingService";
 import { createDeviceClock } from "./clock/Clock";
 import type { Services } from "./services";
 import { createDeviceStorageService } from "./storage/deviceStorageService";
@@ -10,6 +11,7 @@ export function createDeviceServices(): Services {
 
   return {
     audioInput: createDeviceAudioInputService(audioSession),
+    billing: createDeviceBillingService(),
     clock: createDeviceClock(),
     storage: createDeviceStorageService(),
     system: createDeviceSystemService(),

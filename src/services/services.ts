@@ -1,5 +1,6 @@
 import type { AudioInputService } from "./audioInput/AudioInputService";
 import { createMicrophone, type Microphone } from "./audioInput/microphone";
+import type { BillingService } from "./billing/BillingService";
 import type { Clock } from "./clock/Clock";
 import type { StorageService } from "./storage/StorageService";
 import type { SystemService } from "./system/SystemService";
@@ -7,6 +8,7 @@ import type { SystemService } from "./system/SystemService";
 /** What an entry point hands to `registerApp`: device adapters or their stand-ins. */
 export interface Services {
   audioInput: AudioInputService;
+  billing: BillingService;
   clock: Clock;
   storage: StorageService;
   system: SystemService;

@@ -1,3 +1,4 @@
+export * from "./intonationColors";
 export * from "./paletteContext";
 export * from "./palettes";
 export * from "./tokens";

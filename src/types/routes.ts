@@ -1,5 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 
+import type { ProFeature } from "./proFeatures";
+
 export type TabParamList = {
   Tuner: undefined;
   Metronome: undefined;
@@ -14,6 +16,8 @@ export type RootStackParamList = {
   Privacy: undefined;
   About: undefined;
   Settings: undefined;
+  Paywall: { feature?: ProFeature } | undefined;
+  Subscription: undefined;
 };
 
 declare global {

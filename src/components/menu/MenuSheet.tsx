@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 
 import { ActionRow, RowGroup, Sheet, SheetBody } from "../ui";
 import { AppearanceRow, ChoiceSettingRow, SwitchSettingRow } from "./settingRows";
+import { SubscriptionRows } from "./SubscriptionRows";
 
 interface MenuSheetProps {
   isOpen: boolean;
@@ -19,7 +20,6 @@ export function MenuSheet({ isOpen, onClose, onReplayTour }: MenuSheetProps): Re
   const { t } = useTranslation();
   const navigation = useNavigation();
 
-  // A sheet covers every screen, so it closes before another one opens.
   function closeAndRun(action: () => void): void {
     onClose();
     action();
@@ -33,6 +33,7 @@ export function MenuSheet({ isOpen, onClose, onReplayTour }: MenuSheetProps): Re
           <ChoiceSettingRow name="spelling" />
           <SwitchSettingRow name="isLeftHanded" />
         </RowGroup>
+        <SubscriptionRows onCloseMenu={onClose} />
         <RowGroup>
           <ActionRow
             icon={SlidersHorizontalIcon}

@@ -34,7 +34,7 @@ export function Sheet({ onClose, children, ...frameProps }: SheetProps): ReactEl
 
   return (
     <>
-      <SheetFrame {...frameProps} onClose={requestClose}>
+      <SheetFrame {...frameProps} hasUnsavedChanges={hasUnsavedChanges} onClose={requestClose}>
         <UnsavedChangesContext value={setHasUnsavedChanges}>{children}</UnsavedChangesContext>
       </SheetFrame>
       <ConfirmSheet

@@ -5,6 +5,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-cont
 import useLatestCallback from "use-latest-callback";
 
 import { useAnimatedValue } from "@/hooks/useAnimatedValue";
+import { useIsScreenFocused } from "@/hooks/useIsScreenFocused";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
 import { CONTENT_COLUMN, CORNERS, createStylesHook, DURATION_MS, SPACING } from "@/themes";
 
@@ -30,18 +31,23 @@ export interface SheetProps {
   isFullHeight?: boolean;
 }
 
-/** Keeps showing the last open content until the exit animation ends. */
-export function SheetFrame(props: SheetProps): ReactElement | null {
+interface SheetFrameProps extends SheetProps {
+  hasUnsavedChanges?: boolean;
+}
+
+/**
+ * Keeps showing the last open content until the exit animation ends. A sheet covers every screen,
+ * so it hides while its own is out of focus, unless that would discard unsaved changes.
+ */
+export function SheetFrame(props: SheetFrameProps): ReactElement | null {
+  const isScreenFocused = useIsScreenFocused();
+  const isShown = props.isOpen && (isScreenFocused || props.hasUnsavedChanges === true);
   const [lastOpenProps, setLastOpenProps] = useState<SheetProps | null>(null);
-  if (props.isOpen && props !== lastOpenProps) setLastOpenProps(props);
+  if (isShown && props !== lastOpenProps) setLastOpenProps(props);
 
   if (lastOpenProps === null) return null;
   return (
-    <AnimatedSheet
-      {...lastOpenProps}
-      isOpen={props.isOpen}
-      onExited={() => setLastOpenProps(null)}
-    />
+    <AnimatedSheet {...lastOpenProps} isOpen={isShown} onExited={() => setLastOpenProps(null)} />
   );
 }
 

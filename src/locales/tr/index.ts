@@ -1,11 +1,14 @@
 export { about } from "./about";
+export { billing } from "./billing";
 export { common } from "./common";
 export { dates } from "./dates";
 export { legal } from "./legal";
 export { menu } from "./menu";
 export { microphone } from "./microphone";
+export { pro } from "./pro";
 export { settings } from "./settings";
 export { storage } from "./storage";
+export { subscription } from "./subscription";
 export { tabs } from "./tabs";
 export { tour } from "./tour";
 export { tuner } from "./tuner";

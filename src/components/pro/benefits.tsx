@@ -1,0 +1,36 @@
+import type { LucideIcon } from "lucide-react-native";
+import AudioLinesIcon from "lucide-react-native/icons/audio-lines";
+import GuitarIcon from "lucide-react-native/icons/guitar";
+import ListMusicIcon from "lucide-react-native/icons/list-music";
+import WrenchIcon from "lucide-react-native/icons/wrench";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { HStack, Text, VStack } from "@/components/ui";
+import { usePalette } from "@/themes";
+
+export function Benefit({ icon: Icon, text }: { icon: LucideIcon; text: string }): ReactElement {
+  const palette = usePalette();
+
+  return (
+    <HStack gap="md">
+      <Icon size={20} strokeWidth={1.8} color={palette.inTune} />
+      <VStack isFlexible>
+        <Text variant="callout">{text}</Text>
+      </VStack>
+    </HStack>
+  );
+}
+
+export function ProBenefits(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <VStack gap="sm">
+      <Benefit icon={WrenchIcon} text={t("pro.benefits.workshop")} />
+      <Benefit icon={AudioLinesIcon} text={t("pro.benefits.tuner")} />
+      <Benefit icon={GuitarIcon} text={t("pro.benefits.instruments")} />
+      <Benefit icon={ListMusicIcon} text={t("pro.benefits.practice")} />
+    </VStack>
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg from "react-native-svg";
+
+import { Text } from "@/components/ui";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
+import type { ColorName } from "@/themes";
+
+/** Every picture is drawn in these units. */
+export const CANVAS = { width: 340, height: 116 };
+export const CANVAS_CENTER = { x: CANVAS.width / 2, y: CANVAS.height / 2 };
+
+export interface CanvasLabel {
+  text: string;
+  /** The text's centre, or its left edge with `isLeftAligned`. */
+  x: number;
+  y: number;
+  fontSize?: number;
+  color?: ColorName;
+  isLeftAligned?: boolean;
+}
+
+interface CanvasProps {
+  labels?: CanvasLabel[];
+  children: ReactNode;
+}
+
+export function Canvas({ labels = [], children }: CanvasProps): ReactElement {
+  const [size, handleLayout] = useLayoutSize(CANVAS);
+
+  return (
+    <View onLayout={handleLayout} style={styles.canvas}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${CANVAS.width} ${CANVAS.height}`}>
+        {children}
+      </Svg>
+      {labels.map((label) => (
+        <Label key={`${label.x},${label.y}`} {...label} scale={size.width / CANVAS.width} />
+      ))}
+    </View>
+  );
+}
+
+function Label({
+  text,
+  x,
+  y,
+  fontSize = 11,
+  color = "secondaryLabel",
+  isLeftAligned,
+  scale,
+}: CanvasLabel & { scale: number }): ReactElement {
+  const width = CANVAS.width * scale;
+  const lineHeight = 1.3 * fontSize * scale;
+  const layout = {
+    left: x * scale - (isLeftAligned ? 0 : width / 2),
+    top: y * scale - lineHeight / 2,
+    width,
+    lineHeight,
+    fontSize: fontSize * scale,
+  };
+
+  return (
+    <Text
+      variant="captionStrong"
+      color={color}
+      isCentered={!isLeftAligned}
+      maxFontSizeMultiplier={1}
+      style={[styles.label, layout]}
+    >
+      {text}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { width: "100%", aspectRatio: CANVAS.width / CANVAS.height },
+  label: { position: "absolute" },
+});

@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ProBenefits } from "@/components/pro/benefits";
+import { StackScreen } from "@/components/StackScreen";
+import { TourTarget } from "@/components/tour";
+import { Card, Section } from "@/components/ui";
+import { useAppSelector } from "@/hooks/useAppStore";
+import { selectActivePlan } from "@/store/entitlement/selectors";
+
+import { PlanCard } from "./PlanCard";
+import { PlanNotice } from "./PlanNotice";
+import { PlanOffers } from "./PlanOffers";
+import { SubscriptionFooter } from "./SubscriptionFooter";
+
+export function SubscriptionScreen(): ReactElement {
+  const { t } = useTranslation();
+  const plan = useAppSelector(selectActivePlan);
+  const isStoreUnreachable = useAppSelector((state) => state.billing.isStoreUnreachable);
+  const isSubscriber = plan === "monthly" || plan === "yearly";
+
+  return (
+    <StackScreen
+      title={t("subscription.title")}
+      tour={{ id: "Subscription", steps: t("subscription.tour", { returnObjects: true }) }}
+      footer={<SubscriptionFooter />}
+    >
+      <PlanNotice />
+      <TourTarget name="plan">
+        <PlanCard />
+      </TourTarget>
+      {isSubscriber && !isStoreUnreachable && <PlanOffers canSwitchToYearly={plan === "monthly"} />}
+      <Section title={t(plan === null ? "subscription.offered" : "subscription.included")}>
+        <Card>
+          <ProBenefits />
+        </Card>
+      </Section>
+    </StackScreen>
+  );
+}
