@@ -1,10 +1,20 @@
-import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import {
+  DefaultTheme,
+  type InitialState,
+  NavigationContainer,
+  type Theme,
+} from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
+import { ErrorBoundary } from "react-error-boundary";
 
+import { ErrorScreen } from "@/screens/Error";
 import { type Palette, usePalette } from "@/themes";
 
 import { LINKING } from "./linking";
 import { RootStack } from "./RootStack";
+
+/** Overrides the launch link after a render error, since the link may open the failing screen. */
+const RECOVERY_STATE: InitialState = { routes: [{ name: "Tabs" }] };
 
 function createNavigationTheme(palette: Palette): Theme {
   return {
@@ -16,10 +26,17 @@ function createNavigationTheme(palette: Palette): Theme {
 
 export function Navigation(): ReactElement {
   const palette = usePalette();
+  const [initialState, setInitialState] = useState<InitialState>();
 
   return (
-    <NavigationContainer linking={LINKING} theme={createNavigationTheme(palette)}>
-      <RootStack />
-    </NavigationContainer>
+    <ErrorBoundary FallbackComponent={ErrorScreen} onReset={() => setInitialState(RECOVERY_STATE)}>
+      <NavigationContainer
+        initialState={initialState}
+        linking={LINKING}
+        theme={createNavigationTheme(palette)}
+      >
+        <RootStack />
+      </NavigationContainer>
+    </ErrorBoundary>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { TourHost } from "@/components/tour";
 import { AboutScreen } from "@/screens/About";
+import { LicensesScreen } from "@/screens/Licenses";
 import { PaywallScreen } from "@/screens/Paywall";
 import { PrivacyScreen } from "@/screens/Privacy";
 import { SettingsScreen } from "@/screens/Settings";
@@ -31,6 +32,7 @@ export function RootStack(): ReactElement {
         component={PaywallScreen}
         options={{ animation: "slide_from_bottom" }}
       />
+      <Stack.Screen name="Licenses" component={LicensesScreen} />
     </Stack.Navigator>
   );
 }

@@ -23,6 +23,7 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
       Terms: "terms",
       Subscription: "subscription",
       Paywall: { path: "pro/:feature?", parse: { feature: parseProFeature } },
+      Licenses: "licenses",
     },
   },
 };

@@ -12,6 +12,7 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Licenses: undefined;
   Terms: undefined;
   Privacy: undefined;
   About: undefined;

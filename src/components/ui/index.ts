@@ -11,6 +11,7 @@ export * from "./ListRow";
 export * from "./measureView";
 export * from "./Notice";
 export { useIsAnySheetOpen } from "./openSheets";
+export * from "./pickerRows";
 export * from "./ProBadge";
 export * from "./ProgressBar";
 export * from "./rows";

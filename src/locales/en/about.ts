@@ -15,4 +15,20 @@ export const about = {
       message: "What happens to your data, how Pro is billed, and whose work Truepeg builds on.",
     },
   },
+  licenses: {
+    title: "Licences",
+    headline: "Built on open work",
+    summary: "Truepeg includes {{total}} works that their makers share freely. Thank you.",
+    usedUnder: "Used under the {{license}} licence",
+    tour: {
+      summary: {
+        title: "Credit where it is due",
+        message: "These projects are part of the app on your phone.",
+      },
+      credit: {
+        title: "Read a licence",
+        message: "Tap a name to see where it comes from, and its terms.",
+      },
+    },
+  },
 };

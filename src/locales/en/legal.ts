@@ -6,15 +6,15 @@ export const legal = {
     sections: [
       {
         heading: "Sound",
-        body: "The microphone or your audio interface is on only while a screen that listens is open. The sound is analysed in your phone's memory, and is never recorded or sent.",
+        body: "The microphone or your audio interface is on only while a screen that listens is open. The sound is analysed in your phone’s memory, and is never recorded or sent.",
       },
       {
         heading: "Camera",
-        body: "The camera is on only while you measure a neck. Its pictures are analysed in your phone's memory, and are never saved or sent.",
+        body: "The camera is on only while you measure a neck. Its pictures are analysed in your phone’s memory, and are never saved or sent.",
       },
       {
         heading: "What you enter",
-        body: "Your guitars, setup log, setlists, practice days and settings are stored on this phone. If you use your phone's own backup, they are part of it. Reminders are scheduled on the phone too.",
+        body: "Your guitars, setup log, setlists, practice days and settings are stored on this phone. If you use your phone’s own backup, they are part of it. Reminders are scheduled on the phone too.",
       },
       {
         heading: "Purchases",
@@ -22,7 +22,7 @@ export const legal = {
       },
       {
         heading: "You stay in control",
-        body: "You can withdraw any permission in your phone's settings. Deleting the app deletes its data from the phone.",
+        body: "You can withdraw any permission in your phone’s settings. Deleting the app deletes its data from the phone.",
       },
     ],
   },

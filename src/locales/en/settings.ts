@@ -16,7 +16,7 @@ export const settings = {
   retroIsDark: "Retro stays dark",
   resetTours: {
     title: "Replay tours",
-    subtitle: "See each screen's tour once more",
+    subtitle: "See each screen’s tour once more",
     confirmation: "Tours will show again as you open each screen",
   },
   tour: {

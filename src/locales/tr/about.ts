@@ -14,7 +14,23 @@ export const about: typeof en.about = {
     version: { title: "Kullandığın sürüm", message: "Bir sorun bildirirken bu numarayı da yaz." },
     documents: {
       title: "Kısa ve açık",
-      message: "Verilerine ne olduğu, Pro'nun nasıl ödendiği ve Truepeg'de kimlerin emeği olduğu.",
+      message: "Verilerine ne olduğu, Pro’nun nasıl ödendiği ve Truepeg’de kimlerin emeği olduğu.",
+    },
+  },
+  licenses: {
+    title: "Lisanslar",
+    headline: "Açık kaynakla yapıldı",
+    summary: "Truepeg’de, sahiplerinin özgürce paylaştığı {{total}} çalışma var. Teşekkürler.",
+    usedUnder: "{{license}} lisansıyla kullanılıyor",
+    tour: {
+      summary: {
+        title: "Emeği geçenler",
+        message: "Bu projeler telefonundaki uygulamanın bir parçası.",
+      },
+      credit: {
+        title: "Lisansı oku",
+        message: "Kaynağını ve koşullarını görmek için bir ada dokun.",
+      },
     },
   },
 };

@@ -4,5 +4,6 @@ export const dates: typeof en.dates = {
   yesterday: "dün",
   today: "bugün",
   tomorrow: "yarın",
+  notSet: "Seçilmedi",
   twelveHourPattern: "a h:mm",
 };

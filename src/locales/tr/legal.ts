@@ -56,7 +56,7 @@ export const legal: typeof en.legal = {
       },
       {
         heading: "Hakların",
-        body: "Truepeg'i indirdiğin mağazanın standart koşulları da geçerlidir. Buradaki hiçbir madde tüketici haklarını sınırlamaz.",
+        body: "Truepeg’i indirdiğin mağazanın standart koşulları da geçerlidir. Buradaki hiçbir madde tüketici haklarını sınırlamaz.",
       },
     ],
   },

@@ -24,7 +24,7 @@ export const settings: typeof en.settings = {
   tour: {
     look: {
       title: "Kendine göre ayarla",
-      message: "Açık, koyu ya da Retro'nun sıcak ışığı. Seçimin hemen uygulanır.",
+      message: "Açık, koyu ya da Retro’nun sıcak ışığı. Seçimin hemen uygulanır.",
     },
     playing: {
       title: "Notalar bildiğin gibi",

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import FileTextIcon from "lucide-react-native/icons/file-text";
+import HeartHandshakeIcon from "lucide-react-native/icons/heart-handshake";
 import ShieldCheckIcon from "lucide-react-native/icons/shield-check";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -37,6 +38,12 @@ export function AboutScreen(): ReactElement {
             title={t("legal.terms.title")}
             hasChevron
             onPress={() => navigation.navigate("Terms")}
+          />
+          <ActionRow
+            icon={HeartHandshakeIcon}
+            title={t("about.licenses.title")}
+            hasChevron
+            onPress={() => navigation.navigate("Licenses")}
           />
         </RowGroup>
       </TourTarget>
