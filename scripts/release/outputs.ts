@@ -6,7 +6,7 @@ import { AndroidConfig, type AndroidManifest } from "expo/config-plugins";
 
 export const PLATFORMS = ["ios", "android"] as const;
 
-const PROJECT_DIRECTORY = join(__dirname, "../..");
+export const PROJECT_DIRECTORY = join(__dirname, "../..");
 
 /** Reads a text file, generated or not, by its path from the project root. */
 export function readProjectFile(relativePath: string): string {
