@@ -28,7 +28,9 @@ export function DocumentScreen({ tourId, icon, document }: DocumentScreenProps):
       <Text role="heading" variant="headline">
         {heading}
       </Text>
-      <Text color="secondaryLabel">{body}</Text>
+      <Text color="secondaryLabel" style={styles.paragraph}>
+        {body}
+      </Text>
     </VStack>
   ));
 
@@ -43,7 +45,9 @@ export function DocumentScreen({ tourId, icon, document }: DocumentScreenProps):
           <Text role="heading" variant="title">
             {document.headline}
           </Text>
-          <Text color="secondaryLabel">{document.summary}</Text>
+          <Text color="secondaryLabel" style={styles.paragraph}>
+            {document.summary}
+          </Text>
         </Card>
       </TourTarget>
       <TourTarget name="details">{firstSection}</TourTarget>
@@ -53,5 +57,6 @@ export function DocumentScreen({ tourId, icon, document }: DocumentScreenProps):
 }
 
 const styles = StyleSheet.create({
+  paragraph: { lineHeight: 23 },
   section: { paddingVertical: SPACING.xs, paddingHorizontal: SPACING.sm },
 });

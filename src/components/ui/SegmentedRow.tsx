@@ -1,4 +1,3 @@
-import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 
 import type { SingleChoiceProps } from "./Chip";
@@ -8,10 +7,12 @@ import { SegmentedControl } from "./SegmentedControl";
 /** The control has no intrinsic width, so a segment's is estimated from the longest label. */
 const SEGMENT_WIDTH = { minimum: 56, padding: 16, perCharacter: 8.5 };
 
+/** The label takes the free width, so the control grows only on a line of its own. */
+const LABEL_FLEX_GROW = 1000;
+
 interface SegmentedRowProps<Value> extends SingleChoiceProps<Value> {
   title: string;
   subtitle?: string;
-  icon?: LucideIcon;
 }
 
 export function SegmentedRow<Value>({
@@ -27,12 +28,12 @@ export function SegmentedRow<Value>({
   );
 
   return (
-    <ControlRow {...labelProps}>
+    <ControlRow {...labelProps} labelFlexGrow={LABEL_FLEX_GROW}>
       <SegmentedControl
         options={options}
         value={value}
         onChange={onChange}
-        style={{ width: segmentWidth * options.length, maxWidth: "100%" }}
+        style={{ width: segmentWidth * options.length, maxWidth: "100%", flexGrow: 1 }}
       />
     </ControlRow>
   );

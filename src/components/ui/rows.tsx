@@ -178,16 +178,22 @@ export function SwitchRow({ isOn, onChange, ...labelProps }: SwitchRowProps): Re
 }
 
 interface ControlRowProps extends RowLabelProps {
+  /** The label's share of the free width, against the control's `flexGrow`. */
+  labelFlexGrow?: number;
   children: ReactNode;
 }
 
 /** A label and a control, which moves to its own line when both do not fit. */
-export function ControlRow({ children, ...labelProps }: ControlRowProps): ReactElement {
+export function ControlRow({
+  children,
+  labelFlexGrow = 1,
+  ...labelProps
+}: ControlRowProps): ReactElement {
   const styles = useStyles();
 
   return (
     <View style={[styles.row, styles.wrappingRow]}>
-      <HStack gap="md" style={styles.label}>
+      <HStack gap="md" style={[styles.label, { flexGrow: labelFlexGrow }]}>
         <RowLabel {...labelProps} />
       </HStack>
       {children}

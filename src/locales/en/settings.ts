@@ -5,7 +5,7 @@ export const settings = {
     theme: { title: "Theme", default: "Default", retro: "Retro" },
     appearance: { title: "Appearance", system: "System", light: "Light", dark: "Dark" },
     noteNames: { title: "Note names", letters: "Letters", solfege: "Solfège", german: "German" },
-    spelling: { title: "Sharps or flats", sharp: "♯", flat: "♭" },
+    spelling: { title: "Accidentals", sharp: "♯ Sharps", flat: "♭ Flats" },
     language: { title: "Language", system: "System", en: "English", tr: "Türkçe" },
     units: { title: "Units", metric: "Metric", imperial: "Imperial" },
   },

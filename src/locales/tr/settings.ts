@@ -7,7 +7,7 @@ export const settings: typeof en.settings = {
     theme: { title: "Tema", default: "Standart", retro: "Retro" },
     appearance: { title: "Görünüm", system: "Sistem", light: "Açık", dark: "Koyu" },
     noteNames: { title: "Nota adları", letters: "Harf", solfege: "Solfej", german: "Alman" },
-    spelling: { title: "Diyez, bemol", sharp: "♯", flat: "♭" },
+    spelling: { title: "İşaretler", sharp: "♯ Diyez", flat: "♭ Bemol" },
     language: { title: "Dil", system: "Sistem", en: "English", tr: "Türkçe" },
     units: { title: "Birimler", metric: "Metrik", imperial: "İnç, lb" },
   },

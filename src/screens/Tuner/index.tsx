@@ -17,6 +17,7 @@ import { usePitchReading } from "@/hooks/usePitchReading";
 import { parseNote } from "@/lib/music/note";
 import { createTargetSet } from "@/lib/tuner/targets";
 import { IN_TUNE_TOLERANCE_CENTS } from "@/lib/tuner/tunerState";
+import { SPACING } from "@/themes";
 
 import { Headstock } from "./Headstock";
 
@@ -55,10 +56,10 @@ export function TunerScreen(): ReactElement {
           {t("tuner.standardGuitar")}
         </Text>
         <VStack gap="xs" isFlexible>
-          <TourTarget name="display">
+          <TourTarget name="display" style={styles.display}>
             <NeedleDisplay tuner={tuner} lockedTarget={lockedTarget} />
+            <TuningGuidance tuner={tuner} prompt={prompt} />
           </TourTarget>
-          <TuningGuidance tuner={tuner} prompt={prompt} />
           <TourTarget name="strings" style={styles.strings}>
             <Headstock
               tuner={tuner}
@@ -76,5 +77,6 @@ export function TunerScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   input: { flexShrink: 1 },
+  display: { gap: SPACING.xs },
   strings: { flexGrow: 1 },
 });
