@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 
 import { useAppSelector } from "@/hooks/useAppStore";
 import { switchToYearly } from "@/store/entitlement/operations";
-import { selectActivePlan } from "@/store/entitlement/selectors";
+import { selectOwnedPlan } from "@/store/entitlement/selectors";
 
 import { useBillingOperation } from "../pro/useBillingOperation";
 import { ActionRow, RowGroup } from "../ui";
@@ -15,7 +15,7 @@ import { ActionRow, RowGroup } from "../ui";
 export function SubscriptionRows({ onCloseMenu }: { onCloseMenu: () => void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const plan = useAppSelector(selectActivePlan);
+  const plan = useAppSelector(selectOwnedPlan);
   const { runOperation } = useBillingOperation();
 
   function openScreen(name: "Paywall" | "Subscription"): void {

@@ -32,15 +32,15 @@ export const billing = {
     cancelled: { title: "Purchase cancelled", message: "You have not been charged." },
     declined: {
       title: "Payment declined",
-      message: "Check your payment method in the store, then try again.",
+      message: "Check your payment method in the store.",
     },
     pending: {
       title: "Payment pending",
-      message: "Your plan starts as soon as the store confirms the payment.",
+      message: "Your plan starts once the store confirms it.",
     },
     nothingToRestore: {
       title: "Nothing to restore",
-      message: "This store account has no active Pro purchase.",
+      message: "This store account has no active plan.",
     },
     unreachable: {
       title: "Can’t reach the store",

@@ -25,9 +25,9 @@ export const subscription = {
     lapsed:
       "Your {{plan}} plan has ended. Everything you saved is still here, and opens again with Pro.",
     renewsOn: "Renews on {{date}}",
-    endsOn: "Pro stays on until {{date}}",
-    ends: "Pro stays on until the end of the period you paid for",
-    guaranteedUntil: "Guaranteed until {{date}}. Pro stays on after that date.",
+    endsOn: "Paid until {{date}}, and does not renew",
+    ends: "Ends after the period you paid for",
+    guaranteedUntil: "Guaranteed until {{date}}. The plan continues after that date.",
   },
   offline: {
     title_one: "{{count}} day left offline",

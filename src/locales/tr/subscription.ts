@@ -26,9 +26,9 @@ export const subscription: typeof en.subscription = {
     free: "Akort, metronom, akorlar ve gitarların. Reklam yok, takip yok.",
     lapsed: "{{plan}} planın sona erdi. Kaydettiğin her şey duruyor ve Pro ile yeniden açılır.",
     renewsOn: "{{date}} tarihinde yenilenir",
-    endsOn: "Pro {{date}} tarihine kadar açık",
-    ends: "Pro, ödediğin dönemin sonuna kadar açık",
-    guaranteedUntil: "{{date}} tarihine kadar garantili. Pro bu tarihten sonra da açık kalır.",
+    endsOn: "{{date}} tarihine kadar ödendi, yenilenmeyecek",
+    ends: "Ödediğin dönemin sonunda biter",
+    guaranteedUntil: "{{date}} tarihine kadar garantili. Planın bu tarihten sonra da sürer.",
   },
   offline: {
     title_one: "Çevrimdışı {{count}} günün kaldı",

@@ -6,7 +6,7 @@ import { StackScreen } from "@/components/StackScreen";
 import { TourTarget } from "@/components/tour";
 import { Card, Section } from "@/components/ui";
 import { useAppSelector } from "@/hooks/useAppStore";
-import { selectActivePlan } from "@/store/entitlement/selectors";
+import { selectOwnedPlan } from "@/store/entitlement/selectors";
 
 import { PlanCard } from "./PlanCard";
 import { PlanNotice } from "./PlanNotice";
@@ -15,12 +15,14 @@ import { SubscriptionFooter } from "./SubscriptionFooter";
 
 export function SubscriptionScreen(): ReactElement {
   const { t } = useTranslation();
-  const plan = useAppSelector(selectActivePlan);
+  const plan = useAppSelector(selectOwnedPlan);
   const isStoreUnreachable = useAppSelector((state) => state.billing.isStoreUnreachable);
   const isSubscriber = plan === "monthly" || plan === "yearly";
 
   return (
     <StackScreen
+      // A new plan resets the scroll position, which brings its notice into view.
+      key={plan}
       title={t("subscription.title")}
       tour={{ id: "Subscription", steps: t("subscription.tour", { returnObjects: true }) }}
       footer={<SubscriptionFooter />}

@@ -4,7 +4,7 @@ import { addAppListener } from "../listeners";
 import { mergeStoredEntries } from "../rootReducer";
 import type { AppThunk } from "../types";
 import { clearOutcome, startRefresh } from "./billingSlice";
-import { selectActivePlan } from "./selectors";
+import { selectOwnedPlan } from "./selectors";
 import { confirmEntitlement, entitlementSlice, failRefresh } from "./slice";
 
 /** While the store is unreachable. Each failed retry ages the cache, so Pro locks in an open app. */
@@ -13,7 +13,7 @@ const RETRY_INTERVAL_MS = 60_000;
 export function applyEntitlement(entitlement: Entitlement): AppThunk {
   return (dispatch, getState, { clock }) => {
     // A change of plan supersedes an earlier outcome, such as "pending".
-    if (entitlement.plan !== selectActivePlan(getState())) dispatch(clearOutcome());
+    if (entitlement.plan !== selectOwnedPlan(getState())) dispatch(clearOutcome());
     dispatch(confirmEntitlement({ entitlement, nowMs: clock.getNowMs() }));
   };
 }

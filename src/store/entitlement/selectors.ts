@@ -17,9 +17,9 @@ export function selectIsPro(state: RootState): boolean {
   return selectOfflineDaysLeft(state) > 0;
 }
 
-export function selectActivePlan(state: RootState): PlanId | null {
-  const { cache } = state.entitlement;
-  return cache !== null && selectIsPro(state) ? cache.plan : null;
+/** Also returns a plan that is locked offline, so gate with `selectIsPro`. */
+export function selectOwnedPlan(state: RootState): PlanId | null {
+  return state.entitlement.cache?.plan ?? null;
 }
 
 export type PlanStatus = "active" | "ending" | "offline" | "locked" | "lapsed";
