@@ -1,27 +1,15 @@
 import { scene } from "./scene";
 
-scene("menu, settings and about", async ({ page, preview, captureScreen, t }) => {
-  const pressButton = (name: string) => page.getByRole("button", { name, exact: true }).click();
-
-  async function captureTour(name: string, steps: object) {
-    const total = Object.keys(steps).length;
-    await pressButton(t("tour.replay"));
-    for (let number = 1; number <= total; number++) {
-      await page.getByText(t("tour.progress", { number, total })).waitFor();
-      await captureScreen(`tour-${name}-${number}`);
-      await pressButton(number < total ? t("tour.next") : t("tour.finish"));
-    }
-  }
-
+scene("menu", async ({ page, preview, captureScreen, captureTour, pressButton, t }) => {
   await preview.open();
   await pressButton(t("menu.title"));
   await captureScreen("menu");
-  await captureTour("tuner", t("tuner.tour", { returnObjects: true }));
+  await captureTour("tuner", 4);
 
   await pressButton(t("menu.title"));
   await pressButton(t("settings.title"));
   await captureScreen("settings");
-  await captureTour("settings", t("settings.tour", { returnObjects: true }));
+  await captureTour("settings", 3);
   await pressButton(t("common.back"));
 
   await pressButton(t("menu.title"));

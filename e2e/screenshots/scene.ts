@@ -21,7 +21,7 @@ function emulateFontScale(fontScale: number) {
   const scaledElements = new WeakSet();
   new MutationObserver(() => {
     for (const element of document.querySelectorAll<HTMLElement>(
-      "div[dir=auto], div[dir=auto] span, input, textarea",
+      "[dir=auto], [dir=auto] span, input, textarea",
     )) {
       const fiber = Object.entries(element).find(([key]) => key.startsWith("__reactFiber"))?.[1];
       if (!fiber || scaledElements.has(element)) continue;
@@ -31,15 +31,24 @@ function emulateFontScale(fontScale: number) {
       while (typeof owner.type !== "string" && !owner.memoizedProps?.maxFontSizeMultiplier)
         owner = owner.return;
       const scale = Math.min(fontScale, owner.memoizedProps.maxFontSizeMultiplier ?? 1);
-      if (scale > 1)
-        element.style.fontSize = `${parseFloat(getComputedStyle(element).fontSize) * scale}px`;
+      if (scale === 1) continue;
+
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+      if (lineHeight !== "normal") element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
     }
   }).observe(document, { childList: true, subtree: true });
 }
 
 /** A Playwright test that drives the app in the project's language (`t`) and captures its states. */
 export const scene = test.extend<
-  SceneOptions & { t: TFunction; captureScreen: (name: string) => Promise<void> }
+  SceneOptions & {
+    t: TFunction;
+    pressButton: (name: string) => Promise<void>;
+    captureScreen: (name: string) => Promise<void>;
+    /** Replays the tour from the help button or the open menu, and captures each step. */
+    captureTour: (name: string, stepCount: number) => Promise<void>;
+  }
 >({
   safeAreaInsets: [{ top: 50, bottom: 24 }, { option: true }],
   fontScale: [1, { option: true }],
@@ -54,6 +63,18 @@ export const scene = test.extend<
       await page.screenshot({
         path: path.join(__dirname, "../../screenshots", project.name, `${name}.png`),
       });
+    });
+  },
+  pressButton: ({ page }, runTest) =>
+    runTest((name) => page.getByRole("button", { name, exact: true }).click()),
+  async captureTour({ page, captureScreen, pressButton, t }, runTest) {
+    await runTest(async (name, stepCount) => {
+      await pressButton(t("tour.replay"));
+      for (let number = 1; number <= stepCount; number++) {
+        await page.getByText(t("tour.progress", { number, total: stepCount })).waitFor();
+        await captureScreen(`tour-${name}-${number}`);
+        await pressButton(number < stepCount ? t("tour.next") : t("tour.finish"));
+      }
     });
   },
 });
