@@ -74,7 +74,7 @@ export function Spotlight({ targetRect, frame, children }: SpotlightProps): Reac
           { opacity: entranceRatio, transform: [{ scale }] },
         ]}
       >
-        {arrow && <View style={[styles.arrow, { left: arrow.x, top: arrow.y }]} />}
+        <View style={[styles.arrow, { left: arrow.x, top: arrow.y }]} />
         {children}
       </Animated.View>
     </>

@@ -11,8 +11,8 @@ const CALLOUT_GAP = 14;
 const ARROW_INSET = 28;
 
 export interface CalloutPlacement extends Point {
-  /** On the callout's edge, relative to the callout. Null when the callout overlaps the spotlight. */
-  arrow: Point | null;
+  /** On the callout's edge, relative to the callout. */
+  arrow: Point;
 }
 
 /** Returns `target` with padding, clipped to `frame`. */
@@ -30,7 +30,7 @@ export function getSpotlightRect(target: Rect, frame: Rect): Rect {
   };
 }
 
-/** Positions a callout inside `bounds`, on the first side of `spotlight` where it fits. */
+/** Positions a callout inside `bounds`, on the side where it covers the least of `spotlight`. */
 export function positionCallout(
   spotlight: Rect,
   { width, height }: Pick<Rect, "width" | "height">,
@@ -44,8 +44,12 @@ export function positionCallout(
   const arrowX = clamp(centerX - x, ARROW_INSET, width - ARROW_INSET);
   const belowY = Math.max(spotlight.y + spotlight.height + CALLOUT_GAP, bounds.y);
   const aboveY = Math.min(spotlight.y - CALLOUT_GAP - height, maxY);
-  if (belowY <= maxY) return { x, y: belowY, arrow: { x: arrowX, y: 0 } };
-  if (aboveY >= bounds.y) return { x, y: aboveY, arrow: { x: arrowX, y: height } };
+  const below = { x, y: Math.min(belowY, maxY), arrow: { x: arrowX, y: 0 } };
+  const above = { x, y: Math.max(aboveY, bounds.y), arrow: { x: arrowX, y: height } };
+  const overlapBelow = belowY - below.y;
+  const overlapAbove = above.y - aboveY;
+  if (overlapBelow === 0) return below;
+  if (overlapAbove === 0) return above;
 
   const centerY = spotlight.y + spotlight.height / 2;
   const y = clamp(centerY - height / 2, bounds.y, maxY);
@@ -55,5 +59,5 @@ export function positionCallout(
   if (rightX <= maxX) return { x: rightX, y, arrow: { x: 0, y: arrowY } };
   if (leftX >= bounds.x) return { x: leftX, y, arrow: { x: width, y: arrowY } };
 
-  return { x, y: maxY, arrow: null };
+  return overlapBelow <= overlapAbove ? below : above;
 }

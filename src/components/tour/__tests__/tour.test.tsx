@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { ScreenStackItem } from "react-native-screens";
 
 import { createFakeServices } from "@dev/fakeServices";
 import { advanceTime, pressControl, renderApp, waitForTour } from "@test/renderApp";
@@ -53,6 +54,19 @@ it("waits for an open sheet to close", async () => {
   expect(screen.queryByText(FIRST_TITLE, { includeHiddenElements: true })).toBeNull();
 
   await pressControl("Close");
+  await waitForTour();
+
+  expect(screen.getByText(FIRST_TITLE)).toBeOnTheScreen();
+});
+
+it("waits for the screen's transition to end", async () => {
+  const app = await renderApp();
+  const stackItem = screen.UNSAFE_getByType(ScreenStackItem);
+  fireEvent(stackItem, "willAppear");
+  await app.enableTours();
+  expect(screen.queryByText(FIRST_TITLE)).toBeNull();
+
+  fireEvent(stackItem, "appear");
   await waitForTour();
 
   expect(screen.getByText(FIRST_TITLE)).toBeOnTheScreen();

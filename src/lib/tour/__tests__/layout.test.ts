@@ -24,7 +24,12 @@ it.each([
     { x: 150, y: 150 },
   ],
   ["beside a tall target", { x: 0, y: 0, width: 400, height: 400 }, LANDSCAPE, { x: 0, y: 75 }],
-  ["over a full-screen target", PORTRAIT, PORTRAIT, null],
+  [
+    "on the larger side when neither fits",
+    { x: 0, y: 140, width: 400, height: 600 },
+    PORTRAIT,
+    { x: 150, y: 150 },
+  ],
 ])("positions the callout %s", (_, spotlight, bounds, expectedArrow) => {
   expect(positionCallout(spotlight, CALLOUT, bounds).arrow).toEqual(expectedArrow);
 });
