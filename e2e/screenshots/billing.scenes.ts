@@ -58,7 +58,7 @@ scene("subscription states", async ({ page, preview, captureScreen, t }) => {
   await preview.open("/subscription", { time: "2027-03-01T12:00" });
   await captureScreen("subscription-free");
 
-  await pressButton(t("common.back"));
+  await page.getByLabel(t("common.back"), { exact: true }).click();
   await pressButton(t("menu.title"));
   await captureScreen("subscription-menu-free");
   await preview.setControls({ plan: "monthly" });

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { ProBenefits } from "@/components/pro/benefits";
 import { FeaturePicture } from "@/components/pro/FeaturePicture";
@@ -26,21 +27,27 @@ export function Paywall({ feature }: { feature: ProFeature }): ReactElement {
       header={<PaywallHeader />}
       footer={<PaywallFooter catalog={catalog} product={product} />}
     >
-      <VStack gap="xxs">
-        <Text role="heading" variant="largeTitle">
-          {t("pro.brand")}{" "}
-          <Text variant="largeTitle" color="inTune">
-            {t("common.pro")}
+      <VStack justify="center" style={styles.content}>
+        <VStack gap="xxs">
+          <Text role="heading" variant="largeTitle">
+            {t("pro.brand")}{" "}
+            <Text variant="largeTitle" color="inTune">
+              {t("common.pro")}
+            </Text>
           </Text>
-        </Text>
-        <Text color="secondaryLabel">{t(`pro.headlines.${feature}`)}</Text>
+          <Text color="secondaryLabel">{t(`pro.headlines.${feature}`)}</Text>
+        </VStack>
+        <FeaturePicture feature={feature} />
+        <ProBenefits />
+        <TourTarget name="plans">
+          <PlanList catalog={catalog} selectedPlanId={planId} onSelect={setChosenPlanId} />
+        </TourTarget>
+        <PurchaseTerms planId={planId} />
       </VStack>
-      <FeaturePicture feature={feature} />
-      <ProBenefits />
-      <TourTarget name="plans">
-        <PlanList catalog={catalog} selectedPlanId={planId} onSelect={setChosenPlanId} />
-      </TourTarget>
-      <PurchaseTerms planId={planId} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

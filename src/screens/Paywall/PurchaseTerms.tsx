@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { Button, HStack, Text } from "@/components/ui";
 import type { PlanId } from "@/services/billing/BillingService";
@@ -11,7 +11,7 @@ export function PurchaseTerms({ planId }: { planId: PlanId }): ReactElement {
   const navigation = useNavigation();
 
   return (
-    <View style={styles.terms}>
+    <View>
       <Text variant="caption" color="secondaryLabel" isCentered>
         {t(`billing.plans.${planId}.terms`)}
       </Text>
@@ -32,7 +32,3 @@ export function PurchaseTerms({ planId }: { planId: PlanId }): ReactElement {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  terms: { flexGrow: 1, justifyContent: "flex-end" },
-});
