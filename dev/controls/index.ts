@@ -2,11 +2,13 @@ import { createAppControls } from "./appControls";
 import { createAudioInputControls } from "./audioInputControls";
 import { createBillingControls } from "./billingControls";
 import type { DevContext, DevControl } from "./DevControl";
+import { createGuitarControls } from "./guitarControls";
 
 export function createDevControls(context: DevContext): DevControl[] {
   return [
     ...createAudioInputControls(context),
     ...createAppControls(context),
     ...createBillingControls(context.services.billing),
+    ...createGuitarControls(context),
   ];
 }

@@ -2,17 +2,34 @@ import { combineSlices, createAction, type UnknownAction } from "@reduxjs/toolki
 
 import { billingSlice } from "./entitlement/billingSlice";
 import { ENTITLEMENT_FORMAT, entitlementSlice } from "./entitlement/slice";
+import { FULL_SETUPS_FORMAT, fullSetupsSlice } from "./fullSetups/slice";
 import type { Entries, StorageFormat } from "./persistence/format";
 import { persistenceSlice } from "./persistence/slice";
+import { PROFILE_SELECTION_FORMAT, profileSelectionSlice } from "./profiles/selectionSlice";
+import { PROFILES_FORMAT, profilesSlice } from "./profiles/slice";
 import { SETTINGS_FORMAT, settingsSlice } from "./settings/slice";
+import { SETUP_LOG_FORMAT, setupLogSlice } from "./setupLog/slice";
 
-const reduceSlices = combineSlices(billingSlice, entitlementSlice, persistenceSlice, settingsSlice);
+const reduceSlices = combineSlices(
+  billingSlice,
+  entitlementSlice,
+  fullSetupsSlice,
+  persistenceSlice,
+  profileSelectionSlice,
+  profilesSlice,
+  settingsSlice,
+  setupLogSlice,
+);
 
 export type RootState = ReturnType<typeof reduceSlices>;
 
 export const STORAGE_FORMATS: StorageFormat<keyof RootState>[] = [
   ENTITLEMENT_FORMAT,
+  FULL_SETUPS_FORMAT,
+  PROFILES_FORMAT,
+  PROFILE_SELECTION_FORMAT,
   SETTINGS_FORMAT,
+  SETUP_LOG_FORMAT,
 ];
 
 export const mergeStoredEntries = createAction<{ sliceName: keyof RootState; entries: Entries }>(

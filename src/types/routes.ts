@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 
+import type { FullSetupStep } from "./fullSetupSteps";
 import type { ProFeature } from "./proFeatures";
 
 export type TabParamList = {
@@ -10,6 +11,11 @@ export type TabParamList = {
   Setlists: undefined;
 };
 
+export interface SetupToolParams {
+  /** Set when a Full setup opened the tool. */
+  setupStep?: FullSetupStep;
+}
+
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Licenses: undefined;
@@ -19,6 +25,18 @@ export type RootStackParamList = {
   Settings: undefined;
   Paywall: { feature?: ProFeature } | undefined;
   Subscription: undefined;
+  Guitars: undefined;
+  GuitarForm: { profileId?: string } | undefined;
+  /** `profileId` selects that guitar first. */
+  Restring: { profileId?: string } | undefined;
+  FullSetup: undefined;
+  NeckRelief: SetupToolParams | undefined;
+  Saddles: SetupToolParams | undefined;
+  /** `logEntryId` opens a saved map. */
+  IntonationMap: (SetupToolParams & { logEntryId?: string }) | undefined;
+  PickupBalance: SetupToolParams | undefined;
+  StringTension: undefined;
+  SetupLog: undefined;
 };
 
 declare global {

@@ -1,0 +1,3 @@
+export const fullSetup = {
+  title: "Full setup",
+};

@@ -1,0 +1,3 @@
+export const guitars = {
+  title: "My guitars",
+};

@@ -1,0 +1,3 @@
+export const restring = {
+  title: "Restring",
+};

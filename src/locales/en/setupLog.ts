@@ -1,0 +1,3 @@
+export const setupLog = {
+  title: "Setup log",
+};

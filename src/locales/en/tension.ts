@@ -1,0 +1,3 @@
+export const tension = {
+  title: "String tension",
+};

@@ -1,0 +1,5 @@
+import type * as en from "../en";
+
+export const fullSetup: typeof en.fullSetup = {
+  title: "Tam ayar",
+};

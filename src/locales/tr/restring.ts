@@ -1,0 +1,5 @@
+import type * as en from "../en";
+
+export const restring: typeof en.restring = {
+  title: "Tel değiştir",
+};

@@ -1,0 +1,5 @@
+import type * as en from "../en";
+
+export const tension: typeof en.tension = {
+  title: "Tel gerilimi",
+};

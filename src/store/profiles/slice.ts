@@ -1,0 +1,64 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { z } from "zod";
+
+import {
+  BRIDGE_TYPES,
+  GUITAR_STYLES,
+  GUITAR_TYPES,
+  PICKUP_POSITIONS,
+  STRING_MATERIALS,
+} from "@/lib/setup/guitar";
+
+import { defineRecordsFormat } from "../persistence/format";
+
+export const STRING_COUNT_RANGE = { minimum: 4, maximum: 12 } as const;
+
+const PROFILE_SCHEMA = z
+  .object({
+    id: z.string(),
+    name: z.string().min(1),
+    type: z.enum(GUITAR_TYPES),
+    style: z.enum(GUITAR_STYLES),
+    stringCount: z.int().min(STRING_COUNT_RANGE.minimum).max(STRING_COUNT_RANGE.maximum),
+    scaleLengthMm: z.number().positive(),
+    fretCount: z.int().min(12),
+    /** In inches. */
+    gauges: z.array(z.number().positive()),
+    /** Whether each string is wound. Gauges from .017 to .026 are made both ways. */
+    woundStrings: z.array(z.boolean()),
+    stringMaterial: z.enum(STRING_MATERIALS),
+    tuningId: z.string(),
+    /** A copy of the tuning's notes, which outlives a deleted custom tuning. */
+    tuningNotes: z.array(z.string().regex(/^[A-G][#b]?\d$/)),
+    bridgeType: z.enum(BRIDGE_TYPES),
+    hasTrussRod: z.boolean(),
+    pickupPositions: z.array(z.enum(PICKUP_POSITIONS)),
+    /** A local day. */
+    lastRestringAt: z.iso.date().nullable(),
+    stringLifeDays: z.int().positive(),
+  })
+  .refine(({ stringCount, gauges, woundStrings, tuningNotes }) =>
+    [gauges, woundStrings, tuningNotes].every((values) => values.length === stringCount),
+  );
+
+export type Profile = z.infer<typeof PROFILE_SCHEMA>;
+
+const INITIAL_STATE: Record<string, Profile> = {};
+
+export const profilesSlice = createSlice({
+  name: "profiles",
+  initialState: INITIAL_STATE,
+  reducers: {
+    saveProfile(profiles, { payload: profile }: PayloadAction<Profile>) {
+      profiles[profile.id] = profile;
+    },
+    /** Every slice that holds data of a profile also handles this action. */
+    removeProfile(profiles, { payload: profileId }: PayloadAction<string>) {
+      delete profiles[profileId];
+    },
+  },
+});
+
+export const { removeProfile, saveProfile } = profilesSlice.actions;
+
+export const PROFILES_FORMAT = defineRecordsFormat(profilesSlice.name, PROFILE_SCHEMA);

@@ -1,0 +1,28 @@
+import { createSelector } from "@reduxjs/toolkit";
+
+import type { RootState } from "../rootReducer";
+import type { SetupLogEntry } from "./schema";
+
+function compareNewestFirst(first: SetupLogEntry, second: SetupLogEntry): number {
+  if (first.date === second.date) return second.createdAtMs - first.createdAtMs;
+  return first.date < second.date ? 1 : -1;
+}
+
+/** A profile's entries, newest first. */
+export const selectLogEntries = createSelector(
+  [(state: RootState) => state.setupLog, (_state: RootState, profileId: string) => profileId],
+  (entries, profileId) =>
+    Object.values(entries)
+      .filter((entry) => entry.profileId === profileId)
+      .sort(compareNewestFirst),
+);
+
+/** The newest value of `field`, from a Full setup in progress or else from the log. */
+export function selectLatestLengthMm(
+  state: RootState,
+  profileId: string,
+  field: "reliefMm" | "actionMm12",
+): number | null {
+  const entry = selectLogEntries(state, profileId).find((candidate) => candidate[field] !== null);
+  return state.fullSetups[profileId]?.after[field] ?? entry?.[field] ?? null;
+}
