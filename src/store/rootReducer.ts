@@ -1,5 +1,6 @@
 import { combineSlices, createAction, type UnknownAction } from "@reduxjs/toolkit";
 
+import { CUSTOM_TUNINGS_FORMAT, customTuningsSlice } from "./customTunings/slice";
 import { billingSlice } from "./entitlement/billingSlice";
 import { ENTITLEMENT_FORMAT, entitlementSlice } from "./entitlement/slice";
 import { FULL_SETUPS_FORMAT, fullSetupsSlice } from "./fullSetups/slice";
@@ -9,9 +10,11 @@ import { PROFILE_SELECTION_FORMAT, profileSelectionSlice } from "./profiles/sele
 import { PROFILES_FORMAT, profilesSlice } from "./profiles/slice";
 import { SETTINGS_FORMAT, settingsSlice } from "./settings/slice";
 import { SETUP_LOG_FORMAT, setupLogSlice } from "./setupLog/slice";
+import { TUNING_FORMAT, tuningSlice } from "./tuning/slice";
 
 const reduceSlices = combineSlices(
   billingSlice,
+  customTuningsSlice,
   entitlementSlice,
   fullSetupsSlice,
   persistenceSlice,
@@ -19,17 +22,20 @@ const reduceSlices = combineSlices(
   profilesSlice,
   settingsSlice,
   setupLogSlice,
+  tuningSlice,
 );
 
 export type RootState = ReturnType<typeof reduceSlices>;
 
 export const STORAGE_FORMATS: StorageFormat<keyof RootState>[] = [
+  CUSTOM_TUNINGS_FORMAT,
   ENTITLEMENT_FORMAT,
   FULL_SETUPS_FORMAT,
   PROFILES_FORMAT,
   PROFILE_SELECTION_FORMAT,
   SETTINGS_FORMAT,
   SETUP_LOG_FORMAT,
+  TUNING_FORMAT,
 ];
 
 export const mergeStoredEntries = createAction<{ sliceName: keyof RootState; entries: Entries }>(

@@ -1,14 +1,35 @@
-export interface Tuning {
-  id: string;
-  name: string;
-  /** Every physical string at sounding pitch, from the bass side. */
-  notes: string[];
-  pro: boolean;
+import { BASS_FAMILY } from "./families/bass";
+import { BOWED_FAMILY } from "./families/bowed";
+import { CHROMATIC_FAMILY } from "./families/chromatic";
+import { GUITAR_FAMILY } from "./families/guitar";
+import { MIDDLE_EAST_FAMILY } from "./families/middleEast";
+import { UKULELE_FAMILY } from "./families/ukulele";
+import type { Instrument, Tuning } from "./types";
+
+export * from "./types";
+
+export const INSTRUMENTS: Instrument[] = [
+  ...CHROMATIC_FAMILY,
+  ...GUITAR_FAMILY,
+  ...BASS_FAMILY,
+  ...UKULELE_FAMILY,
+  ...BOWED_FAMILY,
+  ...MIDDLE_EAST_FAMILY,
+];
+
+export const GUITAR: Instrument = GUITAR_FAMILY[0];
+export const STANDARD_GUITAR_TUNING: Tuning = GUITAR.tunings[0];
+
+export const CATALOG_TUNINGS: Tuning[] = INSTRUMENTS.flatMap((instrument) => instrument.tunings);
+
+const INSTRUMENTS_BY_ID = new Map(INSTRUMENTS.map((instrument) => [instrument.id, instrument]));
+
+export function findInstrument(instrumentId: string): Instrument | undefined {
+  return INSTRUMENTS_BY_ID.get(instrumentId);
 }
 
-export const STANDARD_GUITAR_TUNING: Tuning = {
-  id: "guitar-standard",
-  name: "Standard",
-  notes: ["E2", "A2", "D3", "G3", "B3", "E4"],
-  pro: false,
-};
+export function getTuningInstrument({ instrumentId }: Pick<Tuning, "instrumentId">): Instrument {
+  const instrument = findInstrument(instrumentId);
+  if (!instrument) throw new Error(`instrumentId is not in the catalog: "${instrumentId}"`);
+  return instrument;
+}

@@ -1,0 +1,15 @@
+import { defineFamily } from "../defineFamily";
+
+export const CHROMATIC_FAMILY = defineFamily(
+  { family: "chromatic", shape: "none", hasCapo: false },
+  [
+    {
+      id: "chromatic",
+      name: "Chromatic",
+      turkishName: "Kromatik",
+      aliases: ["voice", "vokal", "piano", "piyano"],
+      isFree: true,
+      tunings: { standard: ["", "All notes", "Tüm notalar"] },
+    },
+  ],
+);
