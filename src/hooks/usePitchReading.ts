@@ -17,21 +17,30 @@ import { useMicrophoneListener } from "./useMicrophoneListener";
  * each display selects what it shows from the returned observable.
  */
 export function usePitchReading(options: TunerOptions): Observable<TunerState> {
+  const { targets, toleranceCents } = options;
   const [tuner] = useState(() => createObservable(INITIAL_TUNER_STATE));
-  const detectorRef = useRef<PitchDetector | null>(null);
+  const streamRef = useRef<{ sampleRate: number; detector: PitchDetector } | null>(null);
 
-  // A string that was in tune is no longer so when its target moves.
-  useEffect(() => tuner.setValue(INITIAL_TUNER_STATE), [tuner, options.targets]);
+  // A string that was in tune is no longer so when its target or its tolerance changes.
+  useEffect(
+    () => tuner.setValue({ ...INITIAL_TUNER_STATE, toleranceCents }),
+    [tuner, targets, toleranceCents],
+  );
 
   useMicrophoneListener({
     onBuffer({ samples, sampleRate }) {
-      detectorRef.current ??= createPitchDetector(sampleRate);
-      const frequencyHz = detectorRef.current.processBuffer(samples)?.frequencyHz ?? null;
-      const durationMs = (1000 * samples.length) / sampleRate;
-      tuner.setValue(advanceTunerState(tuner.getValue(), { frequencyHz, durationMs }, options));
+      if (streamRef.current?.sampleRate !== sampleRate)
+        streamRef.current = { sampleRate, detector: createPitchDetector(sampleRate) };
+      const pitch = streamRef.current.detector.processBuffer(samples);
+      const frame = {
+        frequencyHz: pitch?.frequencyHz ?? null,
+        noteAgeMs: pitch?.noteAgeMs ?? 0,
+        durationMs: (1000 * samples.length) / sampleRate,
+      };
+      tuner.setValue(advanceTunerState(tuner.getValue(), frame, options));
     },
     onStreamEnd() {
-      detectorRef.current = null;
+      streamRef.current = null;
       tuner.setValue(clearReading(tuner.getValue()));
     },
   });

@@ -1,3 +1,4 @@
+import { calculateModulo } from "../math";
 import { SEMITONES_PER_OCTAVE } from "./cents";
 
 export type Spelling = "sharp" | "flat";
@@ -23,6 +24,11 @@ export function parseNote(text: string): Note {
   if (accidental === "#") return { midi: naturalMidi + 1, spelling: "sharp" };
   if (accidental === "b") return { midi: naturalMidi - 1, spelling: "flat" };
   return { midi: naturalMidi };
+}
+
+/** Returns semitones above C, from 0 to 11. */
+export function getPitchClass(midi: number): number {
+  return calculateModulo(midi, SEMITONES_PER_OCTAVE);
 }
 
 /** Returns the equal-tempered frequency of `midi`, with A4 at `referenceHz`. */

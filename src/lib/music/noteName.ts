@@ -1,6 +1,5 @@
-import { calculateModulo } from "../math";
 import { SEMITONES_PER_OCTAVE } from "./cents";
-import type { Note, Spelling } from "./note";
+import { getPitchClass, type Note, type Spelling } from "./note";
 
 export type NoteNameSystem = "letters" | "solfege" | "german";
 
@@ -28,7 +27,7 @@ const GERMAN_NAMES = {
 };
 
 export function getNoteName(note: Note, { system, defaultSpelling }: NoteNameStyle): NoteName {
-  const pitchClass = calculateModulo(note.midi, SEMITONES_PER_OCTAVE);
+  const pitchClass = getPitchClass(note.midi);
   const octave = Math.floor(note.midi / SEMITONES_PER_OCTAVE) - 1;
   const spelling = note.spelling ?? defaultSpelling;
   if (system === "german")

@@ -3,6 +3,7 @@ import { selectTarget, type TargetSelection } from "./selectTarget";
 import type { Target } from "./targets";
 
 export const IN_TUNE_TOLERANCE_CENTS = 2;
+export const PRECISION_TOLERANCE_CENTS = 0.5;
 
 /** Bridges the gap in detection at a new pluck, so that the display does not blink. */
 const DROPOUT_HOLD_MS = 300;
@@ -15,6 +16,9 @@ const CONFIRMATION_MS = 400;
 
 /** A pluck starts a few cents sharp, so only a larger and lasting offset revokes a confirmation. */
 const REVOCATION = { toleranceRatio: 2, durationMs: 600 };
+
+/** About 5 % of the readings in an attack are a wrong note, so one far from its target is withheld. */
+const ATTACK = { durationMs: 200, maxOffsetCents: 50 };
 
 /** This raises a string's tension by a third. */
 const TOO_TIGHT_CENTS = 250;
@@ -32,6 +36,8 @@ export interface TunerReading {
 
 export interface TunerState {
   reading: TunerReading | null;
+  /** The tolerance that readings are judged by. A display takes its scale from it. */
+  toleranceCents: number;
   /** Whether the sounding note has stayed in tune for `CONFIRMATION_MS`. */
   isConfirmed: boolean;
   tunedStringIndexes: readonly number[];
@@ -50,11 +56,13 @@ export interface TunerOptions extends TargetSelection {
 export interface PitchFrame {
   /** Null when no note sounds. */
   frequencyHz: number | null;
+  noteAgeMs: number;
   durationMs: number;
 }
 
 export const INITIAL_TUNER_STATE: TunerState = {
   reading: null,
+  toleranceCents: IN_TUNE_TOLERANCE_CENTS,
   isConfirmed: false,
   tunedStringIndexes: [],
   silentMs: Infinity,
@@ -72,8 +80,8 @@ export function isStringTooTight(reading: TunerReading): boolean {
   return reading.isTargetLocked && reading.cents > TOO_TIGHT_CENTS;
 }
 
-export function clearReading(state: TunerState): TunerState {
-  return { ...INITIAL_TUNER_STATE, tunedStringIndexes: state.tunedStringIndexes };
+export function clearReading({ toleranceCents, tunedStringIndexes }: TunerState): TunerState {
+  return { ...INITIAL_TUNER_STATE, toleranceCents, tunedStringIndexes };
 }
 
 export function advanceTunerState(
@@ -81,11 +89,14 @@ export function advanceTunerState(
   frame: PitchFrame,
   options: TunerOptions,
 ): TunerState {
-  const { frequencyHz, durationMs } = frame;
+  const { frequencyHz, noteAgeMs, durationMs } = frame;
   if (frequencyHz === null) return applySilence(state, durationMs);
 
   const target = selectTarget(frequencyHz, options, state.reading?.target);
   const cents = calculateCents(frequencyHz, target.frequencyHz);
+  if (noteAgeMs < ATTACK.durationMs && Math.abs(cents) > ATTACK.maxOffsetCents)
+    return applySilence(state, durationMs);
+
   const direction = getTuningDirection(cents, options.toleranceCents);
   const targetState = target === state.reading?.target ? state : clearReading(state);
   const isTargetLocked =
