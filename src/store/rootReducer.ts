@@ -8,6 +8,7 @@ import type { Entries, StorageFormat } from "./persistence/format";
 import { persistenceSlice } from "./persistence/slice";
 import { PROFILE_SELECTION_FORMAT, profileSelectionSlice } from "./profiles/selectionSlice";
 import { PROFILES_FORMAT, profilesSlice } from "./profiles/slice";
+import { SCALE_FORMAT, scaleSlice } from "./scale/slice";
 import { SETTINGS_FORMAT, settingsSlice } from "./settings/slice";
 import { SETUP_LOG_FORMAT, setupLogSlice } from "./setupLog/slice";
 import { TUNING_FORMAT, tuningSlice } from "./tuning/slice";
@@ -20,6 +21,7 @@ const reduceSlices = combineSlices(
   persistenceSlice,
   profileSelectionSlice,
   profilesSlice,
+  scaleSlice,
   settingsSlice,
   setupLogSlice,
   tuningSlice,
@@ -33,6 +35,7 @@ export const STORAGE_FORMATS: StorageFormat<keyof RootState>[] = [
   FULL_SETUPS_FORMAT,
   PROFILES_FORMAT,
   PROFILE_SELECTION_FORMAT,
+  SCALE_FORMAT,
   SETTINGS_FORMAT,
   SETUP_LOG_FORMAT,
   TUNING_FORMAT,
