@@ -1,4 +1,5 @@
 export * from "./intonationColors";
 export * from "./paletteContext";
 export * from "./palettes";
+export * from "./retroColors";
 export * from "./tokens";

@@ -1,4 +1,5 @@
 export { about } from "./about";
+export { advanced } from "./advanced";
 export { billing } from "./billing";
 export { common } from "./common";
 export { dates } from "./dates";
@@ -10,6 +11,7 @@ export { menu } from "./menu";
 export { microphone } from "./microphone";
 export { pro } from "./pro";
 export { restring } from "./restring";
+export { scale } from "./scale";
 export { settings } from "./settings";
 export { setupLog } from "./setupLog";
 export { storage } from "./storage";

@@ -1,0 +1,82 @@
+export const scale = {
+  title: "Scale",
+  kinds: { western: "Western", turkish: "Turkish", arabic: "Arabic" },
+  descriptions: {
+    western: "A stays at the reference pitch in every temperament.",
+    turkish: "53 commas to the octave. The tuner aims at the makam’s own perdes.",
+    arabic: "24 quarter tones to the octave. The tuner aims at the maqam’s own notes.",
+  },
+  temperament: "Temperament",
+  root: "Root note",
+  rootHint: "Choose the key of the piece. Historic temperaments are usually set on C.",
+  onRoot: "{{name}} on {{root}}",
+  offsetsTitle: "Cents from equal",
+  temperaments: {
+    equal: {
+      name: "Equal",
+      shortName: "Equal",
+      detail: "Today’s standard. Every key sounds alike",
+    },
+    just: {
+      name: "Just intonation",
+      shortName: "Just",
+      detail: "Pure thirds and fifths in one key",
+    },
+    pythagorean: {
+      name: "Pythagorean",
+      shortName: "Pythagorean",
+      detail: "Pure fifths and bright thirds",
+    },
+    quarterCommaMeantone: {
+      name: "1/4-comma meantone",
+      shortName: "Meantone 1/4",
+      detail: "Eight pure major thirds",
+    },
+    sixthCommaMeantone: {
+      name: "1/6-comma meantone",
+      shortName: "Meantone 1/6",
+      detail: "Calm thirds and a milder wolf",
+    },
+    werckmeister3: {
+      name: "Werckmeister III",
+      shortName: "Werckmeister",
+      detail: "Four narrow fifths, eight pure",
+    },
+    kirnberger3: {
+      name: "Kirnberger III",
+      shortName: "Kirnberger",
+      detail: "One pure third, on the root",
+    },
+    vallotti: { name: "Vallotti", shortName: "Vallotti", detail: "Six narrow fifths, six pure" },
+    young2: { name: "Young II", shortName: "Young II", detail: "Vallotti, moved up a fifth" },
+    kellner: { name: "Kellner", shortName: "Kellner", detail: "Five narrow fifths, seven pure" },
+    neidhardtVillage: {
+      name: "Neidhardt, village (1724)",
+      shortName: "Neidhardt village",
+      detail: "His “small city” of 1732",
+    },
+    neidhardtSmallCity: {
+      name: "Neidhardt, small city (1724)",
+      shortName: "Neidhardt city",
+      detail: "His “large city” of 1732",
+    },
+  },
+  turkish: { title: "Makam", tonic: "Karar", dominant: "Güçlü", stepUnit: "Commas" },
+  arabic: { title: "Maqam", tonic: "Tonic", dominant: "Ghammaz", stepUnit: "Quarter tones" },
+  ahenk: "Ahenk",
+  ahenkDetail: "Rast sounds as {{note}}",
+  usualTonic: "Usual tonic",
+  octaveOffset: "{{value}} oct",
+  /** From four quarter tones flat to four sharp. */
+  quarterToneAccidentals: [
+    "double flat",
+    "three-quarter flat",
+    "flat",
+    "half-flat",
+    "",
+    "half-sharp",
+    "sharp",
+    "three-quarter sharp",
+    "double sharp",
+  ],
+};
