@@ -1,11 +1,14 @@
 import { createSelector } from "@reduxjs/toolkit";
 
+import { CATALOG_TUNINGS, type Tuning } from "@/data/instruments";
 import { type Note, parseNote } from "@/lib/music/note";
 
 import type { RootState } from "../rootReducer";
+import { selectTuningsById } from "../tuning/selectors";
 import type { Profile } from "./slice";
 
 export interface Guitar extends Profile {
+  tuning: Tuning;
   /** The open strings. */
   notes: Note[];
 }
@@ -15,14 +18,24 @@ export const selectProfiles = createSelector([(state: RootState) => state.profil
   Object.values(profiles).sort((first, second) => first.name.localeCompare(second.name)),
 );
 
-/** The selected profile, or the first one when the selected one has been deleted. */
-function selectCurrentProfile(state: RootState): Profile | undefined {
-  const profiles = selectProfiles(state);
-  return profiles.find(({ id }) => id === state.profileSelection.profileId) ?? profiles[0];
+/** Stands in for a custom tuning whose stored record is unreadable. */
+function getFallbackTuning(stringCount: number): Tuning {
+  const tuning = CATALOG_TUNINGS.find(({ notes }) => notes.length === stringCount);
+  if (!tuning) throw new Error(`The catalog has no tuning for stringCount ${stringCount}`);
+  return tuning;
 }
 
-export const selectCurrentGuitar = createSelector(
-  [selectCurrentProfile],
-  (profile): Guitar | null =>
-    profile ? { ...profile, notes: profile.tuningNotes.map(parseNote) } : null,
+export const selectGuitars = createSelector(
+  [selectProfiles, selectTuningsById],
+  (profiles, tunings) =>
+    profiles.map((profile): Guitar => {
+      const tuning = tunings.get(profile.tuningId) ?? getFallbackTuning(profile.stringCount);
+      return { ...profile, tuning, notes: tuning.notes.map(parseNote) };
+    }),
 );
+
+/** The selected guitar, or the first one when the selected one has been deleted. */
+export function selectCurrentGuitar(state: RootState): Guitar | null {
+  const guitars = selectGuitars(state);
+  return guitars.find(({ id }) => id === state.profileSelection.profileId) ?? guitars[0] ?? null;
+}

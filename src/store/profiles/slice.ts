@@ -28,8 +28,6 @@ const PROFILE_SCHEMA = z
     woundStrings: z.array(z.boolean()),
     stringMaterial: z.enum(STRING_MATERIALS),
     tuningId: z.string(),
-    /** A copy of the tuning's notes, which outlives a deleted custom tuning. */
-    tuningNotes: z.array(z.string().regex(/^[A-G][#b]?\d$/)),
     bridgeType: z.enum(BRIDGE_TYPES),
     hasTrussRod: z.boolean(),
     pickupPositions: z.array(z.enum(PICKUP_POSITIONS)),
@@ -37,8 +35,8 @@ const PROFILE_SCHEMA = z
     lastRestringAt: z.iso.date().nullable(),
     stringLifeDays: z.int().positive(),
   })
-  .refine(({ stringCount, gauges, woundStrings, tuningNotes }) =>
-    [gauges, woundStrings, tuningNotes].every((values) => values.length === stringCount),
+  .refine(({ stringCount, gauges, woundStrings }) =>
+    [gauges, woundStrings].every((values) => values.length === stringCount),
   );
 
 export type Profile = z.infer<typeof PROFILE_SCHEMA>;
