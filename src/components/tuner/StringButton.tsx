@@ -6,8 +6,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useNoteNames } from "@/hooks/useNoteNames";
+import { createRange } from "@/lib/math";
 import type { Note } from "@/lib/music/note";
-import { CORNERS, createStylesHook, usePalette } from "@/themes";
+import { type ColorName, CORNERS, createStylesHook, usePalette } from "@/themes";
 
 import { Touchable } from "../ui";
 import { NoteLabel } from "./NoteLabel";
@@ -16,6 +17,8 @@ interface StringButtonProps {
   note: Note;
   /** As players count: 1 is the treble side. */
   stringNumber: number;
+  /** How many strings of a course share this note. Several show as dots. */
+  unisonCount?: number;
   size: number;
   isSelected: boolean;
   isTuned: boolean;
@@ -27,6 +30,7 @@ interface StringButtonProps {
 export function StringButton({
   note,
   stringNumber,
+  unisonCount = 1,
   size,
   isSelected,
   isTuned,
@@ -37,6 +41,7 @@ export function StringButton({
   const { formatNote } = useNoteNames();
   const styles = useStyles();
   const restingColor = isTuned ? "inTune" : "label";
+  const color = isSelected ? "background" : restingColor;
 
   return (
     <Touchable
@@ -54,15 +59,25 @@ export function StringButton({
       ]}
       {...touchableProps}
     >
-      <NoteLabel
-        note={note}
-        fontSize={0.37 * size}
-        color={isSelected ? "background" : restingColor}
-      />
+      <NoteLabel note={note} fontSize={0.37 * size} color={color} />
+      {unisonCount > 1 && <UnisonDots count={unisonCount} color={color} />}
       {(isTuned || isLocked) && (
         <CornerBadge icon={isLocked ? LockIcon : CheckIcon} isTuned={isTuned} size={0.22 * size} />
       )}
     </Touchable>
+  );
+}
+
+function UnisonDots({ count, color }: { count: number; color: ColorName }): ReactElement {
+  const palette = usePalette();
+  const styles = useStyles();
+
+  return (
+    <View style={styles.dots}>
+      {createRange(0, count).map((index) => (
+        <View key={index} style={[styles.dot, { backgroundColor: palette[color] }]} />
+      ))}
+    </View>
   );
 }
 
@@ -94,6 +109,8 @@ const useStyles = createStylesHook((palette) => ({
   },
   tuned: { borderColor: palette.inTune },
   selected: { borderColor: palette.label, backgroundColor: palette.label },
+  dots: { position: "absolute", bottom: "14%", flexDirection: "row", gap: 3, opacity: 0.7 },
+  dot: { ...CORNERS.full, width: 3.5, height: 3.5 },
   badge: {
     ...CORNERS.full,
     position: "absolute",

@@ -10,6 +10,7 @@ interface InstrumentDefinition extends LocalizedName {
   aliases?: string[];
   shape?: InstrumentShape;
   hasCapo?: boolean;
+  writtenOffsetSemitones?: number;
   isFree?: boolean;
   /** A tuning's id is `<instrument id>-<key>`. A tuning without a name is the standard one. */
   tunings: Record<string, TuningDefinition>;

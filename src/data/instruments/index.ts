@@ -17,6 +17,7 @@ export const INSTRUMENTS: Instrument[] = [
   ...MIDDLE_EAST_FAMILY,
 ];
 
+export const CHROMATIC: Instrument = CHROMATIC_FAMILY[0];
 export const GUITAR: Instrument = GUITAR_FAMILY[0];
 export const STANDARD_GUITAR_TUNING: Tuning = GUITAR.tunings[0];
 

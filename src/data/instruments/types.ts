@@ -36,6 +36,7 @@ export interface Tuning extends LocalizedName {
   notes: string[];
   /** The number of strings in each course, from the bass side. The sum is `notes.length`. */
   courseSizes: number[];
+  isCustom?: boolean;
   pro: boolean;
 }
 
@@ -47,6 +48,8 @@ export interface Instrument extends LocalizedName {
   family: InstrumentFamily;
   shape: InstrumentShape;
   hasCapo: boolean;
+  /** Written pitch minus sounding pitch, for a transposing wind instrument. */
+  writtenOffsetSemitones?: number;
   /** The notes of the default tuning. */
   strings: Note[];
   /** Never empty. The first is the default. */

@@ -6,6 +6,7 @@ export { dates } from "./dates";
 export { error } from "./error";
 export { fullSetup } from "./fullSetup";
 export { guitars } from "./guitars";
+export { instruments } from "./instruments";
 export { legal } from "./legal";
 export { menu } from "./menu";
 export { microphone } from "./microphone";

@@ -17,7 +17,7 @@ import { DEFAULT_SELECTION, type TuningSelection } from "./slice";
 /** Sorted by name, deleted ones included. */
 const selectCustomTunings = createSelector([(state: RootState) => state.customTunings], (records) =>
   Object.values(records)
-    .map((record) => ({ ...record, pro: getTuningInstrument(record).pro }))
+    .map((record) => ({ ...record, isCustom: true, pro: getTuningInstrument(record).pro }))
     .sort((first, second) => first.name.localeCompare(second.name)),
 );
 

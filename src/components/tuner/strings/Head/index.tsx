@@ -1,0 +1,75 @@
+import { LinearGradient } from "expo-linear-gradient";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useSetting } from "@/hooks/useAppStore";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
+import { applyOpacity, MIN_TARGET_SIZE, SPACING, usePalette } from "@/themes";
+
+import { CourseButtons } from "../CourseButtons";
+import type { StringSelectorProps } from "../types";
+import { getCourses } from "../useStringState";
+import { BUTTON_SIZE, HEAD_WIDTH, type HeadShape, layOutHead } from "./geometry";
+import { ActiveStrings, HeadDrawing } from "./HeadDrawing";
+
+/** On a short screen the drawing is cropped below the pegs, so that its buttons stay large enough. */
+const MIN_SCALE = MIN_TARGET_SIZE / BUTTON_SIZE;
+
+/** Keeps the outer buttons' badges inside the cropping container. */
+const BADGE_CLEARANCE = SPACING.sm;
+
+export function Head({
+  shape,
+  ...props
+}: StringSelectorProps & { shape: HeadShape }): ReactElement {
+  const palette = usePalette();
+  const layout = layOutHead(shape, getCourses(props), useSetting("isLeftHanded"));
+  const [size, handleLayout] = useLayoutSize({ width: HEAD_WIDTH, height: layout.height });
+  const scale = Math.max(
+    MIN_SCALE,
+    Math.min((size.width - 2 * BADGE_CLEARANCE) / HEAD_WIDTH, size.height / layout.height),
+  );
+  const buttonSize = BUTTON_SIZE * scale;
+  const sideMargin = (size.width - HEAD_WIDTH * scale) / 2;
+  const minHeight =
+    (Math.max(...layout.courses.map(({ y }) => y)) + 0.67 * BUTTON_SIZE) * MIN_SCALE;
+
+  return (
+    <View onLayout={handleLayout} style={[styles.container, { minHeight }]}>
+      <View style={[styles.layer, { width: HEAD_WIDTH * scale, height: layout.height * scale }]}>
+        <HeadDrawing layout={layout} />
+        <ActiveStrings {...props} layout={layout} />
+      </View>
+      <LinearGradient
+        colors={[applyOpacity(palette.background, 0), palette.background]}
+        locations={[0.87, 1]}
+        style={[
+          styles.layer,
+          { width: size.width, height: Math.min(size.height, layout.height * scale) + 1 },
+        ]}
+      />
+      {layout.courses.map(({ course, side, y }) => (
+        <View
+          key={course.courseNumber}
+          style={[
+            styles.layer,
+            { top: y * scale - buttonSize / 2 },
+            side < 0 ? { left: sideMargin } : { right: sideMargin },
+          ]}
+        >
+          <CourseButtons {...props} course={course} buttonSize={buttonSize} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: "center",
+    marginHorizontal: -BADGE_CLEARANCE,
+    overflow: "hidden",
+  },
+  layer: { position: "absolute" },
+});

@@ -1,0 +1,93 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { Text } from "@/components/ui";
+import { useNoteNames } from "@/hooks/useNoteNames";
+import { SEMITONES_PER_OCTAVE } from "@/lib/music/cents";
+import { CORNERS, createStylesHook, SPACING } from "@/themes";
+
+import { type TunerProps, useTarget } from "../useTunerSelectors";
+import { useActiveColor } from "./useStringState";
+
+const WHITE_PITCH_CLASSES = [0, 2, 4, 5, 7, 9, 11];
+const BLACK_PITCH_CLASSES = [1, 3, 6, 8, 10];
+const WHITE_KEY_PERCENT = 100 / WHITE_PITCH_CLASSES.length;
+const BLACK_KEY_PERCENT = 12;
+
+interface OctaveKeyboardProps extends TunerProps {
+  isCompact?: boolean;
+}
+
+/** Lights the sounding note. It repeats the display, so screen readers skip it. */
+export function OctaveKeyboard({ tuner, isCompact }: OctaveKeyboardProps): ReactElement {
+  const styles = useStyles();
+  const { formatPitchClass } = useNoteNames();
+  const target = useTarget(tuner);
+  const activeStyle = { backgroundColor: useActiveColor({ tuner }) };
+  const activePitchClass = target && target.note.midi % SEMITONES_PER_OCTAVE;
+
+  function renderLabel(pitchClass: number, fontSize: number): ReactElement {
+    return (
+      <Text
+        variant="captionStrong"
+        color={pitchClass === activePitchClass ? "background" : "label"}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1}
+        style={{ fontSize, marginBottom: isCompact ? SPACING.xs : SPACING.md }}
+      >
+        {formatPitchClass({ midi: pitchClass })}
+      </Text>
+    );
+  }
+
+  return (
+    <View aria-hidden style={[styles.keyboard, isCompact ? styles.compact : styles.regular]}>
+      {WHITE_PITCH_CLASSES.map((pitchClass) => (
+        <View
+          key={pitchClass}
+          style={[styles.key, styles.whiteKey, pitchClass === activePitchClass && activeStyle]}
+        >
+          {renderLabel(pitchClass, isCompact ? 12 : 17)}
+        </View>
+      ))}
+      {BLACK_PITCH_CLASSES.map((pitchClass) => {
+        const centerPercent = WHITE_PITCH_CLASSES.indexOf(pitchClass + 1) * WHITE_KEY_PERCENT;
+        return (
+          <View
+            key={pitchClass}
+            style={[
+              styles.key,
+              styles.blackKey,
+              { left: `${centerPercent - BLACK_KEY_PERCENT / 2}%` },
+              pitchClass === activePitchClass && activeStyle,
+            ]}
+          >
+            {renderLabel(pitchClass, 11)}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  keyboard: { flexDirection: "row", gap: SPACING.xs, overflow: "hidden" },
+  regular: { flexGrow: 1, minHeight: 104, maxHeight: 190 },
+  compact: { height: 54 },
+  key: { ...CORNERS.sm, alignItems: "center", justifyContent: "flex-end" },
+  whiteKey: {
+    flex: 1,
+    borderWidth: 1,
+    borderColor: palette.separator,
+    backgroundColor: palette.colorScheme === "dark" ? palette.highlight : palette.fill,
+  },
+  blackKey: {
+    position: "absolute",
+    top: -SPACING.md,
+    bottom: "40%",
+    width: `${BLACK_KEY_PERCENT}%`,
+    borderWidth: 3,
+    borderColor: palette.background,
+    backgroundColor: palette.colorScheme === "dark" ? palette.card : palette.track,
+  },
+}));

@@ -1,0 +1,3 @@
+export { StringRow } from "./StringRow";
+export { StringSelector } from "./StringSelector";
+export type { StringSelectorProps } from "./types";

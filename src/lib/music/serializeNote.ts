@@ -1,0 +1,13 @@
+import type { Note } from "./note";
+import { getNoteName } from "./noteName";
+
+const ASCII_ACCIDENTALS = { "": "", "♯": "#", "♭": "b" };
+
+/** The inverse of `parseNote`. */
+export function serializeNote(note: Note): string {
+  const { base, accidental, octave } = getNoteName(note, {
+    system: "letters",
+    defaultSpelling: "sharp",
+  });
+  return base + ASCII_ACCIDENTALS[accidental] + octave;
+}

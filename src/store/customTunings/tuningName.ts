@@ -1,0 +1,26 @@
+import type { Tuning } from "@/data/instruments";
+import { normalizeSearchText } from "@/lib/text/search";
+
+import { MAX_TUNING_NAME_LENGTH } from "./slice";
+
+export function normalizeTuningName(text: string): string {
+  return text.replace(/\s+/g, " ").trim();
+}
+
+/** `otherTunings` are the instrument's offered tunings, without the one being renamed. */
+export function findTuningNameError(
+  text: string,
+  otherTunings: Tuning[],
+): "empty" | "tooLong" | "duplicate" | null {
+  const name = normalizeTuningName(text);
+  if (name === "") return "empty";
+  if (name.length > MAX_TUNING_NAME_LENGTH) return "tooLong";
+
+  const otherNames = otherTunings.flatMap((tuning) => [
+    tuning.name,
+    tuning.turkishName ?? tuning.name,
+  ]);
+  return otherNames.map(normalizeSearchText).includes(normalizeSearchText(name))
+    ? "duplicate"
+    : null;
+}
