@@ -1,25 +1,90 @@
+import { type AudioMode, setAudioModeAsync } from "expo-audio";
 import { AudioManager, type SessionOptions } from "react-native-audio-api";
 
-/** Measurement mode turns off iOS's gain control and high-pass filter, which distort low notes. */
-const CAPTURE_OPTIONS: SessionOptions = {
-  iosCategory: "playAndRecord",
-  iosMode: "measurement",
-  iosOptions: ["defaultToSpeaker", "allowBluetoothA2DP", "mixWithOthers"],
-  iosAllowHaptics: true,
-};
+import { createOperationQueue } from "../operationQueue";
 
-/** The only owner of the system's audio session. */
-export interface AudioSession {
+/** `ticks` and `tones` play until they are stopped. `previews` are short sounds, such as a chord. */
+export type PlaybackClient = "ticks" | "tones" | "previews";
+
+type Client = PlaybackClient | "capture";
+
+export interface PlaybackSession {
+  /** Rejects when the system refuses the session, as iOS does during a call. */
+  beginPlayback: (client: PlaybackClient) => Promise<void>;
+  endPlayback: (client: PlaybackClient) => Promise<void>;
+}
+
+/** The only owner of the system's audio session, which is active while it has any client. */
+export interface AudioSession extends PlaybackSession {
   beginCapture: () => Promise<void>;
   endCapture: () => Promise<void>;
 }
 
-export function createAudioSession(): AudioSession {
+/** In any other interruption mode expo-audio takes Android's audio focus away from the metronome. */
+const EXPO_AUDIO_MODE: Partial<AudioMode> = {
+  interruptionMode: "mixWithOthers",
+  playsInSilentMode: true,
+  shouldPlayInBackground: true,
+};
+
+function createSessionOptions(isCapturing: boolean, isExclusive: boolean): SessionOptions {
+  const mixingOptions = isExclusive ? [] : (["mixWithOthers"] as const);
+  if (!isCapturing)
+    return { iosCategory: "playback", iosMode: "default", iosOptions: [...mixingOptions] };
+
   return {
-    beginCapture() {
-      AudioManager.setAudioSessionOptions(CAPTURE_OPTIONS);
-      return AudioManager.setAudioSessionActivity(true);
-    },
-    endCapture: () => AudioManager.setAudioSessionActivity(false),
+    iosCategory: "playAndRecord",
+    // Measurement mode turns off iOS's gain control and high-pass filter, which distort low notes.
+    iosMode: "measurement",
+    iosOptions: ["defaultToSpeaker", "allowBluetoothA2DP", ...mixingOptions],
+    iosAllowHaptics: true,
+  };
+}
+
+export function createAudioSession(): AudioSession {
+  const clients = new Set<Client>();
+  const enqueueOperation = createOperationQueue();
+  let hasAudioFocus = false;
+
+  // This call overwrites iOS's category, so it runs once, before any client's options apply.
+  void enqueueOperation(() => setAudioModeAsync(EXPO_AUDIO_MODE));
+
+  /** A mixable iOS session has no lock-screen controls, and Android reports calls only as focus loss. */
+  function needsExclusiveSession(): boolean {
+    return clients.has("ticks") || clients.has("tones");
+  }
+
+  async function configureSession(): Promise<void> {
+    const isExclusive = needsExclusiveSession();
+    if (isExclusive !== hasAudioFocus) AudioManager.observeAudioInterruptions(isExclusive);
+    hasAudioFocus = isExclusive;
+
+    const isActive = clients.size > 0;
+    if (isActive)
+      AudioManager.setAudioSessionOptions(
+        createSessionOptions(clients.has("capture"), isExclusive),
+      );
+    await AudioManager.setAudioSessionActivity(isActive);
+  }
+
+  async function addClient(client: Client): Promise<void> {
+    clients.add(client);
+    try {
+      await configureSession();
+    } catch (error) {
+      await removeClient(client);
+      throw error;
+    }
+  }
+
+  async function removeClient(client: Client): Promise<void> {
+    if (clients.delete(client)) await configureSession();
+  }
+
+  return {
+    beginCapture: () => enqueueOperation(() => addClient("capture")),
+    endCapture: () => enqueueOperation(() => removeClient("capture")),
+    beginPlayback: (client) => enqueueOperation(() => addClient(client)),
+    endPlayback: (client) => enqueueOperation(() => removeClient(client)),
   };
 }

@@ -1,0 +1,33 @@
+import { AudioContext } from "react-native-audio-api";
+
+import { TICK_SAMPLE_RATE } from "@/lib/metronome/tickSounds";
+
+import type { PlaybackSession } from "../audioSession/audioSession";
+import { createContextTickScheduler } from "./contextTickScheduler";
+import type { TickSchedulerService } from "./TickSchedulerService";
+
+export function createDeviceTickSchedulerService(session: PlaybackSession): TickSchedulerService {
+  return {
+    async openOutput() {
+      await session.beginPlayback("ticks");
+      let context: AudioContext | undefined;
+
+      async function close(): Promise<void> {
+        try {
+          await context?.close();
+        } finally {
+          await session.endPlayback("ticks");
+        }
+      }
+
+      try {
+        context = new AudioContext({ sampleRate: TICK_SAMPLE_RATE });
+        await context.resume();
+        return { ...createContextTickScheduler(context), close };
+      } catch (error) {
+        await close();
+        throw error;
+      }
+    },
+  };
+}
