@@ -3,15 +3,25 @@ import type { Services } from "@/services/services";
 import { createFakeAudioInputService, type FakeAudioInputService } from "./audio-input-fake";
 import { createFakeBillingService, type FakeBillingService } from "./billing-fake";
 import { createFakeClock, type FakeClock } from "./clock-fake";
+import {
+  createFakeMediaControlsService,
+  type FakeMediaControlsService,
+} from "./media-controls-fake";
 import { createFakeStorageService, type FakeStorageService } from "./storage-fake";
 import { createFakeSystemService, type FakeSystemService } from "./system-fake";
+import {
+  createFakeTickSchedulerService,
+  type FakeTickSchedulerService,
+} from "./tick-scheduler-fake";
 
 export interface FakeServices extends Services {
   audioInput: FakeAudioInputService;
   billing: FakeBillingService;
   clock: FakeClock;
+  mediaControls: FakeMediaControlsService;
   storage: FakeStorageService;
   system: FakeSystemService;
+  tickScheduler: FakeTickSchedulerService;
 }
 
 /** The stand-ins that the browser preview and the tests share. */
@@ -22,7 +32,9 @@ export function createFakeServices(): FakeServices {
     audioInput: createFakeAudioInputService(),
     billing: createFakeBillingService(clock),
     clock,
+    mediaControls: createFakeMediaControlsService(),
     storage: createFakeStorageService(),
     system: createFakeSystemService(),
+    tickScheduler: createFakeTickSchedulerService(),
   };
 }

@@ -19,6 +19,9 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 
+// The audio session imports expo-audio, which throws without its native module.
+jest.mock("expo-audio", () => ({ setAudioModeAsync: jest.fn() }));
+
 // The iOS control is one native view. The Android one has a button per segment for a test to press.
 jest.mock("@react-native-segmented-control/segmented-control", () =>
   jest.requireActual("@react-native-segmented-control/segmented-control/js/SegmentedControl.js"),

@@ -7,14 +7,18 @@ import { createDevControls } from "../controls";
 import { createStorageControls } from "../controls/storageControls";
 import { createFakeServices } from "../fakeServices";
 import { createFakeStorageService } from "../storage-fake";
+import { createBrowserTickSchedulerService } from "./computerSpeakers";
 import { mountDevPanel } from "./devPanel";
+import { renderMetronomeOnsets } from "./offlineMetronome";
 
 export function startBrowserPreview(): void {
   const services = {
     ...createFakeServices(),
     storage: createFakeStorageService(createDeviceStorageService()),
+    tickScheduler: createBrowserTickSchedulerService(),
   };
   mountDevPanel(createStorageControls(services.storage));
+  window.renderMetronomeOnsets = renderMetronomeOnsets;
 
   const { store } = registerApp(services);
   store.dispatch(

@@ -2,9 +2,11 @@ import { createDeviceAudioInputService } from "./audioInput/deviceAudioInputServ
 import { createAudioSession } from "./audioSession/audioSession";
 import { createDeviceBillingService } from "./billing/deviceBillingService";
 import { createDeviceClock } from "./clock/Clock";
+import { createDeviceMediaControlsService } from "./mediaControls/deviceMediaControlsService";
 import type { Services } from "./services";
 import { createDeviceStorageService } from "./storage/deviceStorageService";
 import { createDeviceSystemService } from "./system/deviceSystemService";
+import { createDeviceTickSchedulerService } from "./tickScheduler/deviceTickSchedulerService";
 
 export function createDeviceServices(): Services {
   const audioSession = createAudioSession();
@@ -13,7 +15,9 @@ export function createDeviceServices(): Services {
     audioInput: createDeviceAudioInputService(audioSession),
     billing: createDeviceBillingService(),
     clock: createDeviceClock(),
+    mediaControls: createDeviceMediaControlsService(),
     storage: createDeviceStorageService(),
     system: createDeviceSystemService(),
+    tickScheduler: createDeviceTickSchedulerService(audioSession),
   };
 }

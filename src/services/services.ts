@@ -2,26 +2,33 @@ import type { AudioInputService } from "./audioInput/AudioInputService";
 import { createMicrophone, type Microphone } from "./audioInput/microphone";
 import type { BillingService } from "./billing/BillingService";
 import type { Clock } from "./clock/Clock";
+import type { MediaControlsService } from "./mediaControls/MediaControlsService";
 import type { StorageService } from "./storage/StorageService";
 import type { SystemService } from "./system/SystemService";
+import { createMetronome, type Metronome } from "./tickScheduler/metronome";
+import type { TickSchedulerService } from "./tickScheduler/TickSchedulerService";
 
 /** What an entry point hands to `registerApp`: device adapters or their stand-ins. */
 export interface Services {
   audioInput: AudioInputService;
   billing: BillingService;
   clock: Clock;
+  mediaControls: MediaControlsService;
   storage: StorageService;
   system: SystemService;
+  tickScheduler: TickSchedulerService;
 }
 
 /** `Services`, and the app's own long-lived controllers on top of them. */
 export interface AppServices extends Services {
+  metronome: Metronome;
   microphone: Microphone;
 }
 
 export function createAppServices(services: Services): AppServices {
   return {
     ...services,
+    metronome: createMetronome(services.tickScheduler, services.mediaControls),
     microphone: createMicrophone(services.audioInput, services.system.isInForeground),
   };
 }

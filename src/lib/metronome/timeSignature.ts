@@ -1,3 +1,5 @@
+import { calculateSum } from "../statistics";
+
 export const BEAT_UNITS = [2, 4, 8, 16] as const;
 export const MAX_BEAT_COUNT = 16;
 
@@ -10,12 +12,8 @@ export interface TimeSignature {
   groups: number[];
 }
 
-export function countBeats(groups: readonly number[]): number {
-  return groups.reduce((total, beatCount) => total + beatCount, 0);
-}
-
 export function createTimeSignature(groups: number[], unit: BeatUnit): TimeSignature {
-  return { beats: countBeats(groups), unit, groups };
+  return { beats: calculateSum(groups), unit, groups };
 }
 
 /** Returns `beats`/`unit` as it is read without a written grouping: compound metres are in threes. */
@@ -26,7 +24,7 @@ export function createPlainSignature(beats: number, unit: BeatUnit): TimeSignatu
 
 /** Returns the index of each group's first beat. */
 export function getGroupStartIndexes(groups: readonly number[]): number[] {
-  return groups.map((_, groupIndex) => countBeats(groups.slice(0, groupIndex)));
+  return groups.map((_, groupIndex) => calculateSum(groups.slice(0, groupIndex)));
 }
 
 /** Returns "6/8", or "2+2+2+3/8" when the plain form would be grouped differently. */
