@@ -10,6 +10,7 @@ export function createFakeClock(): FakeClock {
 
   return {
     getNowMs: () => Date.now() + offsetMs,
+    getMonotonicMs: () => performance.now(),
     setTime(date) {
       offsetMs = date.getTime() - Date.now();
     },

@@ -7,21 +7,25 @@ import {
   createFakeMediaControlsService,
   type FakeMediaControlsService,
 } from "./media-controls-fake";
+import { createFakeNotificationService, type FakeNotificationService } from "./notification-fake";
 import { createFakeStorageService, type FakeStorageService } from "./storage-fake";
 import { createFakeSystemService, type FakeSystemService } from "./system-fake";
 import {
   createFakeTickSchedulerService,
   type FakeTickSchedulerService,
 } from "./tick-scheduler-fake";
+import { createFakeWidgetService, type FakeWidgetService } from "./widget-fake";
 
 export interface FakeServices extends Services {
   audioInput: FakeAudioInputService;
   billing: FakeBillingService;
   clock: FakeClock;
   mediaControls: FakeMediaControlsService;
+  notifications: FakeNotificationService;
   storage: FakeStorageService;
   system: FakeSystemService;
   tickScheduler: FakeTickSchedulerService;
+  widget: FakeWidgetService;
 }
 
 /** The stand-ins that the browser preview and the tests share. */
@@ -33,8 +37,10 @@ export function createFakeServices(): FakeServices {
     billing: createFakeBillingService(clock),
     clock,
     mediaControls: createFakeMediaControlsService(),
+    notifications: createFakeNotificationService(),
     storage: createFakeStorageService(),
     system: createFakeSystemService(),
     tickScheduler: createFakeTickSchedulerService(),
+    widget: createFakeWidgetService(clock),
   };
 }

@@ -41,12 +41,20 @@ export async function renderApp(services = createFakeServices()) {
       services.audioInput.playSignal(signal);
       await advanceTime(durationMs);
     },
-    /** Kills the process, and starts a new one on the same storage, clock and store account. */
+    /** Kills the process, and starts a new one on the services whose state outlives it. */
     relaunchApp(overrides: Partial<FakeServices> = {}) {
       screen.unmount();
       jest.clearAllTimers();
-      const { billing, clock, storage } = services;
-      return renderApp({ ...createFakeServices(), billing, clock, storage, ...overrides });
+      const { billing, clock, notifications, storage, widget } = services;
+      return renderApp({
+        ...createFakeServices(),
+        billing,
+        clock,
+        notifications,
+        storage,
+        widget,
+        ...overrides,
+      });
     },
     async setInForeground(isInForeground: boolean) {
       act(() => services.system.isInForeground.setValue(isInForeground));

@@ -3,6 +3,7 @@ import { createAudioInputControls } from "./audioInputControls";
 import { createBillingControls } from "./billingControls";
 import type { DevContext, DevControl } from "./DevControl";
 import { createGuitarControls } from "./guitarControls";
+import { createPracticeControls } from "./practiceControls";
 
 export function createDevControls(context: DevContext): DevControl[] {
   return [
@@ -10,5 +11,6 @@ export function createDevControls(context: DevContext): DevControl[] {
     ...createAppControls(context),
     ...createBillingControls(context.services.billing),
     ...createGuitarControls(context),
+    ...createPracticeControls(context),
   ];
 }

@@ -11,6 +11,7 @@ import { ErrorScreen } from "@/screens/Error";
 import { type Palette, usePalette } from "@/themes";
 
 import { LINKING } from "./linking";
+import { NotificationLinks } from "./NotificationLinks";
 import { RootStack } from "./RootStack";
 
 /** Overrides the launch link after a render error, since the link may open the failing screen. */
@@ -36,6 +37,7 @@ export function Navigation(): ReactElement {
         theme={createNavigationTheme(palette)}
       >
         <RootStack />
+        <NotificationLinks />
       </NavigationContainer>
     </ErrorBoundary>
   );

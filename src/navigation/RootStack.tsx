@@ -6,6 +6,7 @@ import { AboutScreen } from "@/screens/About";
 import { LicensesScreen } from "@/screens/Licenses";
 import { PaywallScreen } from "@/screens/Paywall";
 import { PrivacyScreen } from "@/screens/Privacy";
+import { RemindersScreen } from "@/screens/Reminders";
 import { SettingsScreen } from "@/screens/Settings";
 import { SubscriptionScreen } from "@/screens/Subscription";
 import { TermsScreen } from "@/screens/Terms";
@@ -23,6 +24,7 @@ export function RootStack(): ReactElement {
     >
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Reminders" component={RemindersScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="Terms" component={TermsScreen} />

@@ -18,6 +18,7 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
         },
       },
       Settings: "settings",
+      Reminders: "reminders",
       About: "about",
       Privacy: "privacy",
       Terms: "terms",

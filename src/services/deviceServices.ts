@@ -3,10 +3,12 @@ import { createAudioSession } from "./audioSession/audioSession";
 import { createDeviceBillingService } from "./billing/deviceBillingService";
 import { createDeviceClock } from "./clock/Clock";
 import { createDeviceMediaControlsService } from "./mediaControls/deviceMediaControlsService";
+import { createDeviceNotificationService } from "./notifications/deviceNotificationService";
 import type { Services } from "./services";
 import { createDeviceStorageService } from "./storage/deviceStorageService";
 import { createDeviceSystemService } from "./system/deviceSystemService";
 import { createDeviceTickSchedulerService } from "./tickScheduler/deviceTickSchedulerService";
+import { createDeviceWidgetService } from "./widget/deviceWidgetService";
 
 export function createDeviceServices(): Services {
   const audioSession = createAudioSession();
@@ -16,8 +18,10 @@ export function createDeviceServices(): Services {
     billing: createDeviceBillingService(),
     clock: createDeviceClock(),
     mediaControls: createDeviceMediaControlsService(),
+    notifications: createDeviceNotificationService(),
     storage: createDeviceStorageService(),
     system: createDeviceSystemService(),
     tickScheduler: createDeviceTickSchedulerService(audioSession),
+    widget: createDeviceWidgetService(),
   };
 }

@@ -3,10 +3,12 @@ import { createMicrophone, type Microphone } from "./audioInput/microphone";
 import type { BillingService } from "./billing/BillingService";
 import type { Clock } from "./clock/Clock";
 import type { MediaControlsService } from "./mediaControls/MediaControlsService";
+import type { NotificationService } from "./notifications/NotificationService";
 import type { StorageService } from "./storage/StorageService";
 import type { SystemService } from "./system/SystemService";
 import { createMetronome, type Metronome } from "./tickScheduler/metronome";
 import type { TickSchedulerService } from "./tickScheduler/TickSchedulerService";
+import type { WidgetService } from "./widget/WidgetService";
 
 /** What an entry point hands to `registerApp`: device adapters or their stand-ins. */
 export interface Services {
@@ -14,9 +16,11 @@ export interface Services {
   billing: BillingService;
   clock: Clock;
   mediaControls: MediaControlsService;
+  notifications: NotificationService;
   storage: StorageService;
   system: SystemService;
   tickScheduler: TickSchedulerService;
+  widget: WidgetService;
 }
 
 /** `Services`, and the app's own long-lived controllers on top of them. */

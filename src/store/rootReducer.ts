@@ -6,8 +6,11 @@ import { ENTITLEMENT_FORMAT, entitlementSlice } from "./entitlement/slice";
 import { FULL_SETUPS_FORMAT, fullSetupsSlice } from "./fullSetups/slice";
 import type { Entries, StorageFormat } from "./persistence/format";
 import { persistenceSlice } from "./persistence/slice";
+import { PRACTICE_DAYS_FORMAT, practiceDaysSlice } from "./practiceDays/slice";
 import { PROFILE_SELECTION_FORMAT, profileSelectionSlice } from "./profiles/selectionSlice";
 import { PROFILES_FORMAT, profilesSlice } from "./profiles/slice";
+import { notificationsSlice } from "./reminders/notificationsSlice";
+import { REMINDERS_FORMAT, remindersSlice } from "./reminders/slice";
 import { SCALE_FORMAT, scaleSlice } from "./scale/slice";
 import { SETTINGS_FORMAT, settingsSlice } from "./settings/slice";
 import { SETUP_LOG_FORMAT, setupLogSlice } from "./setupLog/slice";
@@ -18,9 +21,12 @@ const reduceSlices = combineSlices(
   customTuningsSlice,
   entitlementSlice,
   fullSetupsSlice,
+  notificationsSlice,
   persistenceSlice,
+  practiceDaysSlice,
   profileSelectionSlice,
   profilesSlice,
+  remindersSlice,
   scaleSlice,
   settingsSlice,
   setupLogSlice,
@@ -33,8 +39,10 @@ export const STORAGE_FORMATS: StorageFormat<keyof RootState>[] = [
   CUSTOM_TUNINGS_FORMAT,
   ENTITLEMENT_FORMAT,
   FULL_SETUPS_FORMAT,
+  PRACTICE_DAYS_FORMAT,
   PROFILES_FORMAT,
   PROFILE_SELECTION_FORMAT,
+  REMINDERS_FORMAT,
   SCALE_FORMAT,
   SETTINGS_FORMAT,
   SETUP_LOG_FORMAT,

@@ -2,10 +2,11 @@ import type { AppServices } from "@/services/services";
 
 import { watchEntitlement } from "./entitlement/refresh";
 import { startPersistence } from "./persistence/startPersistence";
+import { watchReminders } from "./reminders/operations";
 import type { AppStore, AppThunk } from "./types";
 
 /** Each connects a slice to its services for as long as the app runs. */
-const WATCHERS: AppThunk[] = [watchEntitlement];
+const WATCHERS: AppThunk[] = [watchReminders, watchEntitlement];
 
 export async function startStore(store: AppStore, services: AppServices): Promise<void> {
   await startPersistence(store, services);

@@ -23,6 +23,7 @@ export type RootStackParamList = {
   Privacy: undefined;
   About: undefined;
   Settings: undefined;
+  Reminders: undefined;
   Paywall: { feature?: ProFeature } | undefined;
   Subscription: undefined;
   Guitars: undefined;

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import BellIcon from "lucide-react-native/icons/bell";
 import CircleQuestionMarkIcon from "lucide-react-native/icons/circle-question-mark";
 import InfoIcon from "lucide-react-native/icons/info";
 import SlidersHorizontalIcon from "lucide-react-native/icons/sliders-horizontal";
@@ -40,6 +41,12 @@ export function MenuSheet({ isOpen, onClose, onReplayTour }: MenuSheetProps): Re
             title={t("settings.title")}
             hasChevron
             onPress={() => closeAndRun(() => navigation.navigate("Settings"))}
+          />
+          <ActionRow
+            icon={BellIcon}
+            title={t("reminders.title")}
+            hasChevron
+            onPress={() => closeAndRun(() => navigation.navigate("Reminders"))}
           />
           <ActionRow
             icon={InfoIcon}

@@ -2,8 +2,31 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { TabScreen } from "@/components/TabScreen";
+import { TourTarget } from "@/components/tour";
+import { TileGrid } from "@/components/ui";
+
+import { RemindersButton } from "./RemindersButton";
+import { StreakCard } from "./StreakCard";
 
 export function PracticeScreen(): ReactElement {
   const { t } = useTranslation();
-  return <TabScreen title={t("tabs.Practice")}>{null}</TabScreen>;
+
+  return (
+    <TabScreen
+      title={t("tabs.Practice")}
+      headerActions={
+        <TourTarget name="reminders">
+          <RemindersButton />
+        </TourTarget>
+      }
+      tour={{ id: "Practice", steps: t("practice.tour", { returnObjects: true }) }}
+    >
+      <TourTarget name="streak">
+        <StreakCard />
+      </TourTarget>
+      <TourTarget name="tools">
+        <TileGrid></TileGrid>
+      </TourTarget>
+    </TabScreen>
+  );
 }

@@ -1,0 +1,44 @@
+export const reminders = {
+  title: "Reminders",
+  titleWithProblem: "Reminders, not arriving",
+  sections: { schedule: "Your routine", progress: "Your progress", guitars: "Your guitars" },
+  kinds: {
+    practice: { title: "Practice time", subtitle: "On the days you choose" },
+    streak: { title: "Daily streak", subtitle: "In the evening, only if it’s at risk" },
+    weekly: { title: "Weekly summary", subtitle: "Your minutes, every Monday" },
+    strings: { title: "String changes", subtitle: "When a guitar’s strings are due" },
+    seasonal: { title: "Seasonal setup check", subtitle: "At the start of each season" },
+  },
+  time: "Time",
+  noDays: "Choose at least one day.",
+  privacy: "Your phone keeps these reminders. Nothing is sent anywhere.",
+  allow: "Allow notifications",
+  problems: {
+    denied: {
+      title: "Notifications are off",
+      message: "Your reminders can’t reach you until you allow them in your phone’s settings.",
+    },
+    undetermined: {
+      title: "One more step",
+      message: "Your reminders need your permission on this phone.",
+    },
+    failed: {
+      title: "Reminders couldn’t be set",
+      message: "Your choices are saved, and Truepeg will keep trying.",
+    },
+  },
+  tour: {
+    schedule: {
+      title: "Make it a habit",
+      message: "Turn this on, then pick your days and a time.",
+    },
+    progress: {
+      title: "Keep your streak",
+      message: "You hear about your streak only on a day when you could lose it.",
+    },
+    guitars: {
+      title: "Look after your guitars",
+      message: "String reminders follow each guitar’s last restring in the Workshop.",
+    },
+  },
+};

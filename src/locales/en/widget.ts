@@ -1,0 +1,5 @@
+export const widget = {
+  action: "Tune",
+  /** Monday to Sunday. */
+  weekdayInitials: "MTWTFSS",
+};

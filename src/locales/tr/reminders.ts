@@ -1,0 +1,46 @@
+import type * as en from "../en";
+
+export const reminders: typeof en.reminders = {
+  title: "Hatırlatıcılar",
+  titleWithProblem: "Hatırlatıcılar, ulaşmıyor",
+  sections: { schedule: "Düzenin", progress: "İlerlemen", guitars: "Gitarların" },
+  kinds: {
+    practice: { title: "Çalışma saati", subtitle: "Seçtiğin günlerde" },
+    streak: { title: "Günlük seri", subtitle: "Akşam, yalnızca serin bozulmak üzereyse" },
+    weekly: { title: "Haftalık özet", subtitle: "Her pazartesi, çalıştığın süre" },
+    strings: { title: "Tel değişimi", subtitle: "Tellerin ömrü dolunca" },
+    seasonal: { title: "Mevsimlik ayar kontrolü", subtitle: "Her mevsimin başında" },
+  },
+  time: "Saat",
+  noDays: "En az bir gün seç.",
+  privacy: "Hatırlatıcılar telefonunda kalır. Hiçbir yere bir şey gönderilmez.",
+  allow: "Bildirimlere izin ver",
+  problems: {
+    denied: {
+      title: "Bildirimler kapalı",
+      message: "Telefonunun ayarlarından izin verene kadar hatırlatıcılar sana ulaşamaz.",
+    },
+    undetermined: {
+      title: "Bir adım kaldı",
+      message: "Hatırlatıcılar için bu telefonda izin vermen gerekiyor.",
+    },
+    failed: {
+      title: "Hatırlatıcılar kurulamadı",
+      message: "Seçimlerin kaydedildi; Truepeg denemeyi sürdürecek.",
+    },
+  },
+  tour: {
+    schedule: {
+      title: "Alışkanlık edin",
+      message: "Bunu aç, sonra günleri ve saati seç.",
+    },
+    progress: {
+      title: "Serini koru",
+      message: "Seri hatırlatıcısı yalnızca serini kaybedebileceğin günlerde gelir.",
+    },
+    guitars: {
+      title: "Gitarlarına iyi bak",
+      message: "Tel hatırlatıcıları, her gitarın Atölye’deki son tel değişimine göre gelir.",
+    },
+  },
+};

@@ -1,0 +1,6 @@
+import type * as en from "../en";
+
+export const widget: typeof en.widget = {
+  action: "Akort et",
+  weekdayInitials: "PSÇPCCP",
+};

@@ -1,0 +1,23 @@
+import {
+  getFingerprint,
+  type LocalNotification,
+  type NotificationService,
+} from "@/services/notifications/NotificationService";
+
+/** Makes the pending notifications equal `expected`, and leaves alone each one that already does. */
+export async function reconcileNotifications(
+  service: NotificationService,
+  expected: LocalNotification[],
+): Promise<void> {
+  const pendingFingerprints = await service.getPendingFingerprints();
+  const expectedIds = new Set(expected.map(({ id }) => id));
+
+  // Cancelling comes first, so that the count never passes the system's limit.
+  for (const id of pendingFingerprints.keys()) {
+    if (!expectedIds.has(id)) await service.cancelNotification(id);
+  }
+  for (const notification of expected) {
+    if (pendingFingerprints.get(notification.id) !== getFingerprint(notification))
+      await service.scheduleNotification(notification);
+  }
+}
