@@ -3,8 +3,8 @@ import { type ReactNode, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo } from "react-native";
 
-import { useNoteNames } from "@/hooks/useNoteNames";
 import { useObservableListener, useObservableSelector } from "@/hooks/useObservable";
+import { useTargetNames } from "@/hooks/useTargetNames";
 import { isStringTooTight } from "@/lib/tuner/tunerState";
 
 import { KeepAwake } from "../KeepAwake";
@@ -34,8 +34,8 @@ export function TunerFeedback({ tuner }: TunerProps): ReactNode {
 
 function useReadingAnnouncements({ tuner }: TunerProps): void {
   const { t } = useTranslation();
-  const { formatNote } = useNoteNames();
-  const formatGuidance = useGuidanceFormat();
+  const { formatTarget } = useTargetNames();
+  const formatGuidance = useGuidanceFormat(tuner);
   const lastAnnouncementMsRef = useRef(-Infinity);
 
   useObservableListener(tuner, ({ reading }) => {
@@ -44,6 +44,6 @@ function useReadingAnnouncements({ tuner }: TunerProps): void {
       return;
     lastAnnouncementMsRef.current = nowMs;
     const guidance = isStringTooTight(reading) ? t("tuner.tooTight") : formatGuidance(reading);
-    AccessibilityInfo.announceForAccessibility(`${formatNote(reading.target.note)}, ${guidance}`);
+    AccessibilityInfo.announceForAccessibility(`${formatTarget(reading.target)}, ${guidance}`);
   });
 }

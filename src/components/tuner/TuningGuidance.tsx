@@ -1,46 +1,45 @@
 import TriangleAlertIcon from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
-import { useObservableSelector } from "@/hooks/useObservable";
 import { isStringTooTight } from "@/lib/tuner/tunerState";
-import { MAX_FONT_SCALE, usePalette } from "@/themes";
+import { MAX_FONT_SCALE, TYPOGRAPHY, usePalette } from "@/themes";
 
 import { HStack, Text, VStack } from "../ui";
-import {
-  getDirectionColor,
-  type TunerProps,
-  useDirection,
-  useGuidanceFormat,
-} from "./useTunerSelectors";
+import { useSampledReading } from "./useSampledReading";
+import { getDirectionColor, type TunerProps, useGuidanceFormat } from "./useTunerSelectors";
+
+/** Includes the warning's line, so that the display keeps its size when the warning appears. */
+export const GUIDANCE_HEIGHT = 40;
 
 interface TuningGuidanceProps extends TunerProps {
   /** Shown while no note sounds. */
   prompt: string;
+  scale?: number;
 }
 
-export function TuningGuidance({ tuner, prompt }: TuningGuidanceProps): ReactElement {
-  const formatGuidance = useGuidanceFormat();
-  const direction = useDirection(tuner);
-  const cents = useObservableSelector(tuner, ({ reading }) => Math.round(reading?.cents ?? 0));
-  const isTooTight = useObservableSelector(
-    tuner,
-    ({ reading }) => reading !== null && isStringTooTight(reading),
-  );
+export function TuningGuidance({ tuner, prompt, scale = 1 }: TuningGuidanceProps): ReactElement {
+  const formatGuidance = useGuidanceFormat(tuner);
+  const reading = useSampledReading(tuner);
 
   return (
-    <VStack gap="xxs" align="center" style={styles.container}>
+    <VStack
+      gap="xxs"
+      align="center"
+      justify="center"
+      style={{ minHeight: GUIDANCE_HEIGHT * scale }}
+    >
       <Text
         variant="headline"
-        color={getDirectionColor(direction)}
+        color={getDirectionColor(reading?.direction)}
         isCentered
         isTabular
         maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+        style={{ fontSize: TYPOGRAPHY.headline.fontSize * scale }}
       >
-        {direction ? formatGuidance({ direction, cents }) : prompt}
+        {reading ? formatGuidance(reading) : prompt}
       </Text>
-      {isTooTight && <TooTightWarning />}
+      {reading && isStringTooTight(reading) && <TooTightWarning />}
     </VStack>
   );
 }
@@ -63,8 +62,3 @@ function TooTightWarning(): ReactElement {
     </HStack>
   );
 }
-
-const styles = StyleSheet.create({
-  // Reserves the warning's line, so that nothing moves when it appears.
-  container: { minHeight: 42 },
-});

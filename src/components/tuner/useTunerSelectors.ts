@@ -3,7 +3,9 @@ import { useTranslation } from "react-i18next";
 import { useNumberFormat } from "@/hooks/useNumberFormat";
 import { useObservableSelector } from "@/hooks/useObservable";
 import { CENTS_PER_SEMITONE } from "@/lib/music/cents";
+import { CENTS_PER_COMMA } from "@/lib/music/makam";
 import type { Observable } from "@/lib/observable";
+import { isPrecise } from "@/lib/tuner/deflection";
 import type { Target } from "@/lib/tuner/targets";
 import type { TunerReading, TunerState, TuningDirection } from "@/lib/tuner/tunerState";
 import type { ColorName } from "@/themes";
@@ -29,18 +31,23 @@ export function getDirectionColor(direction: TuningDirection | undefined): Color
 }
 
 /** Returns a function that words a reading: "Tune up · −14 cents". */
-export function useGuidanceFormat(): (
-  reading: Pick<TunerReading, "direction" | "cents">,
-) => string {
+export function useGuidanceFormat(
+  tuner: Observable<TunerState>,
+): (reading: TunerReading) => string {
   const { t } = useTranslation();
   const { formatSigned } = useNumberFormat();
+  const hasTenths = useObservableSelector(tuner, isPrecise);
 
-  function formatOffset(cents: number): string {
+  function formatOffset({ cents, target }: TunerReading): string {
     const distanceCents = Math.round(Math.abs(cents));
-    return distanceCents < MIN_SEMITONE_DISPLAY_CENTS
-      ? t("tuner.cents", { count: distanceCents, value: formatSigned(cents) })
-      : t("tuner.semitones", { count: Math.round(distanceCents / CENTS_PER_SEMITONE) });
+    if (distanceCents >= MIN_SEMITONE_DISPLAY_CENTS)
+      return t("tuner.semitones", { count: Math.round(distanceCents / CENTS_PER_SEMITONE) });
+    if (target.degree?.tradition === "turkish")
+      return t("tuner.commas", { value: formatSigned(cents / CENTS_PER_COMMA, hasTenths ? 2 : 1) });
+    return hasTenths
+      ? t("tuner.cents_other", { value: formatSigned(cents, 1) })
+      : t("tuner.cents", { count: distanceCents, value: formatSigned(cents) });
   }
 
-  return ({ direction, cents }) => `${t(`tuner.direction.${direction}`)} · ${formatOffset(cents)}`;
+  return (reading) => `${t(`tuner.direction.${reading.direction}`)} · ${formatOffset(reading)}`;
 }

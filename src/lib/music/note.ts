@@ -35,3 +35,7 @@ export function getPitchClass(midi: number): number {
 export function calculateNoteHz(midi: number, referenceHz: number): number {
   return referenceHz * 2 ** ((midi - A4_MIDI) / SEMITONES_PER_OCTAVE);
 }
+
+export function calculateNearestMidi(frequencyHz: number, referenceHz: number): number {
+  return A4_MIDI + Math.round(SEMITONES_PER_OCTAVE * Math.log2(frequencyHz / referenceHz));
+}

@@ -12,7 +12,7 @@ export interface TargetSelection {
   lockedStringIndex: number | null;
 }
 
-/** Returns the locked string, else the nearest string within 250 cents, else the nearest degree. */
+/** Returns the locked string, else a preferred string within 250 cents, else the nearest degree. */
 export function selectTarget(
   frequencyHz: number,
   { targets, lockedStringIndex }: TargetSelection,
@@ -29,7 +29,8 @@ export function selectTarget(
   const nearStrings = targets.strings.filter(
     (target) => getDistanceCents(target) <= MAX_STRING_DISTANCE_CENTS,
   );
-  const candidates = nearStrings.length > 0 ? nearStrings : targets.scale;
+  const candidates =
+    targets.areStringsPreferred && nearStrings.length > 0 ? nearStrings : targets.scale;
   const distancesCents = candidates.map(getDistanceCents);
   return candidates[distancesCents.indexOf(Math.min(...distancesCents))];
 }

@@ -1,8 +1,13 @@
 import { createRange } from "../math";
-import { calculateNoteHz, type Note, parseNote } from "../music/note";
+import type { MakamDegree } from "../music/makam";
+import { type Note, parseNote } from "../music/note";
+import { calculatePitchHz, type PitchSystem } from "../music/pitchSystem";
 
 export interface Target {
+  /** The nearest note at sounding pitch. */
   note: Note;
+  /** Names the target in makam mode. */
+  degree?: MakamDegree;
   frequencyHz: number;
   /** Zero-based from the bass side, or null for a degree of the scale. */
   stringIndex: number | null;
@@ -10,20 +15,22 @@ export interface Target {
 
 export interface TargetSet {
   strings: Target[];
-  /** The targets for a pitch that is far from every string. */
   scale: Target[];
+  /** Whether `scale` serves only for a pitch that is far from every string. */
+  areStringsPreferred: boolean;
 }
 
 /** The piano's range, which covers the detector's at every reference pitch. */
 const SCALE_MIDI_NUMBERS = createRange(parseNote("A0").midi, parseNote("C8").midi + 1);
 
-export function createTargetSet(stringNotes: Note[], referenceHz: number): TargetSet {
+export function createTargetSet(stringNotes: Note[], pitchSystem: PitchSystem): TargetSet {
   function createTarget(note: Note, stringIndex: number | null): Target {
-    return { note, frequencyHz: calculateNoteHz(note.midi, referenceHz), stringIndex };
+    return { note, frequencyHz: calculatePitchHz(note.midi, pitchSystem), stringIndex };
   }
 
   return {
     strings: stringNotes.map(createTarget),
     scale: SCALE_MIDI_NUMBERS.map((midi) => createTarget({ midi }, null)),
+    areStringsPreferred: true,
   };
 }

@@ -1,12 +1,23 @@
 export const tuner = {
   standardGuitar: "Guitar · Standard",
   playAnyString: "Play any string",
+  playAnyNote: "Play a note",
   playLockedString: "Play the {{note}} string",
   direction: { up: "Tune up", down: "Tune down", inTune: "In tune" },
   cents_one: "{{value}} cent",
   cents_other: "{{value}} cents",
   semitones_one: "{{count}} semitone",
   semitones_other: "{{count}} semitones",
+  commas: "{{value}} commas",
+  frequency: "{{value}} Hz",
+  displays: {
+    title: "Display",
+    needle: "Needle",
+    led: "LED",
+    wave: "Wave",
+    proHint: "LED and Wave come with Pro",
+  },
+  meters: { cents: "CENTS", level: "LEVEL" },
   tooTight: "Too tight! The string may break",
   string: {
     label: "String {{number}}, {{note}}",
@@ -24,6 +35,10 @@ export const tuner = {
       title: "Lock a string",
       message:
         "Truepeg finds the string for you. Tap one to stay on it, which helps with new strings.",
+    },
+    mode: {
+      title: "When you need more",
+      message: "Advanced adds a capo, the reference pitch, temperaments, makams and a pitch graph.",
     },
     input: {
       title: "What the tuner hears",

@@ -3,12 +3,23 @@ import type * as en from "../en";
 export const tuner: typeof en.tuner = {
   standardGuitar: "Gitar · Standart",
   playAnyString: "Bir tel çal",
+  playAnyNote: "Bir ses çal",
   playLockedString: "{{note}} telini çal",
   direction: { up: "Tizleştir", down: "Pesleştir", inTune: "Akortlu" },
   cents_one: "{{value}} sent",
   cents_other: "{{value}} sent",
   semitones_one: "{{count}} yarım ses",
   semitones_other: "{{count}} yarım ses",
+  commas: "{{value}} koma",
+  frequency: "{{value}} Hz",
+  displays: {
+    title: "Gösterge",
+    needle: "İbre",
+    led: "LED",
+    wave: "Dalga",
+    proHint: "LED ve Dalga, Pro ile açılır",
+  },
+  meters: { cents: "SENT", level: "SEVİYE" },
   tooTight: "Çok gergin! Tel kopabilir",
   string: {
     label: "{{number}}. tel, {{note}}",
@@ -25,6 +36,11 @@ export const tuner: typeof en.tuner = {
       title: "Bir tele kilitle",
       message:
         "Truepeg teli kendi bulur. Tek telde kalmak için ona dokun; yeni tellerde işine yarar.",
+    },
+    mode: {
+      title: "Daha fazlası gerekirse",
+      message:
+        "Gelişmiş modda kapo, referans frekansı, tamperamanlar, makamlar ve ses grafiği var.",
     },
     input: {
       title: "Akort aleti ne duyuyor?",

@@ -7,6 +7,7 @@ import { StackScreen } from "@/components/StackScreen";
 import { TourTarget } from "@/components/tour";
 import { RowGroup, Section } from "@/components/ui";
 
+import { DisplayRow } from "./DisplayRow";
 import { ResetToursRow } from "./ResetToursRow";
 
 export function SettingsScreen(): ReactElement {
@@ -22,6 +23,7 @@ export function SettingsScreen(): ReactElement {
           <RowGroup>
             <ChoiceSettingRow name="theme" />
             <AppearanceRow />
+            <DisplayRow />
           </RowGroup>
         </TourTarget>
       </Section>

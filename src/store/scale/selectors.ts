@@ -55,3 +55,8 @@ export function selectToleranceCents(state: RootState): number {
 export function selectDisplay(state: RootState): Settings["display"] {
   return selectIsPro(state) ? state.settings.display : "needle";
 }
+
+/** The retro theme replaces the needle with tubes and analog meters. */
+export function selectIsRetroDisplay(state: RootState): boolean {
+  return state.settings.theme === "retro" && selectDisplay(state) === "needle";
+}

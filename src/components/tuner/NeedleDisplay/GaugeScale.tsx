@@ -6,18 +6,18 @@ import { Text } from "@/components/ui";
 import { useNumberFormat } from "@/hooks/useNumberFormat";
 import { useObservableSelector } from "@/hooks/useObservable";
 import { createRange } from "@/lib/math";
+import { calculateDeflection, getRangeCents } from "@/lib/tuner/deflection";
 import { usePalette } from "@/themes";
 
+import type { DisplayProps } from "../displayLayout";
 import type { TunerProps } from "../useTunerSelectors";
 import {
-  calculateDeflection,
   createTickPath,
   GAUGE,
   GAUGE_VIEW_BOX,
   getScalePoint,
   isMajorTick,
   MAX_ANGLE_DEG,
-  RANGE_CENTS,
   TICKS_PER_SIDE,
 } from "./geometry";
 
@@ -34,7 +34,8 @@ const CENTER_MARKER_PATH = `M${GAUGE.pivot.x} 15l-6 -9h12z`;
 const LABEL_DEFLECTIONS = [-1, -0.4, 0.4, 1];
 const LABEL_BOX_SIZE = 60;
 
-export function GaugeScale({ scale }: { scale: number }): ReactElement {
+export function GaugeScale({ tuner, scale }: DisplayProps): ReactElement {
+  const rangeCents = useObservableSelector(tuner, getRangeCents);
   const palette = usePalette();
 
   return (
@@ -46,13 +47,24 @@ export function GaugeScale({ scale }: { scale: number }): ReactElement {
         <Path d={CENTER_MARKER_PATH} fill={palette.inTune} />
       </Svg>
       {LABEL_DEFLECTIONS.map((deflection) => (
-        <ScaleLabel key={deflection} deflection={deflection} scale={scale} />
+        <ScaleLabel
+          key={deflection}
+          deflection={deflection}
+          rangeCents={rangeCents}
+          scale={scale}
+        />
       ))}
     </>
   );
 }
 
-function ScaleLabel({ deflection, scale }: { deflection: number; scale: number }): ReactElement {
+interface ScaleLabelProps {
+  deflection: number;
+  rangeCents: number;
+  scale: number;
+}
+
+function ScaleLabel({ deflection, rangeCents, scale }: ScaleLabelProps): ReactElement {
   const { formatSigned } = useNumberFormat();
   const { x, y } = getScalePoint(deflection, GAUGE.radius + 12);
   const position = {
@@ -69,7 +81,7 @@ function ScaleLabel({ deflection, scale }: { deflection: number; scale: number }
         maxFontSizeMultiplier={1}
         style={{ fontSize: Math.max(10, 11 * scale) }}
       >
-        {formatSigned(deflection * RANGE_CENTS)}
+        {formatSigned(deflection * rangeCents)}
       </Text>
     </View>
   );
@@ -78,8 +90,8 @@ function ScaleLabel({ deflection, scale }: { deflection: number; scale: number }
 /** Colours the ticks between the in-tune band and the needle. */
 export function OffsetTicks({ tuner }: TunerProps): ReactElement {
   const palette = usePalette();
-  const needleTickIndex = useObservableSelector(tuner, ({ reading }) =>
-    Math.round(calculateDeflection(reading?.cents ?? 0) * TICKS_PER_SIDE),
+  const needleTickIndex = useObservableSelector(tuner, (state) =>
+    Math.round(calculateDeflection(state) * TICKS_PER_SIDE),
   );
   const tickIndexes = OUTER_TICK_INDEXES.filter(
     (tickIndex) =>

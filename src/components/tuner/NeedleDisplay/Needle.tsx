@@ -2,19 +2,18 @@ import type { ReactElement } from "react";
 import { Animated, StyleSheet } from "react-native";
 
 import { useLiveAnimatedValue } from "@/hooks/useLiveAnimatedValue";
+import { calculateDeflection } from "@/lib/tuner/deflection";
 import { applyOpacity, CORNERS, usePalette } from "@/themes";
 
 import { getDirectionColor, type TunerProps, useDirection } from "../useTunerSelectors";
-import { calculateDeflection, GAUGE, MAX_ANGLE_DEG } from "./geometry";
+import { GAUGE, MAX_ANGLE_DEG } from "./geometry";
 
 const NEEDLE = { width: 5.5, length: 70, top: 17 };
 
 export function Needle({ tuner, scale }: TunerProps & { scale: number }): ReactElement {
   const palette = usePalette();
   const direction = useDirection(tuner);
-  const deflection = useLiveAnimatedValue(tuner, ({ reading }) =>
-    calculateDeflection(reading?.cents ?? 0),
-  );
+  const deflection = useLiveAnimatedValue(tuner, calculateDeflection);
 
   const color = palette[getDirectionColor(direction)];
   const rotate = deflection.interpolate({

@@ -1,19 +1,14 @@
 import { getPolarPoint, type Point } from "@/lib/geometry";
-import { clamp } from "@/lib/math";
+
+import { DISPLAY_SIZE } from "../displayLayout";
 
 /** The drawing's own units. The display scales them to its size. */
-export const GAUGE = { width: 360, height: 196, pivot: { x: 180, y: 226 }, radius: 202 } as const;
+export const GAUGE = { ...DISPLAY_SIZE, pivot: { x: 180, y: 226 }, radius: 202 } as const;
 
 export const GAUGE_VIEW_BOX = `0 0 ${GAUGE.width} ${GAUGE.height}`;
 
-export const RANGE_CENTS = 50;
 export const TICKS_PER_SIDE = 25;
 export const MAX_ANGLE_DEG = 51;
-
-/** Returns the position of `cents` on the scale, from −1 to 1. */
-export function calculateDeflection(cents: number): number {
-  return clamp(cents / RANGE_CENTS, -1, 1);
-}
 
 export function getScalePoint(deflection: number, radius: number): Point {
   return getPolarPoint(GAUGE.pivot, radius, deflection * MAX_ANGLE_DEG);

@@ -1,11 +1,12 @@
 import { shiftByCents } from "../../music/cents";
 import { parseNote } from "../../music/note";
+import { createEqualPitchSystem } from "../../music/pitchSystem";
 import { createTargetSet } from "../targets";
 import { advanceTunerState, INITIAL_TUNER_STATE, isStringTooTight } from "../tunerState";
 
 const FRAME_MS = 20;
 const options = {
-  targets: createTargetSet([parseNote("A2")], 440),
+  targets: createTargetSet([parseNote("A2")], createEqualPitchSystem(440)),
   lockedStringIndex: null,
   toleranceCents: 2,
 };
@@ -16,6 +17,7 @@ function runSegments(...segments) {
     .flatMap(([cents, durationMs]) => Array.from({ length: durationMs / FRAME_MS }, () => cents))
     .map((cents) => ({
       frequencyHz: cents === null ? null : shiftByCents(110, cents),
+      noteAgeMs: 1000,
       durationMs: FRAME_MS,
     }))
     .reduce((state, frame) => advanceTunerState(state, frame, options), INITIAL_TUNER_STATE);
@@ -91,7 +93,7 @@ it("does not report an unlocked string as too tight", () => {
 });
 
 it("ignores a lockedStringIndex that the tuning does not have", () => {
-  const frame = { frequencyHz: 110, durationMs: FRAME_MS };
+  const frame = { frequencyHz: 110, noteAgeMs: 1000, durationMs: FRAME_MS };
 
   const state = advanceTunerState(INITIAL_TUNER_STATE, frame, { ...options, lockedStringIndex: 5 });
 
