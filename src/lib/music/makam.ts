@@ -83,6 +83,12 @@ export function shiftDegreeByOctaves(degree: MakamDegree, octaveCount: number): 
   };
 }
 
+/** Returns the index in `listDegrees` that stands for `degree`, which may lie in any octave. */
+export function findLadderIndex({ tonicStep, intervalSteps }: Makam, degree: MakamDegree): number {
+  const topStep = intervalSteps.reduce((sum, steps) => sum + steps, tonicStep);
+  return degree.step === topStep ? intervalSteps.length : degree.degreeIndex;
+}
+
 export function transposeMaqam(maqam: Makam, semitoneCount: number): Makam {
   const stepsPerSemitone = STEPS_PER_OCTAVE.arabic / SEMITONES_PER_OCTAVE;
   return { ...maqam, tonicStep: maqam.tonicStep + semitoneCount * stepsPerSemitone };

@@ -6,9 +6,7 @@ export const scale = {
     turkish: "53 commas to the octave. The tuner aims at the makam’s own perdes.",
     arabic: "24 quarter tones to the octave. The tuner aims at the maqam’s own notes.",
   },
-  temperament: "Temperament",
   root: "Root note",
-  rootHint: "Choose the key of the piece. Historic temperaments are usually set on C.",
   onRoot: "{{name}} on {{root}}",
   offsetsTitle: "Cents from equal",
   temperaments: {
@@ -65,7 +63,8 @@ export const scale = {
   arabic: { title: "Maqam", tonic: "Tonic", dominant: "Ghammaz", stepUnit: "Quarter tones" },
   ahenk: "Ahenk",
   ahenkDetail: "Rast sounds as {{note}}",
-  usualTonic: "Usual tonic",
+  usualTonic: "{{name}} usually starts on {{note}}",
+  hertz: "Hz",
   octaveOffset: "{{value}} oct",
   /** From four quarter tones flat to four sharp. */
   quarterToneAccidentals: [

@@ -36,10 +36,6 @@ export const tuner = {
       message:
         "Truepeg finds the string for you. Tap one to stay on it, which helps with new strings.",
     },
-    mode: {
-      title: "When you need more",
-      message: "Advanced adds a capo, the reference pitch, temperaments, makams and a pitch graph.",
-    },
     input: {
       title: "What the tuner hears",
       message: "The bars move with your sound. Nothing is recorded.",

@@ -8,9 +8,7 @@ export const scale: typeof en.scale = {
     turkish: "Bir oktavda 53 koma. Akort aleti makamın kendi perdelerini hedefler.",
     arabic: "Bir oktavda 24 çeyrek ses. Akort aleti makamın kendi seslerini hedefler.",
   },
-  temperament: "Tamperaman",
   root: "Kök ses",
-  rootHint: "Eserin tonunu seç. Tarihî tamperamanlar genellikle Do üzerine kurulur.",
   onRoot: "{{root}} üzerinde {{name}}",
   offsetsTitle: "Eşit sistemden fark, sent",
   temperaments: {
@@ -59,7 +57,8 @@ export const scale: typeof en.scale = {
   arabic: { title: "Makam", tonic: "Karar", dominant: "Gammaz", stepUnit: "Çeyrek ses" },
   ahenk: "Ahenk",
   ahenkDetail: "Rast, {{note}} olarak duyulur",
-  usualTonic: "Yerinde",
+  usualTonic: "{{name}} genellikle {{note}} üzerinde çalınır",
+  hertz: "Hz",
   octaveOffset: "{{value}} okt",
   quarterToneAccidentals: [
     "çift bemol",

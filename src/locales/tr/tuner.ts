@@ -37,11 +37,6 @@ export const tuner: typeof en.tuner = {
       message:
         "Truepeg teli kendi bulur. Tek telde kalmak için ona dokun; yeni tellerde işine yarar.",
     },
-    mode: {
-      title: "Daha fazlası gerekirse",
-      message:
-        "Gelişmiş modda kapo, referans frekansı, tamperamanlar, makamlar ve ses grafiği var.",
-    },
     input: {
       title: "Akort aleti ne duyuyor?",
       message: "Çubuklar sesinle birlikte oynar. Hiçbir şey kaydedilmez.",

@@ -1,0 +1,115 @@
+import { scene } from "./scene";
+
+scene.use({ contextOptions: { reducedMotion: "no-preference" } });
+
+/** A peg that is turned up to A2, with a small overshoot. */
+const APPROACH_HZ = [108.9, 109.1, 109.35, 109.6, 109.8, 110, 110.2, 110.15, 110.08, 110.03];
+
+const SHEET_ANIMATION_MS = 250;
+
+async function pressCell(page, title) {
+  await page.getByRole("button", { name: `${title}, ` }).click();
+  await page.waitForTimeout(SHEET_ANIMATION_MS);
+}
+
+scene("advanced mode and displays", async ({ page, preview, captureScreen, pressButton, t }) => {
+  async function playTone(toneHz, direction) {
+    await preview.setControls({ toneHz: String(toneHz), sound: "tone" });
+    await page.getByText(`${t(`tuner.direction.${direction}`)} ·`).waitFor();
+    await page.waitForTimeout(500);
+  }
+
+  await preview.open("/", { plan: "yearly" });
+  await pressButton(t("advanced.modes.advanced"));
+  await captureScreen("advanced-listening");
+
+  for (const toneHz of APPROACH_HZ) {
+    await preview.setControls({ toneHz: String(toneHz), sound: "tone" });
+    await page.waitForTimeout(300);
+  }
+  await playTone(110.03, "inTune");
+  await captureScreen("advanced-in-tune");
+
+  for (const display of ["led", "wave"]) {
+    await pressButton(t(`tuner.displays.${display}`));
+    await playTone(110.02, "inTune");
+    await captureScreen(`display-${display}-in-tune`);
+    await playTone(108.6, "up");
+    await captureScreen(`display-${display}-flat`);
+  }
+
+  await pressButton(t("tuner.displays.needle"));
+  await pressButton(t("advanced.precision"));
+  await playTone(110.1, "down");
+  await captureScreen("advanced-precision");
+});
+
+scene("adjustments", async ({ page, preview, captureScreen, pressButton, t }) => {
+  await preview.open("/", { plan: "yearly" });
+  await pressButton(t("advanced.modes.advanced"));
+
+  await pressCell(page, t("advanced.capo.title"));
+  for (let fret = 1; fret <= 2; fret++)
+    await pressButton(t("common.increase", { name: t("advanced.capo.title") }));
+  await captureScreen("adjust-capo");
+  await pressButton(t("common.close"));
+
+  await pressCell(page, "A4");
+  await pressButton("432");
+  await captureScreen("adjust-reference");
+  await pressButton(t("common.close"));
+
+  await pressCell(page, t("scale.title"));
+  await captureScreen("adjust-equal");
+  await pressButton(t("scale.temperaments.quarterCommaMeantone.shortName"));
+  await captureScreen("adjust-temperament");
+  await pressButton(t("common.close"));
+
+  await pressButton(t("advanced.modes.simple"));
+  await captureScreen("adjust-simple");
+});
+
+scene("makam mode", async ({ page, preview, captureScreen, pressButton, t }) => {
+  await preview.open("/", { plan: "yearly", sound: "tone" });
+
+  for (const [tradition, cellTitle, name, toneHz] of [
+    ["turkish", t("scale.title"), "Hicaz", "350.5"],
+    ["arabic", t("scale.turkish.title"), "Bayati", "320.24"],
+  ]) {
+    await preview.setControls({ toneHz });
+    await pressButton(t("advanced.modes.advanced"));
+    await pressCell(page, cellTitle);
+    await pressButton(t(`scale.kinds.${tradition}`));
+    await pressButton(name);
+    await captureScreen(`makam-${tradition}-picker`);
+    await pressButton(t("common.close"));
+    await page.waitForTimeout(SHEET_ANIMATION_MS);
+    await captureScreen(`makam-${tradition}-advanced`);
+    await pressButton(t("advanced.modes.simple"));
+    await captureScreen(`makam-${tradition}-simple`);
+  }
+});
+
+scene("the longest names", async ({ page, preview, captureScreen, pressButton, t }) => {
+  await preview.open("/settings", { plan: "yearly", toneHz: "830.6", sound: "tone" });
+  await pressButton(t("settings.choices.noteNames.solfege"));
+  await pressButton(t("common.back"));
+  await page.getByText(`${t("tuner.direction.inTune")} ·`).waitFor();
+  await captureScreen("names-solfege");
+
+  await preview.setControls({ toneHz: "123.74" });
+  await pressButton(t("advanced.modes.advanced"));
+  await pressCell(page, t("scale.title"));
+  await pressButton(t("scale.kinds.turkish"));
+  await pressButton("Sultânîyegâh");
+  await pressButton(t("common.close"));
+  await pressButton(t("advanced.modes.simple"));
+  await captureScreen("names-perde");
+});
+
+scene("advanced tour without Pro", async ({ preview, captureTour, pressButton, t }) => {
+  await preview.open();
+  await pressButton(t("advanced.modes.advanced"));
+  await pressButton(t("menu.title"));
+  await captureTour("advanced", 3);
+});

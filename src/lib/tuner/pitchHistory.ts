@@ -1,0 +1,77 @@
+import type { Point } from "../geometry";
+import { clamp } from "../math";
+import type { TunerReading } from "./tunerState";
+
+export const HISTORY_DURATION_MS = 8000;
+
+/** Samples that are further apart belong to separate notes. */
+const MAX_GAP_MS = 350;
+
+export interface PitchSample {
+  timeMs: number;
+  reading: TunerReading;
+}
+
+export interface PitchHistory {
+  /** The time at the graph's right edge. */
+  endTimeMs: number;
+  samples: PitchSample[];
+}
+
+export const EMPTY_HISTORY: PitchHistory = { endTimeMs: 0, samples: [] };
+
+interface Plot {
+  width: number;
+  height: number;
+  /** The offset at the top edge. Larger ones are drawn along the edge. */
+  rangeCents: number;
+}
+
+interface Trace {
+  inTunePath: string;
+  outOfTunePath: string;
+  /** The newest sample, unless the history is empty. */
+  head?: Point & { isInTune: boolean };
+}
+
+/** Returns `EMPTY_HISTORY` itself once the last sample has expired, so that silence redraws nothing. */
+export function advanceHistory(
+  history: PitchHistory,
+  timeMs: number,
+  reading: TunerReading | null,
+): PitchHistory {
+  const samples = history.samples.filter((sample) => timeMs - sample.timeMs <= HISTORY_DURATION_MS);
+  if (reading) samples.push({ timeMs, reading });
+  return samples.length > 0 ? { endTimeMs: timeMs, samples } : EMPTY_HISTORY;
+}
+
+/** Returns SVG paths of the history, which break at a pause and at a change of target. */
+export function createTrace(
+  { endTimeMs, samples }: PitchHistory,
+  { width, height, rangeCents }: Plot,
+): Trace {
+  const trace: Trace = { inTunePath: "", outOfTunePath: "" };
+
+  samples.forEach(({ timeMs, reading }, index) => {
+    const x = roundCoordinate(width * (1 - (endTimeMs - timeMs) / HISTORY_DURATION_MS));
+    const y = roundCoordinate((height / 2) * (1 - clamp(reading.cents / rangeCents, -1, 1)));
+    const isInTune = reading.direction === "inTune";
+    const { head } = trace;
+    if (head && isSameNote(samples[index - 1], samples[index])) {
+      trace[isInTune ? "inTunePath" : "outOfTunePath"] += `M${head.x} ${head.y}L${x} ${y}`;
+    }
+    trace.head = { x, y, isInTune };
+  });
+  return trace;
+}
+
+function isSameNote(previous: PitchSample, next: PitchSample): boolean {
+  return (
+    previous.reading.target === next.reading.target && next.timeMs - previous.timeMs <= MAX_GAP_MS
+  );
+}
+
+/** Short numbers keep the path cheap to build and to parse. */
+function roundCoordinate(coordinate: number): number {
+  return Math.round(10 * coordinate) / 10;
+}

@@ -1,0 +1,7 @@
+import type { AdjustmentId } from "./adjustments/useAdjustments";
+import type { TunerSession } from "./useTunerSession";
+
+export interface ModeProps {
+  session: TunerSession;
+  onOpenAdjustment: (adjustmentId: AdjustmentId) => void;
+}
