@@ -2,7 +2,7 @@ const expoPreset = require("jest-expo/jest-preset");
 
 const transform = { "\\.m?[jt]sx?$": expoPreset.transform["\\.[jt]sx?$"] };
 
-/** Name prefixes of the packages that ship ES modules or Flow, which Jest must transform. */
+/** Name prefixes of the packages that ship ES modules, Flow or assets, which Jest must transform. */
 const UNTRANSPILED_PACKAGES = [
   "@expo",
   "@open-draft",
@@ -10,6 +10,7 @@ const UNTRANSPILED_PACKAGES = [
   "@react-navigation",
   "@reduxjs/toolkit",
   "@shopify/flash-list",
+  "@vexflow-fonts",
   "expo",
   "immer",
   "lucide-react-native",
