@@ -1,0 +1,2 @@
+export { measureNeck } from "./measureNeck";
+export type * from "./types";
