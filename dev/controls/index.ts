@@ -3,6 +3,7 @@ import { createAudioInputControls } from "./audioInputControls";
 import { createBillingControls } from "./billingControls";
 import type { DevContext, DevControl } from "./DevControl";
 import { createGuitarControls } from "./guitarControls";
+import { createMetronomeControls } from "./metronomeControls";
 import { createPracticeControls } from "./practiceControls";
 
 export function createDevControls(context: DevContext): DevControl[] {
@@ -12,5 +13,6 @@ export function createDevControls(context: DevContext): DevControl[] {
     ...createBillingControls(context.services.billing),
     ...createGuitarControls(context),
     ...createPracticeControls(context),
+    ...createMetronomeControls(context),
   ];
 }

@@ -18,6 +18,8 @@ import {
   usePalette,
 } from "@/themes";
 
+import { NowPlaying } from "./NowPlaying";
+
 const CAPSULE_HEIGHT = 62;
 
 /** The highlight is wider than its tab, so that it holds the longest label. */
@@ -53,6 +55,7 @@ export function TabBar({
         locations={[0, 0.85]}
         style={styles.contentFade}
       />
+      <NowPlaying focusedTabName={state.routes[state.index].name} />
       <Glass style={styles.capsule}>
         <View role="tablist" onLayout={handleRowLayout} style={styles.row}>
           <Animated.View style={[styles.highlight, highlightLayout]} />

@@ -4,6 +4,8 @@ import { CUSTOM_TUNINGS_FORMAT, customTuningsSlice } from "./customTunings/slice
 import { billingSlice } from "./entitlement/billingSlice";
 import { ENTITLEMENT_FORMAT, entitlementSlice } from "./entitlement/slice";
 import { FULL_SETUPS_FORMAT, fullSetupsSlice } from "./fullSetups/slice";
+import { METRONOME_PRESETS_FORMAT, metronomePresetsSlice } from "./metronome/presetsSlice";
+import { METRONOME_FORMAT, metronomeSlice } from "./metronome/slice";
 import type { Entries, StorageFormat } from "./persistence/format";
 import { persistenceSlice } from "./persistence/slice";
 import { PRACTICE_DAYS_FORMAT, practiceDaysSlice } from "./practiceDays/slice";
@@ -22,6 +24,8 @@ const reduceSlices = combineSlices(
   entitlementSlice,
   fullSetupsSlice,
   notificationsSlice,
+  metronomePresetsSlice,
+  metronomeSlice,
   persistenceSlice,
   practiceDaysSlice,
   profileSelectionSlice,
@@ -39,6 +43,8 @@ export const STORAGE_FORMATS: StorageFormat<keyof RootState>[] = [
   CUSTOM_TUNINGS_FORMAT,
   ENTITLEMENT_FORMAT,
   FULL_SETUPS_FORMAT,
+  METRONOME_FORMAT,
+  METRONOME_PRESETS_FORMAT,
   PRACTICE_DAYS_FORMAT,
   PROFILES_FORMAT,
   PROFILE_SELECTION_FORMAT,

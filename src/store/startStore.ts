@@ -1,12 +1,13 @@
 import type { AppServices } from "@/services/services";
 
 import { watchEntitlement } from "./entitlement/refresh";
+import { watchMetronome } from "./metronome/watchMetronome";
 import { startPersistence } from "./persistence/startPersistence";
 import { watchReminders } from "./reminders/operations";
 import type { AppStore, AppThunk } from "./types";
 
 /** Each connects a slice to its services for as long as the app runs. */
-const WATCHERS: AppThunk[] = [watchReminders, watchEntitlement];
+const WATCHERS: AppThunk[] = [watchReminders, watchEntitlement, watchMetronome];
 
 export async function startStore(store: AppStore, services: AppServices): Promise<void> {
   await startPersistence(store, services);

@@ -1,3 +1,12 @@
+import { BPM_RANGE } from "./tempo";
+
+export const TRAINER_RANGES = {
+  start: BPM_RANGE,
+  end: BPM_RANGE,
+  step: { minimum: 1, maximum: 50 },
+  bars: { minimum: 1, maximum: 99 },
+} as const;
+
 export interface Trainer {
   /** The first and the last tempo, in BPM. `end` may be the lower one. */
   start: number;

@@ -1,9 +1,57 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
+import { KeepAwake } from "@/components/KeepAwake";
 import { TabScreen } from "@/components/TabScreen";
+import { TourTarget } from "@/components/tour";
+import { useIsScreenFocused } from "@/hooks/useIsScreenFocused";
+import { useObservable } from "@/hooks/useObservable";
+import { useServices } from "@/hooks/useServices";
+import { SPACING } from "@/themes";
+
+import { BeatDisplay } from "./BeatDisplay";
+import { PresetsControl } from "./Presets";
+import { SignatureControl } from "./Signature";
+import { SubdivisionControl } from "./Subdivision";
+import { TapTempoChip } from "./TapTempoChip";
+import { TempoDial } from "./TempoDial";
+import { TrainerControl } from "./Trainer";
+import { Transport } from "./Transport";
 
 export function MetronomeScreen(): ReactElement {
   const { t } = useTranslation();
-  return <TabScreen title={t("tabs.Metronome")}>{null}</TabScreen>;
+  const isPlaying = useObservable(useServices().metronome.isPlaying);
+  const isFocused = useIsScreenFocused();
+
+  return (
+    <TabScreen
+      title={t("tabs.Metronome")}
+      tour={{ id: "Metronome", steps: t("metronome.tour", { returnObjects: true }) }}
+    >
+      {isPlaying && isFocused && <KeepAwake />}
+      <TourTarget name="beats">
+        <BeatDisplay />
+      </TourTarget>
+      <TourTarget name="dial" style={styles.dial}>
+        <TempoDial />
+      </TourTarget>
+      <TourTarget name="transport" style={styles.transport}>
+        <Transport />
+      </TourTarget>
+      <TourTarget name="options" style={styles.options}>
+        <SignatureControl />
+        <SubdivisionControl />
+        <TapTempoChip />
+        <PresetsControl />
+      </TourTarget>
+      <TrainerControl />
+    </TabScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  dial: { flexGrow: 1 },
+  transport: { alignSelf: "center", marginBottom: SPACING.xs },
+  options: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: 6 },
+});

@@ -1,0 +1,4 @@
+export const nowPlaying = {
+  open: "Playing: {{title}}, {{detail}}",
+  stop: "Stop: {{title}}",
+};

@@ -1,0 +1,45 @@
+import { useNavigation } from "@react-navigation/native";
+import type { LucideIcon } from "lucide-react-native";
+import MetronomeIcon from "lucide-react-native/icons/metronome";
+import { useTranslation } from "react-i18next";
+
+import { useAppSelector } from "@/hooks/useAppStore";
+import { useMetronomeBpm } from "@/hooks/useMetronomeTempo";
+import { useObservable } from "@/hooks/useObservable";
+import { useServices } from "@/hooks/useServices";
+import { formatTimeSignature } from "@/lib/metronome/timeSignature";
+import type { NowPlayingInfo } from "@/services/mediaControls/MediaControlsService";
+import { selectPattern } from "@/store/metronome/selectors";
+import type { TabParamList } from "@/types/routes";
+
+export interface PlayingSource extends NowPlayingInfo {
+  icon: LucideIcon;
+  /** The tab that has the source's own controls, and so needs no bar. */
+  tabName?: keyof TabParamList;
+  open: () => void;
+  stop: () => void;
+}
+
+function useMetronomeSource(): PlayingSource | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { metronome } = useServices();
+  const isPlaying = useObservable(metronome.isPlaying);
+  const bpm = useMetronomeBpm();
+  const signature = useAppSelector((state) => formatTimeSignature(selectPattern(state)));
+  if (!isPlaying) return null;
+
+  return {
+    title: t("tabs.Metronome"),
+    detail: `${t("metronome.bpmValue", { bpm })} · ${signature}`,
+    icon: MetronomeIcon,
+    tabName: "Metronome",
+    open: () => navigation.navigate("Tabs", { screen: "Metronome" }),
+    stop: metronome.stop,
+  };
+}
+
+/** Returns every sound that is playing. Each source is a hook that returns null while it is silent. */
+export function usePlayingSources(): PlayingSource[] {
+  return [useMetronomeSource()].filter((source) => source !== null);
+}

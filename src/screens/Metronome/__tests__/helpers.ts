@@ -1,0 +1,20 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { pressControl, renderApp } from "@test/renderApp";
+
+export async function renderMetronome(services) {
+  const app = await renderApp(services);
+  await pressControl("Metronome", "tab");
+  return {
+    ...app,
+    getPlayedSounds: () => app.services.tickScheduler.getPlayedTicks().map((tick) => tick.sound),
+  };
+}
+
+export function getDial() {
+  return screen.getByRole("slider", { name: "Tempo" });
+}
+
+export function typeText(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
