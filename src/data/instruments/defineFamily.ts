@@ -16,6 +16,10 @@ interface InstrumentDefinition extends LocalizedName {
   tunings: Record<string, TuningDefinition>;
 }
 
+export const NO_STRINGS: Record<string, TuningDefinition> = {
+  standard: ["", "All notes", "Tüm notalar"],
+};
+
 const STANDARD_NAME: LocalizedName = { name: "Standard", turkishName: "Standart" };
 
 export function defineFamily(

@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { z } from "zod";
 
 import { findInstrument } from "@/data/instruments";
+import { calculateSum } from "@/lib/statistics";
 
 import { defineRecordsFormat } from "../persistence/format";
 
@@ -17,9 +18,7 @@ const CUSTOM_TUNING_SCHEMA = z
     /** A deleted tuning is no longer offered, but still resolves for records that refer to it. */
     isDeleted: z.boolean(),
   })
-  .refine(
-    ({ notes, courseSizes }) => courseSizes.reduce((sum, size) => sum + size, 0) === notes.length,
-  );
+  .refine(({ notes, courseSizes }) => calculateSum(courseSizes) === notes.length);
 
 export type CustomTuning = z.infer<typeof CUSTOM_TUNING_SCHEMA>;
 

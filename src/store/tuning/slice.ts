@@ -5,7 +5,7 @@ import { GUITAR } from "@/data/instruments";
 import { MAX_CAPO_FRET } from "@/data/instruments/soundingNotes";
 import { SEMITONES_PER_OCTAVE } from "@/lib/music/cents";
 
-import { deleteCustomTuning } from "../customTunings/slice";
+import { deleteCustomTuning, updateCustomTuning } from "../customTunings/slice";
 import { defineFieldsFormat } from "../persistence/format";
 
 const MAX_RECENT_COUNT = 4;
@@ -61,6 +61,12 @@ export const tuningSlice = createSlice({
         if (selection.tuningId !== tuningId) continue;
         selection.tuningId = null;
         selection.transposition = 0;
+      }
+    });
+    // The editor shows and checks untransposed notes, so those must become the targets.
+    builder.addCase(updateCustomTuning, ({ selections }, { payload: { id } }) => {
+      for (const selection of Object.values(selections)) {
+        if (selection.tuningId === id) selection.transposition = 0;
       }
     });
   },

@@ -5,7 +5,7 @@ export const BASS_FAMILY = defineFamily({ family: "bass", shape: "headstock", ha
     id: "bass",
     name: "Bass",
     turkishName: "Bas gitar",
-    aliases: ["electric bass guitar"],
+    aliases: ["bass guitar", "electric", "acoustic", "fretless", "perdesiz"],
     isFree: true,
     tunings: {
       standard: ["E1 A1 D2 G2"],

@@ -1,4 +1,4 @@
-import { defineFamily } from "../defineFamily";
+import { defineFamily, NO_STRINGS } from "../defineFamily";
 
 export const CHROMATIC_FAMILY = defineFamily(
   { family: "chromatic", shape: "none", hasCapo: false },
@@ -9,7 +9,7 @@ export const CHROMATIC_FAMILY = defineFamily(
       turkishName: "Kromatik",
       aliases: ["voice", "vokal", "piano", "piyano"],
       isFree: true,
-      tunings: { standard: ["", "All notes", "Tüm notalar"] },
+      tunings: NO_STRINGS,
     },
   ],
 );

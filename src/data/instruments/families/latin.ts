@@ -1,0 +1,111 @@
+import { defineFamily } from "../defineFamily";
+
+export const LATIN_FAMILY = defineFamily({ family: "latin", shape: "headstock", hasCapo: true }, [
+  {
+    id: "bandurria",
+    name: "Bandurria",
+    tunings: { standard: ["G#3+G#3 C#4+C#4 F#4+F#4 B4+B4 E5+E5 A5+A5"] },
+  },
+  {
+    id: "laud",
+    name: "Laúd",
+    tunings: { standard: ["G#2+G#2 C#3+C#3 F#3+F#3 B3+B3 E4+E4 A4+A4"] },
+  },
+  { id: "timple", name: "Timple", tunings: { standard: ["G4 C5 E4 A4 D5"] } },
+  {
+    id: "portuguese-guitar",
+    name: "Portuguese guitar",
+    turkishName: "Portekiz gitarı",
+    aliases: ["guitarra portuguesa", "fado"],
+    tunings: {
+      lisbon: ["D4+D3 A4+A3 B4+B3 E4+E4 A4+A4 B4+B4", "Lisbon", "Lizbon"],
+      coimbra: ["C4+C3 G4+G3 A4+A3 D4+D4 G4+G4 A4+A4", "Coimbra"],
+    },
+  },
+  {
+    id: "cavaquinho",
+    name: "Cavaquinho",
+    aliases: ["cavaco", "braguinha", "machete"],
+    tunings: { standard: ["D4 G4 B4 D5"] },
+  },
+  { id: "rajao", name: "Rajão", tunings: { standard: ["D4 G4 C4 E4 A4"] } },
+  {
+    id: "viola-caipira",
+    name: "Viola caipira",
+    aliases: ["viola sertaneja"],
+    tunings: { "cebolao-d": ["A3+A2 D4+D3 F#4+F#3 A3+A3 D4+D4", "Cebolão in D", "Cebolão, Re"] },
+  },
+  { id: "viola-de-cocho", name: "Viola de cocho", tunings: { standard: ["G3 D3 E3 A3 D4"] } },
+  { id: "charango", name: "Charango", tunings: { standard: ["G4+G4 C5+C5 E5+E4 A4+A4 E5+E5"] } },
+  { id: "ronroco", name: "Ronroco", tunings: { standard: ["G3+G3 C4+C4 E4+E3 A3+A3 E4+E4"] } },
+  {
+    id: "venezuelan-cuatro",
+    name: "Venezuelan cuatro",
+    turkishName: "Venezuela cuatrosu",
+    tunings: { standard: ["A3 D4 F#4 B3"] },
+  },
+  {
+    id: "puerto-rican-cuatro",
+    name: "Puerto Rican cuatro",
+    turkishName: "Porto Riko cuatrosu",
+    tunings: { standard: ["B3+B2 E4+E3 A3+A3 D4+D4 G4+G4"] },
+  },
+  { id: "bordonua", name: "Bordonúa", tunings: { standard: ["A2+A3 D4+D3 F#3+F#4 B3+B3 E4+E4"] } },
+  { id: "tiple-doliente", name: "Tiple doliente", tunings: { standard: ["E3 A3 D4 G4 C5"] } },
+  {
+    id: "colombian-tiple",
+    name: "Colombian tiple",
+    turkishName: "Kolombiya tiplesi",
+    tunings: { standard: ["D4+D3+D4 G4+G3+G4 B3+B3+B3 E4+E4+E4"] },
+  },
+  {
+    id: "bandola-andina",
+    name: "Bandola andina",
+    tunings: { standard: ["F#3+F#3 B3+B3 E4+E4+E4 A4+A4+A4 D5+D5+D5 G5+G5+G5"] },
+  },
+  {
+    id: "tres",
+    name: "Cuban tres",
+    turkishName: "Küba tresi",
+    aliases: ["tres cubano"],
+    tunings: { c: ["G4+G3 C4+C4 E4+E4", "In C", "Do"], d: ["A4+A3 D4+D4 F#4+F#4", "In D", "Re"] },
+  },
+  {
+    id: "guitarron",
+    name: "Guitarrón",
+    aliases: ["mariachi bass"],
+    hasCapo: false,
+    tunings: { standard: ["A1 D2 G2 C3 E3 A2"] },
+  },
+  {
+    id: "mexican-vihuela",
+    name: "Mexican vihuela",
+    turkishName: "Meksika vihuelası",
+    aliases: ["mariachi"],
+    tunings: { standard: ["A3 D4 G4 B3 E4"] },
+  },
+  { id: "guitarra-de-golpe", name: "Guitarra de golpe", tunings: { standard: ["D3 G3 C4 E3 A3"] } },
+  {
+    id: "bajo-sexto",
+    name: "Bajo sexto",
+    tunings: { standard: ["E2+E1 A2+A1 D3+D2 G2+G2 C3+C3 F3+F3"] },
+  },
+  {
+    id: "bajo-quinto",
+    name: "Bajo quinto",
+    tunings: { standard: ["A2+A1 D3+D2 G2+G2 C3+C3 F3+F3"] },
+  },
+  { id: "jarana-huasteca", name: "Jarana huasteca", tunings: { standard: ["G3 B3 D4 F#4 A4"] } },
+  {
+    id: "huapanguera",
+    name: "Huapanguera",
+    aliases: ["guitarra quinta"],
+    tunings: { standard: ["G2 D3+D4 G3+G3 B3+B3 E3"] },
+  },
+  {
+    id: "mejoranera",
+    name: "Mejoranera",
+    aliases: ["mejorana"],
+    tunings: { standard: ["D4 A4+A3 B3 E4"] },
+  },
+]);
