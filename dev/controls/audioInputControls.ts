@@ -1,6 +1,9 @@
-import { STANDARD_GUITAR_TUNING } from "@/data/instruments";
-import { calculateNoteHz, parseNote } from "@/lib/music/note";
+import { parseNote } from "@/lib/music/note";
+import { calculatePitchHz } from "@/lib/music/pitchSystem";
 import { parseDecimal } from "@/lib/text/decimal";
+import { addAppListener } from "@/store/listeners";
+import { selectPitchSystem } from "@/store/scale/selectors";
+import { selectSoundingNotes } from "@/store/tuning/selectors";
 
 import { createSilence, createTone, type Signal } from "../audio/synthesis";
 import { createTuningDemo } from "../audio/tuningDemo";
@@ -10,6 +13,9 @@ import { createChoiceControl, type DevContext, type DevControl } from "./DevCont
 
 const SOUNDS = ["guitar", "tone", "silence", "microphone"] as const;
 const DEFAULT_TONE_HZ = 440;
+
+/** Played for an instrument without strings. */
+const STRINGLESS_MIDI_NUMBERS = ["D4", "F#4", "A4"].map((note) => parseNote(note).midi);
 
 export function createAudioInputControls({
   services: { audioInput },
@@ -21,11 +27,24 @@ export function createAudioInputControls({
   function createSignal(): Signal {
     if (sound === "tone") return createTone(toneHz);
     if (sound !== "guitar") return createSilence();
-    const { refHz } = store.getState().settings;
+    const state = store.getState();
+    const midiNumbers = new Set(selectSoundingNotes(state).map((note) => note.midi));
+    const playedMidiNumbers = midiNumbers.size > 0 ? [...midiNumbers] : STRINGLESS_MIDI_NUMBERS;
     return createTuningDemo(
-      STANDARD_GUITAR_TUNING.notes.map((note) => calculateNoteHz(parseNote(note).midi, refHz)),
+      playedMidiNumbers.map((midi) => calculatePitchHz(midi, selectPitchSystem(state))),
     );
   }
+
+  store.dispatch(
+    addAppListener({
+      predicate: (_action, state, previousState) =>
+        selectSoundingNotes(state) !== selectSoundingNotes(previousState) ||
+        selectPitchSystem(state) !== selectPitchSystem(previousState),
+      effect() {
+        if (sound === "guitar") audioInput.playSignal(createSignal());
+      },
+    }),
+  );
 
   return [
     createChoiceControl({

@@ -5,11 +5,13 @@ import type { DevContext, DevControl } from "./DevControl";
 import { createGuitarControls } from "./guitarControls";
 import { createMetronomeControls } from "./metronomeControls";
 import { createPracticeControls } from "./practiceControls";
+import { createTuningControls } from "./tuningControls";
 
 export function createDevControls(context: DevContext): DevControl[] {
   return [
     ...createAudioInputControls(context),
     ...createAppControls(context),
+    ...createTuningControls(context),
     ...createBillingControls(context.services.billing),
     ...createGuitarControls(context),
     ...createPracticeControls(context),

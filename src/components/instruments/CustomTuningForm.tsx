@@ -9,7 +9,7 @@ import { findTuningNameError, normalizeTuningName } from "@/store/customTunings/
 import { selectInstrumentTunings } from "@/store/tuning/selectors";
 import { SPACING } from "@/themes";
 
-import { Button, SheetBody, TextField, useDiscardGuard } from "../ui";
+import { Button, SheetBody, Text, TextField, useDiscardGuard } from "../ui";
 import { NoteSteppers } from "./NoteSteppers";
 
 interface CustomTuningFormProps {
@@ -58,6 +58,11 @@ export function CustomTuningForm({ source, isNew, onSubmit }: CustomTuningFormPr
       </View>
       <SheetBody footer={<Button label={t("common.save")} onPress={handleSave} />}>
         <NoteSteppers source={source} notes={notes} onChange={setNotes} />
+        {!isNew && (
+          <Text variant="callout" color="secondaryLabel" isCentered>
+            {t("instruments.custom.editEffect")}
+          </Text>
+        )}
       </SheetBody>
     </>
   );

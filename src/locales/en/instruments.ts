@@ -42,6 +42,7 @@ export const instruments = {
     new: "New tuning",
     edit: "Edit tuning",
     editLabel: "Edit {{name}}",
+    editEffect: "Songs and guitars that use this tuning change with it.",
     delete: "Delete tuning",
     deleteTitle: "Delete this tuning?",
     deleteMessage: "“{{name}}” leaves the list. Songs and guitars that use it keep their notes.",

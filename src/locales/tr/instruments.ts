@@ -43,6 +43,7 @@ export const instruments: typeof en.instruments = {
     new: "Yeni akort",
     edit: "Akordu düzenle",
     editLabel: "Düzenle: {{name}}",
+    editEffect: "Bu akordu kullanan şarkılar ve gitarlar da onunla birlikte değişir.",
     delete: "Akordu sil",
     deleteTitle: "Bu akort silinsin mi?",
     deleteMessage:
