@@ -35,6 +35,11 @@ const VARIANTS: IconVariant[] = [
     sizePx: 1024,
     styles: [NO_BACKGROUND, ADAPTIVE_SAFE_ZONE, createColorStyle("#ffffff", "#ffffff")],
   },
+  {
+    fileName: "notification.png",
+    sizePx: 96,
+    styles: [NO_BACKGROUND, createColorStyle("#ffffff", "#ffffff")],
+  },
   { fileName: "splash-dark.png", sizePx: 1024, styles: [NO_BACKGROUND] },
   {
     fileName: "splash-light.png",

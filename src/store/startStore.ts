@@ -5,9 +5,10 @@ import { watchMetronome } from "./metronome/watchMetronome";
 import { startPersistence } from "./persistence/startPersistence";
 import { watchReminders } from "./reminders/operations";
 import type { AppStore, AppThunk } from "./types";
+import { watchWidget } from "./widget/watchWidget";
 
 /** Each connects a slice to its services for as long as the app runs. */
-const WATCHERS: AppThunk[] = [watchReminders, watchEntitlement, watchMetronome];
+const WATCHERS: AppThunk[] = [watchEntitlement, watchMetronome, watchReminders, watchWidget];
 
 export async function startStore(store: AppStore, services: AppServices): Promise<void> {
   await startPersistence(store, services);

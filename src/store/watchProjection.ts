@@ -4,6 +4,7 @@ import { shallowEqual } from "react-redux";
 
 import { createTranslator } from "@/locales";
 import { type Language, resolveLanguage } from "@/locales/languages";
+import { createOperationQueue } from "@/services/operationQueue";
 
 import { addAppListener } from "./listeners";
 import type { RootState } from "./rootReducer";
@@ -38,8 +39,8 @@ export function watchProjection<Value>(projection: Projection<Value>): AppThunk 
 
   return (dispatch, getState, { clock, system }) => {
     const translator = createTranslator("en");
+    const enqueueOperation = createOperationQueue();
     let appliedJson: string | null = null;
-    let runQueue = Promise.resolve();
     let isRunQueued = false;
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -67,7 +68,7 @@ export function watchProjection<Value>(projection: Projection<Value>): AppThunk 
     function enqueueRun(): void {
       if (isRunQueued) return;
       isRunQueued = true;
-      runQueue = runQueue.then(applyChange).catch(scheduleRetry);
+      void enqueueOperation(() => applyChange().catch(scheduleRetry));
     }
 
     enqueueRun();

@@ -1,5 +1,6 @@
 export const widget = {
   action: "Tune",
+  stringCount: "{{stringCount}} strings",
   /** Monday to Sunday. */
   weekdayInitials: "MTWTFSS",
 };
