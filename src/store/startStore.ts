@@ -3,12 +3,19 @@ import type { AppServices } from "@/services/services";
 import { watchEntitlement } from "./entitlement/refresh";
 import { watchMetronome } from "./metronome/watchMetronome";
 import { startPersistence } from "./persistence/startPersistence";
+import { watchPracticeTime } from "./practiceDays/watchPracticeTime";
 import { watchReminders } from "./reminders/operations";
 import type { AppStore, AppThunk } from "./types";
 import { watchWidget } from "./widget/watchWidget";
 
 /** Each connects a slice to its services for as long as the app runs. */
-const WATCHERS: AppThunk[] = [watchEntitlement, watchMetronome, watchReminders, watchWidget];
+const WATCHERS: AppThunk[] = [
+  watchEntitlement,
+  watchMetronome,
+  watchPracticeTime,
+  watchReminders,
+  watchWidget,
+];
 
 export async function startStore(store: AppStore, services: AppServices): Promise<void> {
   await startPersistence(store, services);
