@@ -2,11 +2,13 @@ import type { Services } from "@/services/services";
 
 import { createFakeAudioInputService, type FakeAudioInputService } from "./audio-input-fake";
 import { createFakeBillingService, type FakeBillingService } from "./billing-fake";
+import { createFakeCameraService, type FakeCameraService } from "./camera-fake";
 import { createFakeClock, type FakeClock } from "./clock-fake";
 import {
   createFakeMediaControlsService,
   type FakeMediaControlsService,
 } from "./media-controls-fake";
+import { createFakeMotionSensorService, type FakeMotionSensorService } from "./motion-sensor-fake";
 import { createFakeNotificationService, type FakeNotificationService } from "./notification-fake";
 import { createFakeStorageService, type FakeStorageService } from "./storage-fake";
 import { createFakeSystemService, type FakeSystemService } from "./system-fake";
@@ -19,8 +21,10 @@ import { createFakeWidgetService, type FakeWidgetService } from "./widget-fake";
 export interface FakeServices extends Services {
   audioInput: FakeAudioInputService;
   billing: FakeBillingService;
+  camera: FakeCameraService;
   clock: FakeClock;
   mediaControls: FakeMediaControlsService;
+  motionSensor: FakeMotionSensorService;
   notifications: FakeNotificationService;
   storage: FakeStorageService;
   system: FakeSystemService;
@@ -35,8 +39,10 @@ export function createFakeServices(): FakeServices {
   return {
     audioInput: createFakeAudioInputService(),
     billing: createFakeBillingService(clock),
+    camera: createFakeCameraService(),
     clock,
     mediaControls: createFakeMediaControlsService(),
+    motionSensor: createFakeMotionSensorService(),
     notifications: createFakeNotificationService(),
     storage: createFakeStorageService(),
     system: createFakeSystemService(),

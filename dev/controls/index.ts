@@ -1,6 +1,7 @@
 import { createAppControls } from "./appControls";
 import { createAudioInputControls } from "./audioInputControls";
 import { createBillingControls } from "./billingControls";
+import { createCameraControls } from "./cameraControls";
 import type { DevContext, DevControl } from "./DevControl";
 import { createGuitarControls } from "./guitarControls";
 import { createMetronomeControls } from "./metronomeControls";
@@ -16,5 +17,6 @@ export function createDevControls(context: DevContext): DevControl[] {
     ...createGuitarControls(context),
     ...createPracticeControls(context),
     ...createMetronomeControls(context),
+    ...createCameraControls(context),
   ];
 }

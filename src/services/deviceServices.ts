@@ -1,8 +1,10 @@
 import { createDeviceAudioInputService } from "./audioInput/deviceAudioInputService";
 import { createAudioSession } from "./audioSession/audioSession";
 import { createDeviceBillingService } from "./billing/deviceBillingService";
+import { createDeviceCameraService } from "./camera/deviceCameraService";
 import { createDeviceClock } from "./clock/Clock";
 import { createDeviceMediaControlsService } from "./mediaControls/deviceMediaControlsService";
+import { createDeviceMotionSensorService } from "./motionSensor/deviceMotionSensorService";
 import { createDeviceNotificationService } from "./notifications/deviceNotificationService";
 import type { Services } from "./services";
 import { createDeviceStorageService } from "./storage/deviceStorageService";
@@ -16,8 +18,10 @@ export function createDeviceServices(): Services {
   return {
     audioInput: createDeviceAudioInputService(audioSession),
     billing: createDeviceBillingService(),
+    camera: createDeviceCameraService(),
     clock: createDeviceClock(),
     mediaControls: createDeviceMediaControlsService(),
+    motionSensor: createDeviceMotionSensorService(),
     notifications: createDeviceNotificationService(),
     storage: createDeviceStorageService(),
     system: createDeviceSystemService(),

@@ -1,8 +1,10 @@
 import type { AudioInputService } from "./audioInput/AudioInputService";
 import { createMicrophone, type Microphone } from "./audioInput/microphone";
 import type { BillingService } from "./billing/BillingService";
+import type { CameraService } from "./camera/CameraService";
 import type { Clock } from "./clock/Clock";
 import type { MediaControlsService } from "./mediaControls/MediaControlsService";
+import type { MotionSensorService } from "./motionSensor/MotionSensorService";
 import type { NotificationService } from "./notifications/NotificationService";
 import type { StorageService } from "./storage/StorageService";
 import type { SystemService } from "./system/SystemService";
@@ -14,8 +16,10 @@ import type { WidgetService } from "./widget/WidgetService";
 export interface Services {
   audioInput: AudioInputService;
   billing: BillingService;
+  camera: CameraService;
   clock: Clock;
   mediaControls: MediaControlsService;
+  motionSensor: MotionSensorService;
   notifications: NotificationService;
   storage: StorageService;
   system: SystemService;

@@ -11,6 +11,7 @@ export { legal } from "./legal";
 export { menu } from "./menu";
 export { metronome } from "./metronome";
 export { microphone } from "./microphone";
+export { neck } from "./neck";
 export { notifications } from "./notifications";
 export { nowPlaying } from "./nowPlaying";
 export { practice } from "./practice";

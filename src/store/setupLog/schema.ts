@@ -11,6 +11,8 @@ const MEASUREMENTS_SCHEMA = z.object({
   reliefMethod: z.enum(["camera", "feelerGauge"]).optional(),
   /** Truss rod quarter turns made since the previous relief reading. Positive tightens. */
   quarterTurns: z.number().optional(),
+  /** The change in relief that one quarter turn made on this neck. */
+  reliefMmPerQuarterTurn: z.number().positive().optional(),
   /** The height of the bass-side string at fret 12. */
   actionMm12: z.number().nullable(),
   /** The height of each string at fret 12, or null where it was not measured. */

@@ -1,0 +1,58 @@
+import { parseDecimal } from "@/lib/text/decimal";
+
+import { DEFAULT_NECK_SCENE } from "../camera/renderNeck";
+import { PHONE_TILTS } from "../motion-sensor-fake";
+import { PERMISSION_STATUSES } from "../permission-fake";
+import { createChoiceControl, type DevContext, type DevControl } from "./DevControl";
+
+const DEFAULT_RELIEF_MM = 0.4;
+
+const { backgroundLuma, fretboardLuma, blurMm, stringOffsetMm, isNutAtRight } = DEFAULT_NECK_SCENE;
+const NORMAL_VIEW = { backgroundLuma, fretboardLuma, blurMm, stringOffsetMm, isNutAtRight };
+const VIEWS = {
+  normal: NORMAL_VIEW,
+  leftHanded: { ...NORMAL_VIEW, isNutAtRight: true },
+  dark: { ...NORMAL_VIEW, backgroundLuma: 45, fretboardLuma: 8 },
+  frontLit: { ...NORMAL_VIEW, fretboardLuma: 170 },
+  blurred: { ...NORMAL_VIEW, blurMm: 0.9 },
+  offCenter: { ...NORMAL_VIEW, stringOffsetMm: 30 },
+};
+
+export function createCameraControls({
+  services: { camera, motionSensor },
+}: DevContext): DevControl[] {
+  return [
+    createChoiceControl({
+      name: "camera",
+      label: "Camera",
+      options: [...PERMISSION_STATUSES, "busy"],
+      applyValue(value) {
+        camera.isBusy.setValue(value === "busy");
+        camera.permission.status = value === "busy" ? "granted" : value;
+      },
+    }),
+    {
+      name: "reliefMm",
+      label: "Neck relief, mm",
+      options: [],
+      applyValue(text) {
+        const result = parseDecimal(text);
+        camera.updateScene({
+          reliefMm: result.status === "parsed" ? result.value : DEFAULT_RELIEF_MM,
+        });
+      },
+    },
+    createChoiceControl({
+      name: "neckView",
+      label: "View of the neck",
+      options: ["normal", "leftHanded", "dark", "frontLit", "blurred", "offCenter"],
+      applyValue: (name) => camera.updateScene(VIEWS[name]),
+    }),
+    createChoiceControl({
+      name: "phoneTilt",
+      label: "Phone tilt",
+      options: ["level", "upright", "reclined", "rolled", "flat"],
+      applyValue: (name) => motionSensor.tilt.setValue(PHONE_TILTS[name]),
+    }),
+  ];
+}
