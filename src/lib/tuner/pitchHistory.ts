@@ -4,6 +4,9 @@ import type { TunerReading } from "./tunerState";
 
 export const HISTORY_DURATION_MS = 8000;
 
+/** About three points of scrolling on a phone. */
+export const SAMPLE_INTERVAL_MS = 80;
+
 /** Samples that are further apart belong to separate notes. */
 const MAX_GAP_MS = 350;
 

@@ -99,3 +99,19 @@ it("ignores a lockedStringIndex that the tuning does not have", () => {
 
   expect(state.reading.target.stringIndex).toBe(0);
 });
+
+describe("100 ms into a note on a locked string", () => {
+  function getReading(frequencyHz) {
+    const frame = { frequencyHz, noteAgeMs: 100, durationMs: FRAME_MS };
+    return advanceTunerState(INITIAL_TUNER_STATE, frame, { ...options, lockedStringIndex: 0 })
+      .reading;
+  }
+
+  it("withholds a reading an octave too high", () => {
+    expect(getReading(220)).toBeNull();
+  });
+
+  it("shows a reading near the target", () => {
+    expect(getReading(111).direction).toBe("down");
+  });
+});

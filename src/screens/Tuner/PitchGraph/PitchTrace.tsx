@@ -6,10 +6,13 @@ import type { TunerProps } from "@/components/tuner/useTunerSelectors";
 import type { Size } from "@/hooks/useLayoutSize";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
 import { useThrottledListener } from "@/hooks/useThrottledListener";
-import { advanceHistory, createTrace, EMPTY_HISTORY } from "@/lib/tuner/pitchHistory";
+import {
+  advanceHistory,
+  createTrace,
+  EMPTY_HISTORY,
+  SAMPLE_INTERVAL_MS,
+} from "@/lib/tuner/pitchHistory";
 import { usePalette } from "@/themes";
-
-const SAMPLE_INTERVAL_MS = 80;
 
 /** With reduced motion the graph advances in steps instead of scrolling. */
 const REDUCED_MOTION_REDRAW_INTERVAL_MS = 1000;
