@@ -23,7 +23,7 @@ export function AdvancedMode({ session, onOpenAdjustment }: ModeProps): ReactEle
 
   return (
     <>
-      <DisplayFrame session={session} />
+      <DisplayFrame session={session} isFlexible={makamScale !== null} />
       <StringRow {...session} />
       {makamScale ? <MakamLadder tuner={session.tuner} scale={makamScale} /> : graph}
       <TourTarget name="adjustments">

@@ -10,7 +10,7 @@ import type { TunerSession } from "./useTunerSession";
 interface DisplayFrameProps {
   session: TunerSession;
   /** Takes the screen's free height, instead of a height that follows its width. */
-  isFlexible?: boolean;
+  isFlexible: boolean;
 }
 
 export function DisplayFrame({
@@ -26,5 +26,5 @@ export function DisplayFrame({
 
 const styles = StyleSheet.create({
   fixed: { width: "100%", aspectRatio: TUNER_DISPLAY_ASPECT_RATIO, marginBottom: -SPACING.xs },
-  flexible: { flexGrow: 1, minHeight: 190 },
+  flexible: { flexGrow: 1, minHeight: 208 },
 });

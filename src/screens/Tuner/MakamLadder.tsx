@@ -6,6 +6,7 @@ import { DegreeLabel } from "@/components/tuner/DegreeLabel";
 import { getDirectionColor, type TunerProps } from "@/components/tuner/useTunerSelectors";
 import { Card, HStack, SectionLabel, Text } from "@/components/ui";
 import { getPerde } from "@/data/makams";
+import { useSetting } from "@/hooks/useAppStore";
 import { useNumberFormat } from "@/hooks/useNumberFormat";
 import { useObservableSelector } from "@/hooks/useObservable";
 import { useTargetNames } from "@/hooks/useTargetNames";
@@ -76,6 +77,7 @@ function Rung({ tuner, scale, degree }: MakamLadderProps & { degree: MakamDegree
   const { formatNumber } = useNumberFormat();
   const { formatDegree } = useTargetNames();
   const palette = usePalette();
+  const noteColumnWidth = useSetting("noteNames") === "solfege" ? 36 : 24;
   const { makam } = scale;
   const direction = useObservableSelector(tuner, ({ reading }) =>
     reading?.target.degree && findLadderIndex(makam, reading.target.degree) === degree.degreeIndex
@@ -101,7 +103,7 @@ function Rung({ tuner, scale, degree }: MakamLadderProps & { degree: MakamDegree
       aria-selected={direction !== undefined}
       style={[styles.rung, direction && { backgroundColor: applyOpacity(palette[color], 0.1) }]}
     >
-      <View style={styles.note}>
+      <View style={{ minWidth: noteColumnWidth }}>
         <DegreeLabel degree={degree} fontSize={14} color={color} />
       </View>
       {makam.tradition === "turkish" && (
@@ -157,7 +159,6 @@ const styles = StyleSheet.create({
     marginLeft: INTERVAL_LABEL.width + SPACING.xs,
     paddingHorizontal: SPACING.sm,
   },
-  note: { minWidth: 26 },
   line: { ...CORNERS.full, flex: 1, height: 1.5 },
   role: { ...CORNERS.full, paddingHorizontal: SPACING.sm, paddingVertical: 1 },
   frequency: { flexShrink: 0 },

@@ -21,7 +21,7 @@ export function SimpleMode({ session, onOpenAdjustment }: ModeProps): ReactEleme
   return (
     <>
       <ActiveAdjustments onOpen={onOpenAdjustment} />
-      <DisplayFrame session={session} isFlexible={isRetro} />
+      <DisplayFrame session={session} isFlexible={!hasDrawing} />
       {makamScale && <MakamLadder tuner={session.tuner} scale={makamScale} />}
       <TourTarget name="strings" style={hasDrawing && styles.drawing}>
         {hasDrawing ? <StringSelector {...session} /> : <StringRow {...session} />}

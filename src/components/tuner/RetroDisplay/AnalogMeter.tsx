@@ -4,44 +4,26 @@ import Svg, { Defs, Path, RadialGradient, Rect, Stop } from "react-native-svg";
 
 import { Text } from "@/components/ui";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
-import { getPolarPoint, type Point } from "@/lib/geometry";
-import { createRange } from "@/lib/math";
 import { applyOpacity, CORNERS, METER_COLORS } from "@/themes";
 
-const DIAL = { width: 336, height: 176, pivot: { x: 168, y: 200 }, radius: 146, maxAngleDeg: 52 };
+import {
+  createArcPath,
+  createScalePath,
+  type DeflectionRange,
+  DIAL,
+  type Dial,
+  fitDial,
+  getDialPoint,
+} from "./dialGeometry";
+
 const NEEDLE_LENGTH = 166;
 const HUB_RADIUS = 46;
-const TICKS_PER_SIDE = 10;
-const TICK_INDEXES = createRange(-TICKS_PER_SIDE, TICKS_PER_SIDE + 1);
+const CAPTION_RADIUS = 80;
 const LABEL_BOX = { width: 120, height: 40 };
 const MIN_FONT_SIZE = 9;
 
-function getDialPoint(deflection: number, radius: number): Point {
-  return getPolarPoint(DIAL.pivot, radius, deflection * DIAL.maxAngleDeg);
-}
-
-function createArcPath(
-  [startDeflection, endDeflection]: MeterZone["range"],
-  radius: number,
-): string {
-  const start = getDialPoint(startDeflection, radius);
-  const end = getDialPoint(endDeflection, radius);
-  return `M${start.x} ${start.y}A${radius} ${radius} 0 0 1 ${end.x} ${end.y}`;
-}
-
-function createTickPath(tickIndex: number): string {
-  const inner = getDialPoint(tickIndex / TICKS_PER_SIDE, DIAL.radius);
-  const outer = getDialPoint(
-    tickIndex / TICKS_PER_SIDE,
-    DIAL.radius + (tickIndex % 5 === 0 ? 17 : 9),
-  );
-  return `M${inner.x} ${inner.y}L${outer.x} ${outer.y}`;
-}
-
-const SCALE_PATH = createArcPath([-1, 1], DIAL.radius) + TICK_INDEXES.map(createTickPath).join("");
-
 export interface MeterZone {
-  range: [startDeflection: number, endDeflection: number];
+  range: DeflectionRange;
   color: string;
 }
 
@@ -64,12 +46,13 @@ export function AnalogMeter({
   children,
 }: AnalogMeterProps): ReactElement {
   const [size, handleLayout] = useLayoutSize(DIAL);
-  const scale = Math.min(size.width / DIAL.width, size.height / DIAL.height);
+  const dial = fitDial(size);
+  const { scale } = dial;
 
   return (
     <View aria-hidden onLayout={handleLayout} style={styles.face}>
       <Backlight />
-      <View style={{ width: DIAL.width * scale, height: DIAL.height * scale }}>
+      <View style={[styles.dial, { width: DIAL.width * scale, height: DIAL.height * scale }]}>
         <Svg
           viewBox={`0 0 ${DIAL.width} ${DIAL.height}`}
           style={StyleSheet.absoluteFill}
@@ -78,23 +61,23 @@ export function AnalogMeter({
           {zones.map(({ range, color }) => (
             <Path
               key={range[0]}
-              d={createArcPath(range, DIAL.radius - 5)}
+              d={createArcPath(dial, range, DIAL.radius - 5)}
               stroke={color}
               strokeWidth={10}
             />
           ))}
           <Path
-            d={SCALE_PATH}
+            d={createScalePath(dial)}
             stroke={METER_COLORS.ink}
-            strokeWidth={scale < 0.6 ? 3 : 2}
+            strokeWidth={2.4}
             strokeLinecap="round"
           />
         </Svg>
         {labels.map((label) => (
-          <DialLabel key={label.deflection} {...label} radius={DIAL.radius + 31} scale={scale} />
+          <DialLabel key={label.deflection} {...label} radius={DIAL.labelRadius} dial={dial} />
         ))}
-        <DialLabel text={caption} deflection={0} radius={88} scale={scale} />
-        <MeterNeedle deflection={deflection} scale={scale} />
+        <DialLabel text={caption} deflection={0} radius={CAPTION_RADIUS} dial={dial} />
+        <MeterNeedle deflection={deflection} dial={dial} />
       </View>
       {children}
     </View>
@@ -128,15 +111,15 @@ interface DialLabelProps {
   text: string;
   deflection: number;
   radius: number;
-  scale: number;
+  dial: Dial;
 }
 
-function DialLabel({ text, deflection, radius, scale }: DialLabelProps): ReactElement {
-  const { x, y } = getDialPoint(deflection, radius);
+function DialLabel({ text, deflection, radius, dial }: DialLabelProps): ReactElement {
+  const { x, y } = getDialPoint(dial, deflection, radius);
   const position = {
-    left: x * scale - LABEL_BOX.width / 2,
-    top: y * scale - LABEL_BOX.height / 2,
-    transform: [{ rotate: `${deflection * DIAL.maxAngleDeg}deg` }],
+    left: x * dial.scale - LABEL_BOX.width / 2,
+    top: y * dial.scale - LABEL_BOX.height / 2,
+    transform: [{ rotate: `${deflection * dial.maxAngleDeg}deg` }],
   };
 
   return (
@@ -144,7 +127,7 @@ function DialLabel({ text, deflection, radius, scale }: DialLabelProps): ReactEl
       <Text
         variant="sectionLabel"
         maxFontSizeMultiplier={1}
-        style={{ color: METER_COLORS.ink, fontSize: Math.max(MIN_FONT_SIZE, 14 * scale) }}
+        style={{ color: METER_COLORS.ink, fontSize: Math.max(MIN_FONT_SIZE, 14 * dial.scale) }}
       >
         {text}
       </Text>
@@ -154,14 +137,15 @@ function DialLabel({ text, deflection, radius, scale }: DialLabelProps): ReactEl
 
 function MeterNeedle({
   deflection,
-  scale,
+  dial,
 }: {
   deflection: Animated.Value;
-  scale: number;
+  dial: Dial;
 }): ReactElement {
+  const { scale, maxAngleDeg } = dial;
   const rotate = deflection.interpolate({
     inputRange: [0, 1],
-    outputRange: ["0deg", `${DIAL.maxAngleDeg}deg`],
+    outputRange: ["0deg", `${maxAngleDeg}deg`],
   });
   const length = NEEDLE_LENGTH * scale;
   const needleLayout = {
@@ -190,9 +174,9 @@ const styles = StyleSheet.create({
     ...CORNERS.md,
     flex: 1,
     alignItems: "center",
-    justifyContent: "flex-end",
     overflow: "hidden",
   },
+  dial: { position: "absolute", bottom: 0 },
   labelBox: { ...LABEL_BOX, position: "absolute", alignItems: "center", justifyContent: "center" },
   movement: {
     ...CORNERS.full,

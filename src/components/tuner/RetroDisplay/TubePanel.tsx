@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui";
 import { useSetting } from "@/hooks/useAppStore";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useNoteNames } from "@/hooks/useNoteNames";
 import { useTargetNames } from "@/hooks/useTargetNames";
 import { CORNERS, SPACING, TUBE_COLORS } from "@/themes";
@@ -16,11 +17,13 @@ import { Tube, TUBE_SIZE } from "./Tube";
 import { listLetterCharacters } from "./tubeGlyphs";
 
 const SILENT_BRIGHTNESS = 0.45;
+const MAX_NAME_FONT_SIZE = 26;
 
 /** One tube for each letter of the name, one for the accidental and one for the octave. */
 export function TubePanel({ tuner, lockedTarget }: ReadoutProps): ReactElement {
   const { getName } = useNoteNames();
   const { formatTarget } = useTargetNames();
+  const [{ width }, handleLayout] = useLayoutSize(TUBE_SIZE);
   const soundingTarget = useTarget(tuner);
   const target = soundingTarget ?? lockedTarget;
   const degree = target?.degree;
@@ -52,6 +55,7 @@ export function TubePanel({ tuner, lockedTarget }: ReadoutProps): ReactElement {
       testID="tuner-note"
       accessible={target !== undefined}
       aria-label={target && formatTarget(target)}
+      onLayout={handleLayout}
       style={styles.panel}
     >
       <FittedDrawing size={{ ...TUBE_SIZE, width: (letters.length + 2) * TUBE_SIZE.width }}>
@@ -59,7 +63,11 @@ export function TubePanel({ tuner, lockedTarget }: ReadoutProps): ReactElement {
       </FittedDrawing>
       {isPerde && (
         <View style={styles.nameplate}>
-          <PerdeName step={degree.step} fontSize={18} color="label" />
+          <PerdeName
+            step={degree.step}
+            fontSize={Math.min(MAX_NAME_FONT_SIZE, 0.09 * width)}
+            color="label"
+          />
         </View>
       )}
     </Card>

@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { DegreeLabel } from "@/components/tuner/DegreeLabel";
-import { Chip, ChipGroup, HStack, Section, Text } from "@/components/ui";
+import { Card, Chip, ChipGroup, HStack, Section, Text } from "@/components/ui";
 import { AHENK_IDS, AHENKS, MAKAMS, PERDE_STEPS } from "@/data/makams";
-import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
+import { useAppDispatch, useAppSelector, useSetting } from "@/hooks/useAppStore";
 import { useNoteNames } from "@/hooks/useNoteNames";
 import { useProGate } from "@/hooks/useProGate";
 import { useTargetNames } from "@/hooks/useTargetNames";
@@ -79,6 +80,7 @@ function TonicPicker({ scale }: { scale: MakamScale }): ReactElement {
   const { t } = useTranslation();
   const { formatDegree } = useTargetNames();
   const dispatch = useAppDispatch();
+  const previewFontSize = useSetting("noteNames") === "solfege" ? 14 : 22;
   const activeShiftSemitones = useAppSelector((state) => state.scale.maqamShiftSemitones);
 
   function getTonic(shiftSemitones: number): MakamDegree {
@@ -86,18 +88,32 @@ function TonicPicker({ scale }: { scale: MakamScale }): ReactElement {
   }
 
   return (
-    <Section title={t("scale.arabic.tonic")}>
-      <NoteGrid
-        options={SHIFTS_SEMITONES.map((value) => ({ value, label: formatDegree(getTonic(value)) }))}
-        value={activeShiftSemitones}
-        onChange={(value) => dispatch(updateScale({ maqamShiftSemitones: value }))}
-        renderLabel={({ value }, color) => (
-          <DegreeLabel degree={getTonic(value)} fontSize={14} color={color} />
-        )}
-      />
-      <Text variant="callout" color="secondaryLabel" isCentered>
-        {t("scale.usualTonic", { name: scale.makam.name, note: formatDegree(getTonic(0)) })}
-      </Text>
-    </Section>
+    <>
+      <Section title={t("scale.arabic.tonic")}>
+        <NoteGrid
+          options={SHIFTS_SEMITONES.map((value) => ({
+            value,
+            label: formatDegree(getTonic(value)),
+          }))}
+          value={activeShiftSemitones}
+          onChange={(value) => dispatch(updateScale({ maqamShiftSemitones: value }))}
+          renderLabel={({ value }, color) => (
+            <DegreeLabel degree={getTonic(value)} fontSize={14} color={color} />
+          )}
+        />
+      </Section>
+      <Card>
+        <HStack gap="xxs" justify="space-between">
+          {listDegrees(scale.makam).map((degree) => (
+            <View key={degree.step} accessible aria-label={formatDegree(degree)}>
+              <DegreeLabel degree={degree} fontSize={previewFontSize} color="label" />
+            </View>
+          ))}
+        </HStack>
+        <Text variant="callout" color="secondaryLabel" isCentered>
+          {t("scale.usualTonic", { name: scale.makam.name, note: formatDegree(getTonic(0)) })}
+        </Text>
+      </Card>
+    </>
   );
 }
