@@ -19,6 +19,7 @@ import { selectIsPro } from "@/store/entitlement/selectors";
 import { SPACING } from "@/themes";
 
 import { Button, OptionRow, SearchField, Sheet, StateIcon, StateView } from "../ui";
+import { FamilyIcon } from "./FamilyIcon";
 import { GroupedList, type ListGroup } from "./GroupedList";
 
 interface InstrumentPickerSheetProps {
@@ -80,6 +81,7 @@ function InstrumentList({
         groups={groups}
         renderRow={(instrument) => (
           <OptionRow
+            picture={<FamilyIcon instrument={instrument} />}
             title={getInstrumentName(instrument)}
             subtitle={summarizeTuning(instrument.tunings[0])}
             hasProBadge={instrument.pro && !isPro}

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
 
-import type { Instrument } from "@/data/instruments";
+import type { Instrument, Tuning } from "@/data/instruments";
+import { canBreakStrings } from "@/data/instruments/pitchLimits";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
-import { useInstrumentNames } from "@/hooks/useInstrumentNames";
-import { useNumberFormat } from "@/hooks/useNumberFormat";
 import { setTuning } from "@/store/tuning/operations";
 import {
   selectActiveTuning,
@@ -12,25 +12,36 @@ import {
 } from "@/store/tuning/selectors";
 import { setInstrument } from "@/store/tuning/slice";
 
-import { Chip } from "../ui";
+import { ConfirmSheet } from "../ui";
 import { ActiveTuningCard } from "./ActiveTuningCard";
 import { InstrumentPickerSheet } from "./InstrumentPickerSheet";
+import { TuningButton } from "./TuningButton";
 import { TuningPickerSheet } from "./TuningPickerSheet";
 
 /** Names the tuner's instrument, tuning and transposition, and opens the sheets that change them. */
 export function TuningChip(): ReactElement {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { formatSigned } = useNumberFormat();
   const tuning = useAppSelector(selectActiveTuning);
   const transposition = useAppSelector(selectTransposition);
   const tunings = useAppSelector((state) => selectInstrumentTunings(state, tuning.instrumentId));
-  const name = useInstrumentNames().formatInstrumentAndTuning(tuning);
   const [isPickingTuning, setIsPickingTuning] = useState(false);
   const [isPickingInstrument, setIsPickingInstrument] = useState(false);
+  const [unconfirmedTuningId, setUnconfirmedTuningId] = useState<string | null>(null);
 
   function openPicker(): void {
     if (tuning.notes.length === 0) setIsPickingInstrument(true);
     else setIsPickingTuning(true);
+  }
+
+  function handleTuningSelect(nextTuning: Tuning): void {
+    if (nextTuning.id === tuning.id) return;
+    if (canBreakStrings(nextTuning)) setUnconfirmedTuningId(nextTuning.id);
+    else dispatch(setTuning(nextTuning.id));
+  }
+
+  function confirmTuning(): void {
+    if (unconfirmedTuningId !== null) dispatch(setTuning(unconfirmedTuningId));
   }
 
   function handleInstrumentSelect(instrument: Instrument): void {
@@ -40,17 +51,13 @@ export function TuningChip(): ReactElement {
 
   return (
     <>
-      <Chip
-        label={transposition === 0 ? name : `${name} ${formatSigned(transposition)}`}
-        hasChevron
-        onPress={openPicker}
-      />
+      <TuningButton tuning={tuning} transposition={transposition} onPress={openPicker} />
       <TuningPickerSheet
         isOpen={isPickingTuning && !isPickingInstrument}
         tunings={tunings}
         selectedId={tuning.id}
         header={<ActiveTuningCard onChangeInstrument={() => setIsPickingInstrument(true)} />}
-        onSelect={({ id }) => dispatch(setTuning(id))}
+        onSelect={handleTuningSelect}
         onClose={() => setIsPickingTuning(false)}
       />
       <InstrumentPickerSheet
@@ -58,6 +65,14 @@ export function TuningChip(): ReactElement {
         selectedId={tuning.instrumentId}
         onSelect={handleInstrumentSelect}
         onClose={() => setIsPickingInstrument(false)}
+      />
+      <ConfirmSheet
+        isOpen={unconfirmedTuningId !== null}
+        title={t("instruments.tension.title")}
+        message={t("instruments.tension.message")}
+        confirmLabel={t("instruments.tension.confirm")}
+        onConfirm={confirmTuning}
+        onClose={() => setUnconfirmedTuningId(null)}
       />
     </>
   );

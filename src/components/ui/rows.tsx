@@ -27,6 +27,8 @@ interface RowLabelProps {
   title: string;
   subtitle?: string;
   icon?: LucideIcon;
+  /** A drawing in the place of `icon`. */
+  picture?: ReactNode;
   color?: ColorName;
   hasProBadge?: boolean;
 }
@@ -36,6 +38,7 @@ function RowLabel({
   title,
   subtitle,
   icon: Icon,
+  picture,
   color = "label",
   hasProBadge,
   children,
@@ -45,6 +48,7 @@ function RowLabel({
 
   return (
     <>
+      {picture}
       {Icon && <Icon size={20} color={palette[color]} />}
       <VStack gap="xxs" style={styles.label}>
         <HStack justify="space-between" isWrapping style={styles.titleLine}>

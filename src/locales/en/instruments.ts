@@ -33,7 +33,7 @@ export const instruments = {
     title: "Strings may break",
     message:
       "This is higher than the usual strings are made for. Tune up to it only with thinner strings.",
-    confirm: "Move up anyway",
+    confirm: "Tune up anyway",
     summary: "{{notes}} · needs thinner strings",
     mayBreak: "May break",
   },

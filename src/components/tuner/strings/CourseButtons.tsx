@@ -41,7 +41,7 @@ function UnisonButton({
   const { tuner, course, buttonSize, lockedStringIndex, onLockChange } = props;
   const isSounding = useObservableSelector(
     tuner,
-    ({ reading }) => reading?.target.note.midi === note.midi,
+    ({ reading }) => reading?.target.note.midi === note.midi && reading.target.stringIndex !== null,
   );
   const isTuned = useTunedMidiNumbers(props).includes(note.midi);
   const isLocked = stringIndexes.some((stringIndex) => stringIndex === lockedStringIndex);

@@ -12,7 +12,7 @@ import { useActiveColor } from "./useStringState";
 const WHITE_PITCH_CLASSES = [0, 2, 4, 5, 7, 9, 11];
 const BLACK_PITCH_CLASSES = [1, 3, 6, 8, 10];
 const WHITE_KEY_PERCENT = 100 / WHITE_PITCH_CLASSES.length;
-const BLACK_KEY_PERCENT = 12;
+const BLACK_KEY_PERCENT = 10.5;
 
 interface OctaveKeyboardProps extends TunerProps {
   isCompact?: boolean;
@@ -62,7 +62,7 @@ export function OctaveKeyboard({ tuner, isCompact }: OctaveKeyboardProps): React
               pitchClass === activePitchClass && activeStyle,
             ]}
           >
-            {renderLabel(pitchClass, 11)}
+            {renderLabel(pitchClass, 10.5)}
           </View>
         );
       })}
@@ -72,7 +72,7 @@ export function OctaveKeyboard({ tuner, isCompact }: OctaveKeyboardProps): React
 
 const useStyles = createStylesHook((palette) => ({
   keyboard: { flexDirection: "row", gap: SPACING.xs, overflow: "hidden" },
-  regular: { flexGrow: 1, minHeight: 104, maxHeight: 190 },
+  regular: { flexGrow: 1, minHeight: 104, maxHeight: 170 },
   compact: { height: 54 },
   key: { ...CORNERS.sm, alignItems: "center", justifyContent: "flex-end" },
   whiteKey: {
@@ -86,7 +86,7 @@ const useStyles = createStylesHook((palette) => ({
     top: -SPACING.md,
     bottom: "40%",
     width: `${BLACK_KEY_PERCENT}%`,
-    borderWidth: 3,
+    borderWidth: 2,
     borderColor: palette.background,
     backgroundColor: palette.colorScheme === "dark" ? palette.card : palette.track,
   },

@@ -11,13 +11,13 @@ export const HARP_FAMILY = defineFamily({ family: "harp", shape: "zither", hasCa
     tunings: {
       "c-flat": [
         createScaleCourses("Cb Db Eb Fb Gb Ab Bb", "Cb1", "Gb7"),
-        "Pedals up (C♭)",
-        "Pedallar yukarıda (Do♭)",
+        "C♭, pedals up",
+        "Do♭, pedallar üstte",
       ],
       c: [
         createScaleCourses("C D E F G A B", "C1", "G7"),
-        "Pedals in the middle (C)",
-        "Pedallar ortada (Do)",
+        "C, pedals centred",
+        "Do, pedallar ortada",
       ],
     },
   },

@@ -88,13 +88,13 @@ export const MIDDLE_EAST_FAMILY = defineFamily(
       tunings: {
         turkish: [
           createScaleCourses("C D E F G A B", "A2", "E6", 3),
-          "Turkish, natural notes",
-          "Türk, natürel sesler",
+          "Turkish, naturals",
+          "Türk, natürel",
         ],
         arabic: [
           createScaleCourses("C D E F G A B", "G2", "D6", 3),
-          "Arabic, natural notes",
-          "Arap, natürel sesler",
+          "Arabic, naturals",
+          "Arap, natürel",
         ],
       },
     },

@@ -7,7 +7,8 @@ export type HeadShape = "headstock" | "pegbox" | "scroll";
 export const HEAD_WIDTH = 344;
 export const BUTTON_SIZE = 52;
 const MIN_HEIGHT = 304;
-const MIN_NECK_LENGTH = 36;
+const MIN_NECK_LENGTH = 46;
+const MAX_KEY_TO_BUTTON_GAP = 22;
 
 /** The outer strings stand this far inside the ends of the nut. */
 const NUT_MARGIN = 7;
@@ -53,6 +54,8 @@ export interface HeadLayout {
   nutHalfWidth: number;
   keyX: number;
   keyWidth: number;
+  /** The outer edge of the buttons. */
+  buttonsX: number;
   courses: CourseLayout[];
   pegs: PegLayout[];
 }
@@ -82,6 +85,9 @@ export function layOutHead(shape: HeadShape, courses: Course[], isMirrored: bool
   const nutY = topY + rowCount * rowHeight + bassOffset + MARGINS[shape].bottom;
   const height = Math.max(MIN_HEIGHT, nutY + MIN_NECK_LENGTH);
   const courseGap = (2 * (widths.nutHalfWidth - NUT_MARGIN)) / Math.max(courses.length - 1, 1.5);
+
+  const columnCount = Math.max(...courses.map((course) => course.unisons.length));
+  const keyEdgeX = widths.keyX + widths.keyWidth / 2;
 
   const courseLayouts = courses.map((course, index): CourseLayout =>
     index < rowCount
@@ -126,6 +132,10 @@ export function layOutHead(shape: HeadShape, courses: Course[], isMirrored: bool
     height,
     topY,
     nutY,
+    buttonsX: Math.min(
+      HEAD_WIDTH / 2,
+      keyEdgeX + MAX_KEY_TO_BUTTON_GAP + columnCount * BUTTON_SIZE,
+    ),
     courses: courseLayouts,
     pegs: courseLayouts.flatMap(layOutPegs),
   };

@@ -30,7 +30,7 @@ export function Head({
     Math.min((size.width - 2 * BADGE_CLEARANCE) / HEAD_WIDTH, size.height / layout.height),
   );
   const buttonSize = BUTTON_SIZE * scale;
-  const sideMargin = (size.width - HEAD_WIDTH * scale) / 2;
+  const sideMargin = size.width / 2 - layout.buttonsX * scale;
   const minHeight =
     (Math.max(...layout.courses.map(({ y }) => y)) + 0.67 * BUTTON_SIZE) * MIN_SCALE;
 

@@ -1,0 +1,98 @@
+import { scene } from "./scene";
+
+/** A tuning of each layout, and a tone on one of its strings. */
+const LAYOUTS = {
+  "guitar-standard": "110",
+  "dan-bau-standard": "130.2",
+  "erhu-standard": "440",
+  "ukulele-standard": "329.63",
+  "bass-5-standard": "73",
+  "guitar-7-standard": "146.83",
+  "guitar-8-standard": "197",
+  "pedal-steel-e9": "185",
+  "guitar-12-standard": "164.81",
+  "mandolin-standard": "437",
+  "oud-arabic": "146.83",
+  "baglama-bozuk": "220",
+  "violin-standard": "293.66",
+  "bass-viol-standard": "131.5",
+  "pedal-harp-c": "261.63",
+  "kanun-turkish": "442",
+  "guqin-standard": "110",
+  "theorbo-standard": "196",
+  "chromatic-standard": "369.99",
+  "alto-saxophone-standard": "443",
+};
+
+scene("instrument layouts", async ({ page, preview, captureScreen }) => {
+  scene.slow();
+  await preview.open("/", { plan: "yearly", sound: "tone" });
+
+  for (const [tuningId, toneHz] of Object.entries(LAYOUTS)) {
+    await preview.setControls({ toneHz, tuningId });
+    await page.waitForTimeout(500);
+    await captureScreen(`instrument-${tuningId}`);
+  }
+});
+
+scene("instrument pickers", async ({ page, preview, captureScreen, pressButton, t }) => {
+  const chip = page.getByRole("button", { name: /^(Guitar|Gitar)/ });
+  const allStrings = { name: t("instruments.transposition.name") };
+  const getString = (number: number) => ({ name: t("instruments.custom.string", { number }) });
+  await preview.open("/", { tuningId: "baglama-bozuk" });
+  await preview.setControls({ tuningId: "guitar-standard" });
+
+  await chip.click();
+  await captureScreen("picker-tunings");
+
+  await pressButton(t("common.increase", allStrings));
+  await pressButton(t("common.increase", allStrings));
+  await captureScreen("picker-raise-question");
+  await pressButton(t("instruments.tension.confirm"));
+  await captureScreen("picker-raised");
+
+  await pressButton(t("instruments.custom.new"));
+  for (let step = 0; step < 2; step++) {
+    await pressButton(t("common.decrease", getString(6)));
+    await pressButton(t("common.increase", getString(1)));
+  }
+  await pressButton(t("common.save"));
+  await captureScreen("picker-custom-new");
+  await page.getByLabel(t("instruments.custom.name"), { exact: true }).fill("Rain song");
+  await pressButton(t("common.save"));
+
+  await chip.click();
+  await captureScreen("picker-custom-list");
+  await pressButton(t("instruments.custom.editLabel", { name: "Rain song" }));
+  await captureScreen("picker-custom-edit");
+  await pressButton(t("instruments.custom.delete"));
+  await captureScreen("picker-custom-delete");
+  await pressButton(t("common.delete"));
+
+  await page.getByRole("button", { name: `${t("instruments.instrument")},` }).click();
+  await captureScreen("picker-instruments");
+  await page.getByRole("searchbox").fill("saz");
+  await captureScreen("picker-search");
+  await page.getByRole("searchbox").fill("theremin");
+  await captureScreen("picker-search-empty");
+});
+
+scene("left-handed layouts", async ({ page, preview, captureScreen, pressButton, t }) => {
+  scene.slow();
+  await preview.open("/settings", { plan: "yearly" });
+  await page.getByRole("switch", { name: t("settings.switches.isLeftHanded.title") }).click();
+  await pressButton(t("common.back"));
+
+  for (const mode of ["simple", "advanced"] as const) {
+    await page.getByText(t(`advanced.modes.${mode}`), { exact: true }).click();
+    for (const tuningId of [
+      "guitar-12-standard",
+      "baglama-bozuk",
+      "lever-harp-e-flat",
+      "chromatic-standard",
+    ]) {
+      await preview.setControls({ tuningId });
+      await captureScreen(`left-handed-${mode}-${tuningId}`);
+    }
+  }
+});
