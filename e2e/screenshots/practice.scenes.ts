@@ -2,7 +2,7 @@ import { scene } from "./scene";
 
 const FRIDAY = "2027-01-08T17:00";
 
-scene("practice", async ({ preview, captureScreen, captureTour, pressButton, t }) => {
+scene("practice", async ({ page, preview, captureScreen, pressButton, t }) => {
   await preview.open("/practice", { time: FRIDAY });
   await captureScreen("practice-empty");
   await preview.setControls({ practice: "pastDays" });
@@ -11,7 +11,9 @@ scene("practice", async ({ preview, captureScreen, captureTour, pressButton, t }
   for (let count = 0; count < 4; count++) await preview.setControls({ practice: "threeMinutes" });
   await captureScreen("practice");
   await pressButton(t("menu.title"));
-  await captureTour("practice", 2);
+  await pressButton(t("tour.replay"));
+  await page.getByText(t("practice.tour.streak.title")).waitFor();
+  await captureScreen("tour-practice-1");
 });
 
 scene("reminders", async ({ page, preview, captureScreen, captureTour, t }) => {

@@ -11,6 +11,11 @@ export const reminders = {
   },
   time: "Time",
   noDays: "Choose at least one day.",
+  stringsDue: "Due {{date}}",
+  noStringDate: {
+    title: "No strings to follow yet",
+    subtitle: "Add a guitar and its last restring date",
+  },
   privacy: "Your phone keeps these reminders. Nothing is sent anywhere.",
   allow: "Allow notifications",
   problems: {

@@ -13,6 +13,11 @@ export const reminders: typeof en.reminders = {
   },
   time: "Saat",
   noDays: "En az bir gün seç.",
+  stringsDue: "Değişim zamanı: {{date}}",
+  noStringDate: {
+    title: "Henüz takip edilecek tel yok",
+    subtitle: "Bir gitar ve son tel değişim tarihini ekle",
+  },
   privacy: "Hatırlatıcılar telefonunda kalır. Hiçbir yere bir şey gönderilmez.",
   allow: "Bildirimlere izin ver",
   problems: {

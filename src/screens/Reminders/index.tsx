@@ -6,6 +6,7 @@ import { TourTarget } from "@/components/tour";
 import { RowGroup, Section, Text } from "@/components/ui";
 
 import { DeliveryNotice } from "./DeliveryNotice";
+import { NextStringChangeRow } from "./NextStringChangeRow";
 import { PracticeScheduleRows } from "./PracticeScheduleRows";
 import { ReminderRow } from "./ReminderRow";
 
@@ -38,6 +39,7 @@ export function RemindersScreen(): ReactElement {
         <TourTarget name="guitars">
           <RowGroup>
             <ReminderRow kind="strings" />
+            <NextStringChangeRow />
             <ReminderRow kind="seasonal" />
           </RowGroup>
         </TourTarget>

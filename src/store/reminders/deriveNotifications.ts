@@ -14,7 +14,6 @@ import {
   isGoalMet,
   summarizeWeek,
 } from "@/lib/practice/streak";
-import { getStringsDueDate } from "@/lib/setup/stringLife";
 import {
   type LocalNotification,
   MAX_PENDING_COUNT,
@@ -24,6 +23,7 @@ import {
 
 import type { Profile } from "../profiles/slice";
 import type { ProjectionContext } from "../watchProjection";
+import { selectStringChanges } from "./selectors";
 import { REMINDER_KINDS, type ReminderKind } from "./slice";
 
 /** Leaves time to play, and keeps Android's inexact alarm, up to an hour late, before midnight. */
@@ -134,13 +134,10 @@ function createOverdueReminder(
 /** Sorted by due time, so that the limit on pending notifications drops the furthest. */
 function deriveStringReminders(context: ProjectionContext): LocalNotification[] {
   const { state, nowMs, t } = context;
-  const changes = Object.values(state.profiles)
-    .flatMap((profile) => {
-      const dueDate = getStringsDueDate(profile);
-      if (dueDate === null) return [];
-      return { profile, timeMs: getLocalTimeMs(getLocalDate(dueDate.getTime()), WORKSHOP_TIME) };
-    })
-    .sort((first, second) => first.timeMs - second.timeMs);
+  const changes = selectStringChanges(state).map(({ profile, dueDate }) => ({
+    profile,
+    timeMs: getLocalTimeMs(dueDate, WORKSHOP_TIME),
+  }));
 
   const reminders = changes.map(({ profile, timeMs }): LocalNotification => ({
     id: `strings/${profile.id}`,

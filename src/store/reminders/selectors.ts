@@ -1,3 +1,9 @@
+import { createSelector } from "@reduxjs/toolkit";
+
+import { getLocalDate, type LocalDate } from "@/lib/practice/localDate";
+import { getStringsDueDate } from "@/lib/setup/stringLife";
+
+import type { Profile } from "../profiles/slice";
 import type { RootState } from "../rootReducer";
 import { selectIsAnyReminderOn } from "./slice";
 
@@ -10,3 +16,15 @@ export function selectDeliveryProblem(state: RootState): DeliveryProblem | null 
   if (permission === "denied" || permission === "undetermined") return permission;
   return hasSchedulingFailed ? "failed" : null;
 }
+
+/** Each guitar that has a last restring date, with the day on which it is due. Earliest first. */
+export const selectStringChanges = createSelector(
+  [(state: RootState) => state.profiles],
+  (profiles): { profile: Profile; dueDate: LocalDate }[] =>
+    Object.values(profiles)
+      .flatMap((profile) => {
+        const dueDate = getStringsDueDate(profile);
+        return dueDate === null ? [] : { profile, dueDate: getLocalDate(dueDate.getTime()) };
+      })
+      .sort((first, second) => Date.parse(first.dueDate) - Date.parse(second.dueDate)),
+);

@@ -1,0 +1,111 @@
+import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
+
+import { createDeviceNotificationService } from "../deviceNotificationService";
+import { getFingerprint } from "../NotificationService";
+
+jest.mock("expo-notifications", () => ({
+  ...jest.requireActual("expo-notifications/build/Notifications.types"),
+  ...jest.requireActual("expo-notifications/build/NotificationChannelManager.types"),
+  addNotificationResponseReceivedListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(() => null),
+  getNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
+
+const NOTIFICATION = {
+  id: "streak",
+  title: "Title",
+  body: "Body",
+  path: "/practice",
+  trigger: { type: "date", timeMs: 1000 },
+};
+const RESPONSE = { notification: { request: { content: { data: { path: "/practice" } } } } };
+
+it.each([
+  [
+    { type: "date", timeMs: 1000 },
+    { type: "date", date: 1000 },
+  ],
+  [
+    { type: "weekly", weekday: 0, hour: 9, minute: 5 },
+    { type: "weekly", weekday: 1, hour: 9, minute: 5 },
+  ],
+  [
+    { type: "yearly", monthIndex: 2, day: 1, hour: 10, minute: 0 },
+    { type: "yearly", month: 2, day: 1, hour: 10, minute: 0 },
+  ],
+])("converts the trigger %j", async (trigger, expected) => {
+  await createDeviceNotificationService().scheduleNotification({ ...NOTIFICATION, trigger });
+  const [request] = Notifications.scheduleNotificationAsync.mock.lastCall;
+  expect(request.trigger).toEqual({ ...expected, channelId: "reminders" });
+});
+
+it("reads back the fingerprint of what it scheduled", async () => {
+  const service = createDeviceNotificationService();
+  await service.scheduleNotification(NOTIFICATION);
+  const [request] = Notifications.scheduleNotificationAsync.mock.lastCall;
+  Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([request]);
+  expect(await service.getPendingFingerprints()).toEqual(
+    new Map([["streak", getFingerprint(NOTIFICATION)]]),
+  );
+});
+
+it("reports the tap that launched the app, and clears it", () => {
+  const onTap = jest.fn();
+  Notifications.getLastNotificationResponse.mockReturnValueOnce(RESPONSE);
+  createDeviceNotificationService().subscribeToTaps(onTap);
+  expect(onTap.mock.calls).toEqual([["/practice"]]);
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+});
+
+it("reports a tap while the app runs", () => {
+  const onTap = jest.fn();
+  createDeviceNotificationService().subscribeToTaps(onTap);
+  const [emitResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+  emitResponse(RESPONSE);
+  expect(onTap.mock.calls).toEqual([["/practice"]]);
+});
+
+it.each([false, true])(
+  "presents a banner and sound unless muted (isMuted: %s)",
+  async (isMuted) => {
+    createDeviceNotificationService().setIsMuted(isMuted);
+    const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+    expect(await handleNotification()).toMatchObject({
+      shouldShowBanner: !isMuted,
+      shouldPlaySound: !isMuted,
+      shouldShowList: true,
+    });
+  },
+);
+
+describe("on Android", () => {
+  let platform;
+  beforeEach(() => {
+    platform = jest.replaceProperty(Platform, "OS", "android");
+  });
+  afterEach(() => platform.restore());
+
+  it("creates the channel", async () => {
+    await createDeviceNotificationService().configureChannel("Reminders");
+    expect(Notifications.setNotificationChannelAsync.mock.calls).toMatchObject([
+      ["reminders", { name: "Reminders" }],
+    ]);
+  });
+
+  it.each([
+    ["DEFAULT", "granted"],
+    ["NONE", "denied"],
+  ])("reports a channel of importance %s as %s", async (importanceName, expected) => {
+    const importance = Notifications.AndroidImportance[importanceName];
+    Notifications.getPermissionsAsync.mockResolvedValue({ status: "granted" });
+    Notifications.getNotificationChannelAsync.mockResolvedValue({ importance });
+    expect(await createDeviceNotificationService().getPermission()).toBe(expected);
+  });
+});
