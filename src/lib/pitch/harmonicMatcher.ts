@@ -17,7 +17,7 @@ const FULL_PRESENCE_WEIGHT_RATIO = 0.35;
 /** The subharmonic an octave down has every second partial missing, and scores 0.5 to this power. */
 const GAP_PENALTY_EXPONENT = 0.5;
 /** A small microphone loses a fundamental below this frequency, so it counts as partly present. */
-const MICROPHONE_CUTOFF_HZ = 90;
+export const MICROPHONE_CUTOFF_HZ = 90;
 const ASSUMED_PRESENCE = 0.5;
 /** A stiff string's spacing widens, so each matched partial discounts those below by this factor. */
 const SPACING_FORGETTING_FACTOR = 0.5;
@@ -31,8 +31,8 @@ export interface HarmonicMatch {
 
 export interface HarmonicMatcher {
   matchSeries(candidateHz: number): HarmonicMatch;
-  /** Returns null when there are no peaks. */
-  findBestMatch(): HarmonicMatch | null;
+  /** Returns null when no anchor peak reaches `minimumHz`, the lowest fundamental to try. */
+  findBestMatch(minimumHz?: number): HarmonicMatch | null;
 }
 
 /** Returns a matcher for one spectrum. `peaks` must be ordered by descending weight. */
@@ -69,12 +69,12 @@ export function createHarmonicMatcher(
     return match;
   }
 
-  function findBestMatch(): HarmonicMatch | null {
+  function findBestMatch(minimumHz = MINIMUM_FREQUENCY_HZ): HarmonicMatch | null {
     let bestMatch: HarmonicMatch | null = null;
     for (const anchor of peaks.slice(0, ANCHOR_PEAK_COUNT)) {
       for (let partialNumber = 1; partialNumber <= MAXIMUM_PARTIAL_NUMBER; partialNumber++) {
         const candidateHz = anchor.frequencyHz / partialNumber;
-        if (candidateHz < MINIMUM_FREQUENCY_HZ) break;
+        if (candidateHz < minimumHz) break;
         const match = matchSeries(candidateHz);
         if (bestMatch === null || match.score > bestMatch.score) bestMatch = match;
       }

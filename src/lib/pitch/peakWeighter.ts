@@ -29,7 +29,7 @@ interface BackgroundPeak {
 }
 
 /** Falls to 0 at the detection threshold, so that noise peaks have almost no weight. */
-function calculateWeight({ power, snr }: SpectralPeak): number {
+export function calculatePeakWeight({ power, snr }: SpectralPeak): number {
   return power ** POWER_EXPONENT * (1 - MINIMUM_PEAK_SNR / snr);
 }
 
@@ -62,7 +62,7 @@ export function createPeakWeighter(): PeakWeighter {
       .map((peak) => {
         const novelty = updateNovelty(peak, BACKGROUND_TOLERANCE * resolutionHz);
         // Squared, because noise and beating also raise a ringing partial slightly.
-        const weight = calculateWeight(peak) * (BACKGROUND_WEIGHT_FACTOR + novelty * novelty);
+        const weight = calculatePeakWeight(peak) * (BACKGROUND_WEIGHT_FACTOR + novelty * novelty);
         return { frequencyHz: peak.frequencyHz, weight };
       })
       .sort((left, right) => right.weight - left.weight)
