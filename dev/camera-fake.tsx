@@ -1,4 +1,5 @@
-import { type ReactElement, useEffect, useImperativeHandle, useMemo } from "react";
+import { weakMapMemoize } from "@reduxjs/toolkit";
+import { type ReactElement, useEffect, useImperativeHandle } from "react";
 import { Image, StyleSheet, View } from "react-native";
 
 import { useObservable } from "@/hooks/useObservable";
@@ -15,7 +16,7 @@ import { DEFAULT_NECK_SCENE, getNeckInput, type NeckScene, renderNeck } from "./
 import { createFakePermissionRequester, type FakePermissionRequester } from "./permission-fake";
 
 /** An 8 MP sensor. */
-const PICTURE_WIDTH = 3264;
+const PICTURE_SIZE = { width: 3264, height: 3264 / STRIP_ASPECT_RATIO };
 const PREVIEW_SIZE = { width: 1200, height: 200 };
 
 export interface FakeCameraService extends CameraService, FakePermissionRequester {
@@ -34,22 +35,25 @@ function renderStrip(scene: NeckScene): PictureStrip {
   };
 }
 
+const renderPicture = weakMapMemoize((scene: NeckScene) =>
+  renderStrip({ ...scene, ...PICTURE_SIZE }),
+);
+const renderPreview = weakMapMemoize((scene: NeckScene) =>
+  renderStrip({ ...scene, ...PREVIEW_SIZE, noiseLuma: 0 }),
+);
+
 export function createFakeCameraService(): FakeCameraService {
   const scene = createObservable(DEFAULT_NECK_SCENE);
   const isBusy = createObservable(false);
 
   async function captureStrip(): Promise<PictureStrip> {
-    const size = { width: PICTURE_WIDTH, height: PICTURE_WIDTH / STRIP_ASPECT_RATIO };
-    return renderStrip({ ...scene.getValue(), ...size });
+    return renderPicture(scene.getValue());
   }
 
   function Preview({ ref, onReady, onError }: CameraPreviewProps): ReactElement {
     const currentScene = useObservable(scene);
     const reportStatus = useObservable(isBusy) ? onError : onReady;
-    const { dataUri } = useMemo(
-      () => renderStrip({ ...currentScene, ...PREVIEW_SIZE, noiseLuma: 0 }),
-      [currentScene],
-    );
+    const { dataUri } = renderPreview(currentScene);
     useImperativeHandle(ref, () => ({ captureStrip }), []);
     useEffect(() => reportStatus(), [reportStatus]);
 

@@ -6,6 +6,11 @@ const PIXEL_OFFSET = 14 + INFO_HEADER_SIZE + 4 * 256;
 /** Two 16-bit fields: 1 plane, and 8 bits per pixel. */
 const PIXEL_FORMAT = 0x0008_0001;
 
+/** Babel compiles a spread into an iteration, which is many times slower. */
+function decodeBytes(bytes: Uint8Array): string {
+  return Reflect.apply(String.fromCharCode, null, bytes);
+}
+
 /** Returns `image` as the data URI of a grayscale BMP, whose rows are padded to 4 bytes. */
 export function encodeBitmapDataUri({ pixels, width, height }: LumaImage): string {
   const rowSize = 4 * Math.ceil(width / 4);
@@ -18,7 +23,7 @@ export function encodeBitmapDataUri({ pixels, width, height }: LumaImage): strin
   );
 
   const rows = createRange(0, height).map((row) =>
-    String.fromCharCode(...pixels.subarray(row * width, (row + 1) * width)).padEnd(rowSize, "\0"),
+    decodeBytes(pixels.subarray(row * width, (row + 1) * width)).padEnd(rowSize, "\0"),
   );
-  return `data:image/bmp;base64,${btoa(`BM${String.fromCharCode(...headerBytes)}${rows.join("")}`)}`;
+  return `data:image/bmp;base64,${btoa(`BM${decodeBytes(headerBytes)}${rows.join("")}`)}`;
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { TourHost } from "@/components/tour";
 import { AboutScreen } from "@/screens/About";
 import { LicensesScreen } from "@/screens/Licenses";
+import { NeckReliefScreen } from "@/screens/NeckRelief";
 import { PaywallScreen } from "@/screens/Paywall";
 import { PrivacyScreen } from "@/screens/Privacy";
 import { RemindersScreen } from "@/screens/Reminders";
@@ -13,8 +14,11 @@ import { TermsScreen } from "@/screens/Terms";
 import type { RootStackParamList } from "@/types/routes";
 
 import { Tabs } from "./Tabs";
+import { withProGate } from "./withProGate";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const GatedNeckReliefScreen = withProGate(NeckReliefScreen, "neckRelief");
 
 export function RootStack(): ReactElement {
   return (
@@ -35,6 +39,12 @@ export function RootStack(): ReactElement {
         options={{ animation: "slide_from_bottom" }}
       />
       <Stack.Screen name="Licenses" component={LicensesScreen} />
+      <Stack.Screen
+        name="NeckRelief"
+        component={GatedNeckReliefScreen}
+        // On iOS 26, a swipe from anywhere goes back, which would take over the drag of a marker.
+        options={{ fullScreenGestureEnabled: false }}
+      />
     </Stack.Navigator>
   );
 }

@@ -25,6 +25,7 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
       Subscription: "subscription",
       Paywall: { path: "pro/:feature?", parse: { feature: parseProFeature } },
       Licenses: "licenses",
+      NeckRelief: "neck-relief",
     },
   },
 };

@@ -30,7 +30,7 @@ export type RejectionReason =
   | "lowFitConfidence";
 
 /** The gap between the open string's underside and the crowns of frets 1, 7 and 14. */
-export type FretGapsMm = readonly [number, number, number];
+export type FretGapsMm = readonly number[];
 
 /** A fret's position in the source image. */
 export interface FretLandmark {

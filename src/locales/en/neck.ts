@@ -6,7 +6,7 @@ export const neck = {
     topView: "From above",
     sideView: "From the side",
     backdrop: "Bright and plain",
-    lean: "6°",
+    lean: "Lens looks up 6°",
     steps: {
       guitar: {
         title: "Lay the guitar on its back",
@@ -47,9 +47,11 @@ export const neck = {
   },
   camera: {
     pictureNumber: "Picture {{number}} of 2",
-    firstHint: "Strings in the band, frets 1 and 12 near their marks",
-    secondHint: "Slip a magazine under the phone, and aim again",
-    countdownHint: "Mute the strings, and let go of the phone",
+    hints: {
+      picture1: "Strings in the band, frets 1 and 12 near their marks",
+      picture2: "Slip a magazine under the phone, and aim again",
+      countdown: "Mute the strings, and let go of the phone",
+    },
     takePicture: "Take the picture",
     tilt: {
       level: "Level",
@@ -76,7 +78,10 @@ export const neck = {
   markers: {
     title: "Drag the markers onto frets 1 and 12",
     marker: "Marker for fret {{fret}}",
-    hints: { 1: "The first after the nut", 12: "Just past the double dot" },
+    hints: {
+      fret1: "Fret 1: the first after the nut",
+      fret12: "Fret 12: just past the double dot",
+    },
     retake: "Retake",
     measure: "Measure",
     tour: {
@@ -134,6 +139,8 @@ export const neck = {
       message: "Close any other app that is using it, and try again.",
     },
   },
+  takeAnother: "Take another picture",
+  discard: { title: "Discard this measurement?", message: "It hasn't been saved." },
   moveMarkers: "Move the markers",
   feelerGauge: {
     title: "Feeler gauge",
@@ -164,10 +171,8 @@ export const neck = {
     stringHeight: "String height at fret 12",
     previous: "Previous reading",
     lastMeasured: "Last measured, {{date}}",
-    turnsSince: "Rod turned since",
-    notTurned: "No",
-    tightened: "{{turns}} tighter",
-    loosened: "{{turns}} looser",
+    turnsSince: "Turns since then",
+    turnDirections: { none: "Rod not turned", tightened: "Tightened", loosened: "Loosened" },
     method: "Measured with",
     methods: { camera: "Camera (estimate)", feelerGauge: "Feeler gauge" },
     noPictureSaved: "No picture was saved.",

@@ -8,7 +8,7 @@ export const neck: typeof en.neck = {
     topView: "Üstten",
     sideView: "Yandan",
     backdrop: "Aydınlık ve düz",
-    lean: "6°",
+    lean: "Lens 6° yukarı bakar",
     steps: {
       guitar: {
         title: "Gitarı sırtüstü yatır",
@@ -52,9 +52,11 @@ export const neck: typeof en.neck = {
   },
   camera: {
     pictureNumber: "Fotoğraf {{number}} / 2",
-    firstHint: "Teller şeritte, 1. ve 12. perde işaretlere yakın olsun",
-    secondHint: "Telefonun altına bir dergi koy ve yeniden hizala",
-    countdownHint: "Telleri sustur ve telefonu bırak",
+    hints: {
+      picture1: "Teller şeritte, 1. ve 12. perde işaretlere yakın olsun",
+      picture2: "Telefonun altına bir dergi koy ve yeniden hizala",
+      countdown: "Telleri sustur ve telefonu bırak",
+    },
     takePicture: "Fotoğrafı çek",
     tilt: {
       level: "Dengede",
@@ -81,7 +83,10 @@ export const neck: typeof en.neck = {
   markers: {
     title: "İşaretleri 1. ve 12. perdeye sürükle",
     marker: "{{fret}}. perde işareti",
-    hints: { 1: "Üst eşikten sonraki ilk", 12: "Çift noktadan hemen sonra" },
+    hints: {
+      fret1: "1. perde: üst eşikten sonraki ilk perde",
+      fret12: "12. perde: çift noktadan hemen sonra",
+    },
     retake: "Yeniden çek",
     measure: "Ölç",
     tour: {
@@ -137,6 +142,8 @@ export const neck: typeof en.neck = {
       message: "Kamerayı kullanan başka uygulama varsa kapat ve yeniden dene.",
     },
   },
+  takeAnother: "Yeni fotoğraf çek",
+  discard: { title: "Bu ölçüm silinsin mi?", message: "Henüz kaydedilmedi." },
   moveMarkers: "İşaretleri taşı",
   feelerGauge: {
     title: "Sentil",
@@ -167,10 +174,8 @@ export const neck: typeof en.neck = {
     stringHeight: "12. perdede tel yüksekliği",
     previous: "Önceki ölçüm",
     lastMeasured: "Son ölçüm, {{date}}",
-    turnsSince: "Arada çevirdin mi",
-    notTurned: "Hayır",
-    tightened: "{{turns}} sıktım",
-    loosened: "{{turns}} gevşettim",
+    turnsSince: "Aradaki tur",
+    turnDirections: { none: "Çubuk çevrilmedi", tightened: "Sıkıldı", loosened: "Gevşetildi" },
     method: "Ölçüm yöntemi",
     methods: { camera: "Kamera (tahmini)", feelerGauge: "Sentil" },
     noPictureSaved: "Hiçbir fotoğraf kaydedilmedi.",

@@ -21,16 +21,21 @@ export interface CanvasLabel {
 }
 
 interface CanvasProps {
+  height?: number;
   labels?: CanvasLabel[];
   children: ReactNode;
 }
 
-export function Canvas({ labels = [], children }: CanvasProps): ReactElement {
+export function Canvas({
+  height = CANVAS.height,
+  labels = [],
+  children,
+}: CanvasProps): ReactElement {
   const [size, handleLayout] = useLayoutSize(CANVAS);
 
   return (
-    <View onLayout={handleLayout} style={styles.canvas}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${CANVAS.width} ${CANVAS.height}`}>
+    <View onLayout={handleLayout} style={[styles.canvas, { aspectRatio: CANVAS.width / height }]}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${CANVAS.width} ${height}`}>
         {children}
       </Svg>
       {labels.map((label) => (
@@ -73,6 +78,6 @@ function Label({
 }
 
 const styles = StyleSheet.create({
-  canvas: { width: "100%", aspectRatio: CANVAS.width / CANVAS.height },
+  canvas: { width: "100%" },
   label: { position: "absolute" },
 });

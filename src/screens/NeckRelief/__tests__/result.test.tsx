@@ -1,0 +1,119 @@
+import { screen } from "@testing-library/react-native";
+
+import { createFakeServices } from "@dev/fakeServices";
+import { SAMPLE_GUITARS } from "@dev/sampleData/guitars";
+import { pressControl } from "@test/renderApp";
+
+import { openNeckRelief, typeReading } from "./helpers";
+
+it("is locked without Pro", async () => {
+  await openNeckRelief({ services: createFakeServices() });
+
+  expect(screen.getByRole("button", { name: /Restore/ })).toBeOnTheScreen();
+  expect(screen.queryByText("Open the camera")).toBeNull();
+});
+
+describe("feeler gauge", () => {
+  it("accepts a decimal comma and stray spaces", async () => {
+    await openNeckRelief();
+
+    await typeReading(" ,35 ");
+
+    expect(screen.getByTestId("relief-value")).toHaveTextContent("0.35 mm");
+  });
+
+  it("calls a typed zero straight or convex", async () => {
+    await openNeckRelief();
+
+    await typeReading("0");
+
+    expect(screen.getByText(/^STRAIGHT OR CONVEX/)).toBeOnTheScreen();
+  });
+
+  it("keeps an over-limit value and names the cause", async () => {
+    await openNeckRelief();
+
+    await typeReading("25");
+
+    expect(screen.getByText(/25.0 mm is too large/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue("25")).toBeOnTheScreen();
+  });
+});
+
+describe("truss rod advice", () => {
+  async function measureAroundQuarterTurn() {
+    await openNeckRelief();
+    await typeReading("0.45");
+    await pressControl("I've turned it");
+    await typeReading("0.40");
+  }
+
+  it("asks for one quarter turn and gives the total", async () => {
+    await openNeckRelief();
+
+    await typeReading("0.45");
+
+    expect(screen.getByText("Tighten ¼ turn")).toBeOnTheScreen();
+    expect(screen.getByText(/^About 3 quarter turns in all/)).toBeOnTheScreen();
+  });
+
+  it("learns the neck's rate from two readings", async () => {
+    await measureAroundQuarterTurn();
+
+    expect(screen.getByText(/^About 5 quarter turns in all/)).toBeOnTheScreen();
+  });
+
+  it("uses the saved rate on a later visit", async () => {
+    await measureAroundQuarterTurn();
+    await pressControl("Save to log");
+
+    await pressControl(/^Neck relief/);
+    await typeReading("0.35");
+
+    expect(screen.getByText(/^About 4 quarter turns in all/)).toBeOnTheScreen();
+  });
+
+  it("learns the rate from a turn made since the logged reading", async () => {
+    await openNeckRelief();
+    await typeReading("0.5");
+    await pressControl("Save to log");
+    await pressControl(/^Neck relief/);
+    await typeReading("0.35");
+
+    await pressControl(/^Increase/);
+
+    expect(screen.getByText(/moves this neck by about 0.15 mm/)).toBeOnTheScreen();
+  });
+
+  it("offers no turn on a guitar without a rod", async () => {
+    await openNeckRelief({ guitar: SAMPLE_GUITARS.classical });
+
+    await typeReading("0.5");
+
+    expect(screen.getByText("No rod to turn")).toBeOnTheScreen();
+    expect(screen.queryByText(/¼ turn/)).toBeNull();
+  });
+});
+
+describe("going back", () => {
+  it("returns from a new measurement to the unsaved result", async () => {
+    await openNeckRelief();
+    await typeReading("0.3");
+    await pressControl("Measure again");
+
+    await pressControl("Back");
+
+    expect(screen.getByTestId("relief-value")).toHaveTextContent("0.30 mm");
+  });
+
+  it("discards an unsaved result after a confirmation", async () => {
+    const { getLogEntries } = await openNeckRelief();
+    await typeReading("0.3");
+
+    await pressControl("Back");
+    await pressControl("Discard");
+
+    expect(screen.queryByTestId("relief-value")).toBeNull();
+    expect(getLogEntries()).toEqual([]);
+  });
+});

@@ -1,0 +1,91 @@
+import { useState } from "react";
+
+import { useAppSelector } from "@/hooks/useAppStore";
+import type { FretGapsMm, FretLandmark } from "@/lib/neck";
+import { type ReliefReading, roundReading } from "@/lib/neck/relief";
+import { countQuarterTurns, estimateRateMm } from "@/lib/neck/trussRod";
+import type { PictureStrip } from "@/services/camera/CameraService";
+import type { SetupLogEntry, ToolResult } from "@/store/setupLog/schema";
+import { selectLogEntries } from "@/store/setupLog/selectors";
+
+/** The last picture of a camera reading. Its arrays have one item for each of frets 1, 7 and 14. */
+export interface PictureFit {
+  strip: PictureStrip;
+  landmarks: FretLandmark[];
+  /** The mean of both pictures. */
+  gapsMm: FretGapsMm;
+  /** What the player has added to each gap. */
+  correctionsMm: number[];
+}
+
+export interface SessionReading extends ReliefReading {
+  fit?: PictureFit;
+  /** Set on a reading from the setup log. */
+  date?: string;
+}
+
+export type NewReading = Omit<SessionReading, "quarterTurns">;
+
+export type ReadingUpdater = (reading: SessionReading) => SessionReading;
+
+export interface ReliefSession {
+  /** The last logged reading, if there is one, and then those made since the screen opened. */
+  readings: SessionReading[];
+  result: ToolResult;
+  initialResult: ToolResult;
+}
+
+interface ReliefSessionControls {
+  /** Null until the first reading. */
+  session: ReliefSession | null;
+  addReading: (reading: NewReading, quarterTurns: number) => void;
+  changeLastReading: (updateReading: ReadingUpdater) => void;
+}
+
+function findLastLoggedReading(entries: SetupLogEntry[]): SessionReading[] {
+  return entries
+    .flatMap(({ reliefMm, reliefMethod: method = "feelerGauge", actionMm12, date }) =>
+      reliefMm === null ? [] : [{ method, reliefMm, actionMm12, date, quarterTurns: 0 }],
+    )
+    .slice(0, 1);
+}
+
+function createToolResult(reading: ReliefReading): ToolResult {
+  const { reliefMm, method, actionMm12 } = roundReading(reading);
+  // In a Full setup, a null would replace the string height from another step.
+  return { reliefMm, reliefMethod: method, ...(actionMm12 !== null && { actionMm12 }) };
+}
+
+export function useReliefSession(profileId: string): ReliefSessionControls {
+  // The log as it was when the screen opened, so that a saved result is not compared with itself.
+  const [logEntries] = useState(useAppSelector((state) => selectLogEntries(state, profileId)));
+  const [newReadings, setNewReadings] = useState<SessionReading[]>([]);
+  const lastReading = newReadings[newReadings.length - 1];
+
+  function createSession(): ReliefSession {
+    const readings = [...findLastLoggedReading(logEntries), ...newReadings];
+    const loggedRateMm = logEntries.find(
+      (entry) => entry.reliefMmPerQuarterTurn,
+    )?.reliefMmPerQuarterTurn;
+    return {
+      readings,
+      initialResult: createToolResult(newReadings[0]),
+      result: {
+        ...createToolResult(lastReading),
+        quarterTurns: countQuarterTurns(readings),
+        reliefMmPerQuarterTurn: estimateRateMm(readings) ?? loggedRateMm,
+      },
+    };
+  }
+
+  return {
+    session: newReadings.length > 0 ? createSession() : null,
+    addReading: (reading, quarterTurns) =>
+      setNewReadings([...newReadings, { ...reading, quarterTurns }]),
+    changeLastReading: (updateReading) =>
+      setNewReadings((readings) => [
+        ...readings.slice(0, -1),
+        ...readings.slice(-1).map(updateReading),
+      ]),
+  };
+}
