@@ -9,10 +9,21 @@ async function pressCell(page, title) {
   await page.waitForTimeout(SHEET_ANIMATION_MS);
 }
 
+/** A narrow toolbar has one toggle in place of two segments. */
+async function leaveAdvancedMode(page, t) {
+  const name = new RegExp(`^(${t("advanced.modes.simple")}|${t("advanced.modes.advanced")})$`);
+  await page.getByRole("button", { name }).first().click();
+}
+
+async function scrollToDisplay(page) {
+  await page.getByTestId("tuner-note").evaluate((note) => note.scrollIntoView({ block: "end" }));
+}
+
 scene("advanced mode and displays", async ({ page, preview, captureScreen, pressButton, t }) => {
   async function playTone(toneHz, direction) {
     await preview.setControls({ toneHz: String(toneHz), sound: "tone" });
     await page.getByText(`${t(`tuner.direction.${direction}`)} ·`).waitFor();
+    await scrollToDisplay(page);
     await page.waitForTimeout(500);
   }
 
@@ -59,7 +70,7 @@ scene("adjustments", async ({ page, preview, captureScreen, pressButton, t }) =>
   await captureScreen("adjust-temperament");
   await pressButton(t("common.close"));
 
-  await pressButton(t("advanced.modes.simple"));
+  await leaveAdvancedMode(page, t);
   await captureScreen("adjust-simple");
 });
 
@@ -78,8 +89,9 @@ scene("makam mode", async ({ page, preview, captureScreen, pressButton, t }) => 
     await captureScreen(`makam-${tradition}-picker`);
     await pressButton(t("common.close"));
     await page.waitForTimeout(SHEET_ANIMATION_MS);
+    await scrollToDisplay(page);
     await captureScreen(`makam-${tradition}-advanced`);
-    await pressButton(t("advanced.modes.simple"));
+    await leaveAdvancedMode(page, t);
     await captureScreen(`makam-${tradition}-simple`);
   }
 });
@@ -97,7 +109,7 @@ scene("the longest names", async ({ page, preview, captureScreen, pressButton, t
   await pressButton(t("scale.kinds.turkish"));
   await pressButton("Sultânîyegâh");
   await pressButton(t("common.close"));
-  await pressButton(t("advanced.modes.simple"));
+  await leaveAdvancedMode(page, t);
   await captureScreen("names-perde");
 });
 

@@ -9,7 +9,7 @@ export const scale: typeof en.scale = {
     arabic: "Bir oktavda 24 çeyrek ses. Akort aleti makamın kendi seslerini hedefler.",
   },
   root: "Kök ses",
-  onRoot: "{{root}} üzerinde {{name}}",
+  onRoot: "{{name}} · {{root}}",
   offsetsTitle: "Eşit sistemden fark, sent",
   temperaments: {
     equal: { name: "Eşit", shortName: "Eşit", detail: "Günümüzün standardı. Her ton aynı tınlar" },

@@ -22,7 +22,7 @@ import { STANDARD_REFERENCE_HZ } from "@/lib/music/note";
 import { REFERENCE_RANGE_HZ, updateSettings } from "@/store/settings/slice";
 
 const STEP_HZ = 0.1;
-const COMMON_REFERENCES_HZ = [415, 430, 432, 442, 443];
+const COMMON_REFERENCES_HZ = [415, 432, 442, 443];
 
 export function ReferencePicker(): ReactElement {
   const { t } = useTranslation();
