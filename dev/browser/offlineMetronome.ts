@@ -13,8 +13,8 @@ declare global {
   }
 }
 
-/** Every beat exceeds this level within a few frames of its start. */
-const ONSET_LEVEL = 0.3;
+/** Every beat exceeds this level within a few frames of its start, and the bell's tail does not. */
+const ONSET_LEVEL = 0.15;
 
 /** A ringing tick exceeds the level once per cycle, so a gap this long separates two ticks. */
 const MIN_GAP_FRAMES = TICK_SAMPLE_RATE / 10;

@@ -8,16 +8,17 @@ export type TickSound = "bell" | "accent" | "beat" | "subdivision";
 interface Mode {
   frequencyHz: number;
   decayMs: number;
+  /** A negative mode starts in opposite phase. Modes that all start in phase add up to a low pop. */
   gain: number;
 }
 
 /** A slit block: one strong cavity resonance, and inharmonic plate modes that wood damps quickly. */
 const WOOD_BLOCK_MODES: Mode[] = [
-  { frequencyHz: 590, decayMs: 9, gain: 0.25 },
+  { frequencyHz: 590, decayMs: 9, gain: -0.25 },
   { frequencyHz: 1080, decayMs: 15, gain: 1 },
-  { frequencyHz: 1290, decayMs: 8, gain: 0.3 },
-  { frequencyHz: 1870, decayMs: 8, gain: 0.45 },
-  { frequencyHz: 2740, decayMs: 5.5, gain: 0.4 },
+  { frequencyHz: 1290, decayMs: 8, gain: -0.3 },
+  { frequencyHz: 1870, decayMs: 8, gain: -0.45 },
+  { frequencyHz: 2740, decayMs: 5.5, gain: -0.4 },
   { frequencyHz: 3910, decayMs: 3.5, gain: 0.28 },
   { frequencyHz: 5480, decayMs: 2, gain: 0.18 },
 ];
@@ -26,8 +27,8 @@ const WOOD_BLOCK_MODES: Mode[] = [
 const BELL_MODES: Mode[] = [
   { frequencyHz: 2032, decayMs: 170, gain: 0.8 },
   { frequencyHz: 2037, decayMs: 150, gain: 0.25 },
-  { frequencyHz: 5263, decayMs: 85, gain: 0.36 },
-  { frequencyHz: 5274, decayMs: 75, gain: 0.14 },
+  { frequencyHz: 5263, decayMs: 85, gain: -0.36 },
+  { frequencyHz: 5274, decayMs: 75, gain: -0.14 },
   { frequencyHz: 9410, decayMs: 35, gain: 0.18 },
   { frequencyHz: 14_180, decayMs: 14, gain: 0.08 },
 ];
@@ -46,10 +47,10 @@ function scaleWoodBlock(pitchRatio: number, gain = 1): Mode[] {
 
 /** Each `peak` leaves headroom for the bell's tail under the following ticks at 300 BPM. */
 const SOUND_MODELS: Record<TickSound, { modes: Mode[]; durationMs: number; peak: number }> = {
-  bell: { modes: [...BELL_MODES, ...scaleWoodBlock(1, 0.7)], durationMs: 800, peak: 0.86 },
-  accent: { modes: scaleWoodBlock(1.34), durationMs: 80, peak: 0.86 },
-  beat: { modes: WOOD_BLOCK_MODES, durationMs: 100, peak: 0.74 },
-  subdivision: { modes: scaleWoodBlock(0.84), durationMs: 100, peak: 0.3 },
+  bell: { modes: [...BELL_MODES, ...scaleWoodBlock(1, 0.7)], durationMs: 800, peak: 0.8 },
+  accent: { modes: scaleWoodBlock(1.34), durationMs: 80, peak: 0.84 },
+  beat: { modes: WOOD_BLOCK_MODES, durationMs: 100, peak: 0.62 },
+  subdivision: { modes: scaleWoodBlock(0.84), durationMs: 100, peak: 0.25 },
 };
 
 function convertMsToFrames(durationMs: number): number {

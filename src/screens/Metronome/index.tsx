@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { KeepAwake } from "@/components/KeepAwake";
 import { TabScreen } from "@/components/TabScreen";
@@ -11,6 +11,7 @@ import { useServices } from "@/hooks/useServices";
 import { SPACING } from "@/themes";
 
 import { BeatDisplay } from "./BeatDisplay";
+import { CELL_PADDING } from "./BeatDisplay/BeatCell";
 import { PresetsControl } from "./Presets";
 import { SignatureControl } from "./Signature";
 import { SubdivisionControl } from "./Subdivision";
@@ -27,23 +28,29 @@ export function MetronomeScreen(): ReactElement {
   return (
     <TabScreen
       title={t("tabs.Metronome")}
+      headerActions={<PresetsControl />}
       tour={{ id: "Metronome", steps: t("metronome.tour", { returnObjects: true }) }}
     >
       {isPlaying && isFocused && <KeepAwake />}
-      <TourTarget name="beats">
+      <TourTarget name="beats" style={styles.beats}>
         <BeatDisplay />
       </TourTarget>
-      <TourTarget name="dial" style={styles.dial}>
+      <TourTarget name="dial" style={styles.growing}>
         <TempoDial />
       </TourTarget>
       <TourTarget name="transport" style={styles.transport}>
         <Transport />
       </TourTarget>
       <TourTarget name="options" style={styles.options}>
-        <SignatureControl />
-        <SubdivisionControl />
-        <TapTempoChip />
-        <PresetsControl />
+        <View style={styles.growing}>
+          <SignatureControl />
+        </View>
+        <View style={styles.growing}>
+          <SubdivisionControl />
+        </View>
+        <View style={styles.growing}>
+          <TapTempoChip />
+        </View>
       </TourTarget>
       <TrainerControl />
     </TabScreen>
@@ -51,7 +58,8 @@ export function MetronomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  dial: { flexGrow: 1 },
+  growing: { flexGrow: 1 },
+  beats: { marginHorizontal: -CELL_PADDING, marginTop: SPACING.sm, marginBottom: -SPACING.md },
   transport: { alignSelf: "center", marginBottom: SPACING.xs },
-  options: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: 6 },
+  options: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
 });

@@ -1,4 +1,5 @@
 import { createRange } from "../../math";
+import { calculateSum } from "../../statistics";
 import { createBasicPattern } from "../pattern";
 import { renderTickSound, TICK_SAMPLE_RATE } from "../tickSounds";
 import { createFirstBeat, createNextBeat, listTicks } from "../timeline";
@@ -32,6 +33,12 @@ it.each(SOUNDS)("starts and ends %s at zero", (sound) => {
 
 it.each(SOUNDS)("reaches the peak of %s within 3 ms", (sound) => {
   expect(measurePeak(SAMPLES[sound], 0, 3)).toBe(measurePeak(SAMPLES[sound]));
+});
+
+it("gives the wooden tick no low pop: its DC content is under 1 % of its magnitude", () => {
+  const samples = [...SAMPLES.beat];
+
+  expect(Math.abs(calculateSum(samples)) / calculateSum(samples.map(Math.abs))).toBeLessThan(0.01);
 });
 
 it("lets the wooden tick decay by 30 dB before the fastest next tick", () => {

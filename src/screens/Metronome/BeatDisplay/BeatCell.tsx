@@ -1,15 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Animated, View } from "react-native";
 
 import { Text, Touchable } from "@/components/ui";
-import { useIsScreenFocused } from "@/hooks/useIsScreenFocused";
-import { useObservableSelector } from "@/hooks/useObservable";
-import { useServices } from "@/hooks/useServices";
 import type { Accent } from "@/lib/metronome/pattern";
 import { applyOpacity, createStylesHook, MAX_FONT_SCALE, SPACING } from "@/themes";
 
 import type { BeatLayout } from "./layout";
+import { useBeatPulse } from "./useBeatPulse";
 
 export const CELL_PADDING = SPACING.xs;
 
@@ -26,11 +24,7 @@ interface BeatCellProps {
 export function BeatCell({ beatIndex, accent, layout, onPress }: BeatCellProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isFocused = useIsScreenFocused();
-  const isSounding = useObservableSelector(
-    useServices().metronome.beat,
-    (beat) => isFocused && beat?.indexInBar === beatIndex,
-  );
+  const { isSounding, scale } = useBeatPulse(beatIndex);
 
   const number = beatIndex + 1;
   const accentName = t(`metronome.beat.${accent}`);
@@ -48,20 +42,22 @@ export function BeatCell({ beatIndex, accent, layout, onPress }: BeatCellProps):
       onPress={onPress}
       style={[styles.cell, { width: layout.cellWidth, height: 3 * layout.zoneHeight }]}
     >
-      <View
-        style={[
-          styles.block,
-          { height, borderTopLeftRadius: radius, borderTopRightRadius: radius },
-          accent === "strong" ? filledStyle : emptyStyle,
-        ]}
-      />
-      <View
-        style={[
-          styles.block,
-          { height, borderBottomLeftRadius: radius, borderBottomRightRadius: radius },
-          accent === "mute" ? emptyStyle : filledStyle,
-        ]}
-      />
+      <Animated.View style={[styles.blocks, { transform: [{ scale }] }]}>
+        <View
+          style={[
+            styles.block,
+            { height, borderTopLeftRadius: radius, borderTopRightRadius: radius },
+            accent === "strong" ? filledStyle : emptyStyle,
+          ]}
+        />
+        <View
+          style={[
+            styles.block,
+            { height, borderBottomLeftRadius: radius, borderBottomRightRadius: radius },
+            accent === "mute" ? emptyStyle : filledStyle,
+          ]}
+        />
+      </Animated.View>
       <Text
         variant="captionStrong"
         color={isSounding ? "inTune" : "secondaryLabel"}
@@ -77,6 +73,7 @@ export function BeatCell({ beatIndex, accent, layout, onPress }: BeatCellProps):
 
 const useStyles = createStylesHook((palette) => ({
   cell: { gap: BLOCK_GAP, paddingHorizontal: CELL_PADDING },
+  blocks: { gap: BLOCK_GAP },
   block: { borderRadius: 5, borderCurve: "continuous" },
   empty: { backgroundColor: applyOpacity(palette.label, 0.09) },
   filled: { backgroundColor: applyOpacity(palette.secondaryLabel, 0.72) },

@@ -6,9 +6,8 @@ import { shallowEqual } from "react-redux";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { selectPattern, selectTimeSignature } from "@/store/metronome/selectors";
-import { SPACING } from "@/themes";
 
-import { BeatCell, CELL_PADDING } from "./BeatCell";
+import { BeatCell } from "./BeatCell";
 import { calculateBeatLayout } from "./layout";
 import { useAccentEditor } from "./useAccentEditor";
 
@@ -22,7 +21,7 @@ export function BeatDisplay(): ReactElement {
 
   return (
     <GestureDetector gesture={dragGesture}>
-      <View onLayout={handleLayout} style={styles.display}>
+      <View onLayout={handleLayout}>
         {layout.rows.map((row) => (
           <View key={row[0]} style={styles.row}>
             {row.map((beatIndex) => (
@@ -42,6 +41,5 @@ export function BeatDisplay(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  display: { marginHorizontal: -CELL_PADDING, marginTop: SPACING.sm, marginBottom: -SPACING.md },
   row: { flexDirection: "row", justifyContent: "center" },
 });

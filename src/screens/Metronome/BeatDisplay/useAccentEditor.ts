@@ -1,4 +1,5 @@
 import { selectionAsync } from "expo-haptics";
+import { useState } from "react";
 import { Gesture, type PanGesture } from "react-native-gesture-handler";
 
 import { useAppDispatch } from "@/hooks/useAppStore";
@@ -22,12 +23,15 @@ interface AccentEditor {
 export function useAccentEditor(accents: Accent[], layout: BeatLayout): AccentEditor {
   const dispatch = useAppDispatch();
   const { isPro, runWithPro } = useProGate();
+  const [wasDragged, setWasDragged] = useState(false);
 
   const dragGesture = Gesture.Pan()
     .withTestId("accent-editor")
     .runOnJS(true)
     .enabled(isPro)
     .minDistance(ACTIVATION_DISTANCE)
+    .onBegin(() => setWasDragged(false))
+    .onStart(() => setWasDragged(true))
     .onUpdate((event) => {
       const target = findDragTarget(layout, event, event.y - event.translationY);
       if (accents[target.beatIndex] === target.accent) return;
@@ -36,6 +40,10 @@ export function useAccentEditor(accents: Accent[], layout: BeatLayout): AccentEd
     });
 
   function cycleAccent(beatIndex: number): void {
+    // A mouse drag that ends on its first beat is followed by a click.
+    setWasDragged(false);
+    if (wasDragged) return;
+
     const accent = NEXT_ACCENT[accents[beatIndex]];
     runWithPro("fullMetronome", () => dispatch(setAccent({ beatIndex, accent })));
   }

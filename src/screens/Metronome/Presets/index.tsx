@@ -4,7 +4,15 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "react-redux";
 
-import { Button, Chip, Sheet, SheetBody, StateIcon, StateView, VStack } from "@/components/ui";
+import {
+  Button,
+  IconButton,
+  Sheet,
+  SheetBody,
+  StateIcon,
+  StateView,
+  VStack,
+} from "@/components/ui";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { useProGate } from "@/hooks/useProGate";
 import { createId } from "@/store/createId";
@@ -36,8 +44,9 @@ export function PresetsControl(): ReactElement {
 
   return (
     <>
-      <Chip
-        label={t("metronome.presets.title")}
+      <IconButton
+        icon={BookmarkIcon}
+        accessibilityLabel={t("metronome.presets.title")}
         onPress={() => runWithPro("fullMetronome", () => setIsOpen(true))}
       />
       <Sheet isOpen={isOpen} title={t("metronome.presets.title")} onClose={() => setIsOpen(false)}>

@@ -73,7 +73,7 @@ describe("the speed trainer", () => {
     typeText("Start at", "120");
     typeText("Target", target);
     typeText("Change by", "6");
-    typeText("Bars per step", "2");
+    typeText("Bars each", "2");
     await pressControl("Start training");
   }
 
