@@ -60,6 +60,7 @@ scene("instrument pickers", async ({ page, preview, captureScreen, pressButton, 
   await captureScreen("picker-custom-new");
   await page.getByLabel(t("instruments.custom.name"), { exact: true }).fill("Rain song");
   await pressButton(t("common.save"));
+  await pressButton(t("instruments.tension.confirm"));
 
   await chip.click();
   await captureScreen("picker-custom-list");

@@ -13,7 +13,16 @@ import { setTransposition } from "@/store/tuning/operations";
 import { selectActiveTuning, selectTransposition } from "@/store/tuning/selectors";
 import { SPACING } from "@/themes";
 
-import { ActionRow, ConfirmSheet, ControlRow, Notice, RowGroup, Stepper, VStack } from "../ui";
+import {
+  ActionRow,
+  ConfirmSheet,
+  ControlRow,
+  Notice,
+  RowGroup,
+  Stepper,
+  ValueRow,
+  VStack,
+} from "../ui";
 
 /** The tuner's instrument, and the stepper that moves its tuning by semitones. */
 export function ActiveTuningCard({
@@ -45,10 +54,7 @@ export function ActiveTuningCard({
           hasChevron
           onPress={onChangeInstrument}
         />
-        <ControlRow
-          title={t("instruments.transposition.title")}
-          subtitle={summarizeTuning(tuning, transposition)}
-        >
+        <ControlRow title={t("instruments.transposition.title")}>
           <Stepper
             {...getTranspositionRange(tuning)}
             name={t("instruments.transposition.name")}
@@ -57,6 +63,10 @@ export function ActiveTuningCard({
             onChange={handleStep}
           />
         </ControlRow>
+        <ValueRow
+          title={t("instruments.transposition.notes")}
+          value={summarizeTuning(tuning, transposition)}
+        />
       </RowGroup>
       {isOvertight && (
         <Notice

@@ -28,7 +28,7 @@ export const instruments = {
     useChromatic: "Use Chromatic",
   },
   chromatic: { heard: "Heard", target: "Target", written: "Written", frequency: "{{value}} Hz" },
-  transposition: { title: "Move by semitones", name: "all strings" },
+  transposition: { title: "Move by semitones", name: "all strings", notes: "Open strings" },
   tension: {
     title: "Strings may break",
     message:

@@ -30,7 +30,7 @@ export const instruments: typeof en.instruments = {
     useChromatic: "Kromatik kullan",
   },
   chromatic: { heard: "Duyulan", target: "Hedef", written: "Yazılışı", frequency: "{{value}} Hz" },
-  transposition: { title: "Yarım ses kaydır", name: "tüm teller" },
+  transposition: { title: "Yarım ses kaydır", name: "tüm teller", notes: "Boş teller" },
   tension: {
     title: "Teller kopabilir",
     message: "Bu akort, alışılmış teller için fazla tiz. Yalnızca daha ince tellerle bu sese çık.",

@@ -8,7 +8,7 @@ import { useNoteNames } from "@/hooks/useNoteNames";
 import { useNumberFormat } from "@/hooks/useNumberFormat";
 import { useObservableSelector } from "@/hooks/useObservable";
 import type { TunerReading } from "@/lib/tuner/tunerState";
-import { MAX_FONT_SCALE, SPACING } from "@/themes";
+import { MAX_FONT_SCALE } from "@/themes";
 
 import type { TunerProps } from "../useTunerSelectors";
 import { OctaveKeyboard } from "./OctaveKeyboard";
@@ -27,7 +27,7 @@ export function ChromaticPanel({
   }
 
   return (
-    <VStack gap="lg" justify="center" style={styles.panel}>
+    <VStack justify="center" style={styles.panel}>
       <OctaveKeyboard tuner={tuner} />
       <HStack>
         <Readout
@@ -79,5 +79,5 @@ function Readout({ tuner, label, formatValue }: ReadoutProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, paddingTop: SPACING.md },
+  panel: { flexGrow: 1 },
 });

@@ -11,7 +11,7 @@ export const MIDDLE_EAST_FAMILY = defineFamily(
       hasCapo: true,
       isFree: true,
       tunings: {
-        bozuk: ["G2+G3 D3+D3 A2+A3+A3", "Bozuk (kara)", "Bozuk (kara) düzen"],
+        bozuk: ["G2+G3 D3+D3 A2+A3+A3", "Bozuk (kara)", "Bozuk düzen"],
         baglama: ["E2+E3 D3+D3 A2+A3+A3", "Bağlama düzeni"],
         misket: ["F#2+F#3 D3+D3 A2+A3+A3", "Misket", "Misket düzeni"],
         mustezat: ["F2+F3 D3+D3 A2+A3+A3", "Müstezat", "Müstezat düzeni"],
@@ -34,14 +34,14 @@ export const MIDDLE_EAST_FAMILY = defineFamily(
       name: "Cura",
       aliases: ["cura saz"],
       tunings: {
-        bozuk: ["G4+G4 D4+D4 A4+A4", "Bozuk (kara)", "Bozuk (kara) düzen"],
+        bozuk: ["G4+G4 D4+D4 A4+A4", "Bozuk (kara)", "Bozuk düzen"],
         baglama: ["E4+E4 D4+D4 A4+A4", "Bağlama düzeni"],
       },
     },
     {
       id: "divan-sazi",
       name: "Divan sazı",
-      tunings: { bozuk: ["C3+C3+C3 G2+G2+G2 D2+D3+D3", "Bozuk (kara)", "Bozuk (kara) düzen"] },
+      tunings: { bozuk: ["C3+C3+C3 G2+G2+G2 D2+D3+D3", "Bozuk (kara)", "Bozuk düzen"] },
     },
     {
       id: "oud",

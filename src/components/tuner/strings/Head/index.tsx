@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useSetting } from "@/hooks/useAppStore";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
+import { clamp } from "@/lib/math";
 import { applyOpacity, MIN_TARGET_SIZE, SPACING, usePalette } from "@/themes";
 
 import { CourseButtons } from "../CourseButtons";
@@ -12,11 +13,12 @@ import { getCourses } from "../useStringState";
 import { BUTTON_SIZE, HEAD_WIDTH, type HeadShape, layOutHead } from "./geometry";
 import { ActiveStrings, HeadDrawing } from "./HeadDrawing";
 
-/** On a short screen the drawing is cropped below the pegs, so that its buttons stay large enough. */
+/** On a short screen the drawing is cropped to the pegs, so that its buttons stay large enough. */
 const MIN_SCALE = MIN_TARGET_SIZE / BUTTON_SIZE;
 
 /** Keeps the outer buttons' badges inside the cropping container. */
 const BADGE_CLEARANCE = SPACING.sm;
+const ROW_HALF_HEIGHT = BUTTON_SIZE / 2 + 5;
 
 export function Head({
   shape,
@@ -31,18 +33,32 @@ export function Head({
   );
   const buttonSize = BUTTON_SIZE * scale;
   const sideMargin = size.width / 2 - layout.buttonsX * scale;
-  const minHeight =
-    (Math.max(...layout.courses.map(({ y }) => y)) + 0.67 * BUTTON_SIZE) * MIN_SCALE;
+  const rowYs = layout.courses.map(({ y }) => y);
+  const buttonsTopY = Math.min(...rowYs) - ROW_HALF_HEIGHT;
+  const buttonsBottomY = Math.max(...rowYs) + ROW_HALF_HEIGHT;
+  const minHeight = (buttonsBottomY - buttonsTopY) * MIN_SCALE;
+  const topCrop = clamp(buttonsBottomY * scale - size.height, 0, buttonsTopY * scale);
+  const transparent = applyOpacity(palette.background, 0);
 
   return (
     <View onLayout={handleLayout} style={[styles.container, { minHeight }]}>
-      <View style={[styles.layer, { width: HEAD_WIDTH * scale, height: layout.height * scale }]}>
+      <View
+        style={[
+          styles.layer,
+          { top: -topCrop, width: HEAD_WIDTH * scale, height: layout.height * scale },
+        ]}
+      >
         <HeadDrawing layout={layout} />
         <ActiveStrings {...props} layout={layout} />
       </View>
       <LinearGradient
-        colors={[applyOpacity(palette.background, 0), palette.background]}
-        locations={[0.87, 1]}
+        colors={[
+          topCrop > 0 ? palette.background : transparent,
+          transparent,
+          transparent,
+          palette.background,
+        ]}
+        locations={[0, 0.08, 0.88, 1]}
         style={[
           styles.layer,
           { width: size.width, height: Math.min(size.height, layout.height * scale) + 1 },
@@ -53,7 +69,7 @@ export function Head({
           key={course.courseNumber}
           style={[
             styles.layer,
-            { top: y * scale - buttonSize / 2 },
+            { top: y * scale - buttonSize / 2 - topCrop },
             side < 0 ? { left: sideMargin } : { right: sideMargin },
           ]}
         >

@@ -92,6 +92,6 @@ function Strings({
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingTop: SPACING.sm },
-  drawing: { flexGrow: 1, minHeight: 96, maxHeight: 400 },
+  drawing: { flexGrow: 1, minHeight: 72, maxHeight: 400 },
   mirrored: { transform: [{ scaleX: -1 }] },
 });
