@@ -16,6 +16,7 @@ import { REMINDERS_FORMAT, remindersSlice } from "./reminders/slice";
 import { SCALE_FORMAT, scaleSlice } from "./scale/slice";
 import { SETTINGS_FORMAT, settingsSlice } from "./settings/slice";
 import { SETUP_LOG_FORMAT, setupLogSlice } from "./setupLog/slice";
+import { TOOL_DRAFTS_FORMAT, toolDraftsSlice } from "./toolDrafts/slice";
 import { TUNING_FORMAT, tuningSlice } from "./tuning/slice";
 
 const reduceSlices = combineSlices(
@@ -34,6 +35,7 @@ const reduceSlices = combineSlices(
   scaleSlice,
   settingsSlice,
   setupLogSlice,
+  toolDraftsSlice,
   tuningSlice,
 );
 
@@ -52,6 +54,7 @@ export const STORAGE_FORMATS: StorageFormat<keyof RootState>[] = [
   SCALE_FORMAT,
   SETTINGS_FORMAT,
   SETUP_LOG_FORMAT,
+  TOOL_DRAFTS_FORMAT,
   TUNING_FORMAT,
 ];
 

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { PICKUP_POSITIONS } from "@/lib/setup/guitar";
+import { ENCODED_MAP_PATTERN } from "@/lib/setup/intonation/encoding";
 
 export const MAX_NOTE_LENGTH = 500;
 
@@ -27,7 +28,7 @@ const MEASUREMENTS_SCHEMA = z.object({
     .array(z.object({ position: z.enum(PICKUP_POSITIONS), levelsDb: z.array(z.number()) }))
     .optional(),
   /** All cells in one compact string, so that thousands of entries load quickly. */
-  intonationMap: z.string().optional(),
+  intonationMap: z.string().regex(ENCODED_MAP_PATTERN).optional(),
   totalTensionKg: z.number().optional(),
 });
 

@@ -1,0 +1,180 @@
+import { calculateCents } from "@/lib/music/cents";
+import { calculateNoteHz } from "@/lib/music/note";
+
+import type { Pluck, PluckPitch } from "../pluck/measurePluck";
+import { MIN_SUSTAIN_MS, type PluckRejection } from "../pluck/rejection";
+import {
+  type CellPosition,
+  type CellReading,
+  getCellMidi,
+  getVerdict,
+  type IntonationMap,
+  setCell,
+} from "./map";
+import { calculateErrorSemitones, listRingingNotes } from "./ringingNotes";
+import { listEmptyPositions, type ScanMode } from "./scanOrder";
+
+/** A confirming pluck agrees with the first within this. */
+const CONFIRMATION_TOLERANCE_CENTS = 6;
+/** An open string whose pitch spreads more is still being tuned, and is no reference. */
+const MAX_REFERENCE_SPREAD_CENTS = 3;
+/** An open string further than this from its note is taken for another string. */
+const MAX_TUNING_OFFSET_CENTS = 150;
+
+export type ScanFeedback =
+  | PluckRejection
+  | { reason: "unconfirmed" | "unsteady" }
+  | { reason: "outOfTune" | "semitoneSharp"; offsetCents: number };
+
+/** What a scan knows besides its map. It is not stored, because a string drifts between visits. */
+export interface ScanCursor {
+  /** A cell that the player chose to measure out of order. */
+  chosenPosition: CellPosition | null;
+  /** The cell that was measured or skipped last. */
+  previousPosition: CellPosition | null;
+  /** The open reading of the string that is being scanned. */
+  reference: { stringIndex: number; cents: number } | null;
+  /** A reading that is not green, until a second pluck confirms it. */
+  unconfirmedReading: CellReading | null;
+  /** How many sounds at this cell had no pitch or no sustain. */
+  deadSoundCount: number;
+  feedback: ScanFeedback | null;
+}
+
+export interface Scan extends ScanCursor {
+  map: IntonationMap;
+  mode: ScanMode;
+}
+
+const NO_ATTEMPTS = { unconfirmedReading: null, deadSoundCount: 0, feedback: null };
+
+export const INITIAL_CURSOR: ScanCursor = {
+  ...NO_ATTEMPTS,
+  chosenPosition: null,
+  previousPosition: null,
+  reference: null,
+};
+
+/** Returns the cell to play, or null when the scan is complete. A string starts with its open note. */
+export function getRequestedPosition(scan: Scan): CellPosition | null {
+  const [nextPosition = null] = listEmptyPositions(scan.map, scan.mode);
+  const position = scan.chosenPosition ?? nextPosition;
+  if (position === null || position.stringIndex === scan.reference?.stringIndex) return position;
+  return { stringIndex: position.stringIndex, fret: 0 };
+}
+
+function recordReading(scan: Scan, position: CellPosition, reading: CellReading): Scan {
+  const chosenPosition = scan.chosenPosition?.fret === position.fret ? null : scan.chosenPosition;
+  return {
+    ...scan,
+    ...NO_ATTEMPTS,
+    chosenPosition,
+    previousPosition: position,
+    map: setCell(scan.map, position, reading),
+  };
+}
+
+/** Returns the reading to record, or null while `reading` needs a confirming pluck. */
+function confirmReading(reading: CellReading, previous: CellReading | null): CellReading | null {
+  if (reading.cents === null) return previous?.cents === null ? reading : null;
+
+  const previousCents = previous?.cents ?? Infinity;
+  if (Math.abs(reading.cents - previousCents) <= CONFIRMATION_TOLERANCE_CENTS)
+    return { ...reading, cents: (reading.cents + previousCents) / 2 };
+  return getVerdict(reading.cents) === "ok" ? reading : null;
+}
+
+function requestConfirmation(scan: Scan, reading: CellReading): Scan {
+  const next = { ...scan, unconfirmedReading: reading };
+  return reading.cents === null
+    ? { ...next, deadSoundCount: scan.deadSoundCount + 1, feedback: { reason: "tooShort" } }
+    : { ...next, feedback: { reason: "unconfirmed" } };
+}
+
+/** A pitched sound, with its offset from the requested note. */
+interface PlayedNote extends PluckPitch {
+  offsetCents: number;
+  sustainMs: number;
+}
+
+function createReading({ offsetCents, sustainMs }: PlayedNote): CellReading {
+  return { cents: sustainMs < MIN_SUSTAIN_MS ? null : offsetCents, sustainMs };
+}
+
+/** A short wrong note is a finger that leaves the string, or a voice, and is not worth a message. */
+function rejectWrongNote(scan: Scan, { offsetCents, sustainMs }: PlayedNote): Scan {
+  if (sustainMs < MIN_SUSTAIN_MS) return scan;
+  return { ...scan, feedback: { reason: "wrongNote", offsetCents } };
+}
+
+function applyOpenNote(scan: Scan, position: CellPosition, note: PlayedNote): Scan {
+  const { offsetCents } = note;
+  if (Math.abs(offsetCents) > MAX_TUNING_OFFSET_CENTS) return rejectWrongNote(scan, note);
+  if (getVerdict(offsetCents) !== "ok")
+    return { ...scan, feedback: { reason: "outOfTune", offsetCents } };
+  if (note.spreadCents > MAX_REFERENCE_SPREAD_CENTS)
+    return { ...scan, feedback: { reason: "unsteady" } };
+
+  const reading = confirmReading(createReading(note), scan.unconfirmedReading);
+  if (reading === null) return requestConfirmation(scan, createReading(note));
+  const reference = { stringIndex: position.stringIndex, cents: offsetCents };
+  return { ...recordReading(scan, position, reading), reference };
+}
+
+function applyFrettedNote(scan: Scan, position: CellPosition, note: PlayedNote): Scan {
+  const { offsetCents } = note;
+  const lowerCells = scan.map[position.stringIndex].cells.slice(0, position.fret);
+  const errorSemitones = calculateErrorSemitones(offsetCents, listRingingNotes(lowerCells));
+  if (errorSemitones < 0 || errorSemitones > 1) return rejectWrongNote(scan, note);
+
+  const reading = confirmReading(createReading(note), scan.unconfirmedReading);
+  if (reading !== null) return recordReading(scan, position, reading);
+  // One semitone sharp is a wrong note the first time, and a lifted fret when it is confirmed.
+  const next = requestConfirmation(scan, createReading(note));
+  return errorSemitones === 1
+    ? { ...next, feedback: { reason: "semitoneSharp", offsetCents } }
+    : next;
+}
+
+export function applyPluck(scan: Scan, { pitch, sustainMs }: Pluck, referenceHz: number): Scan {
+  const position = getRequestedPosition(scan);
+  if (position === null) return scan;
+  if (pitch === null)
+    return { ...scan, deadSoundCount: scan.deadSoundCount + 1, feedback: { reason: "noPitch" } };
+
+  const noteHz = calculateNoteHz(getCellMidi(scan.map, position), referenceHz);
+  const note = { ...pitch, sustainMs, offsetCents: calculateCents(pitch.frequencyHz, noteHz) };
+  if (position.fret === 0 || scan.reference === null) return applyOpenNote(scan, position, note);
+  const offsetCents = note.offsetCents - scan.reference.cents;
+  return applyFrettedNote(scan, position, { ...note, offsetCents });
+}
+
+/** A note without any pitch sounds like a knock or a cough, so the player says which it was. */
+export function canMarkDead(scan: Scan): boolean {
+  return scan.deadSoundCount >= 2 && getRequestedPosition(scan)?.fret !== 0;
+}
+
+export function markDead(scan: Scan): Scan {
+  const position = getRequestedPosition(scan);
+  return position === null ? scan : recordReading(scan, position, { cents: null, sustainMs: 0 });
+}
+
+/** Skips the requested cell, or at an open note the rest of its string. Readings are kept. */
+export function skipPosition(scan: Scan): Scan {
+  const position = getRequestedPosition(scan);
+  if (position === null || scan.chosenPosition !== null) return choosePosition(scan, null);
+
+  const stringPositions = listEmptyPositions(scan.map, scan.mode).filter(
+    ({ stringIndex }) => stringIndex === position.stringIndex,
+  );
+  const map = (position.fret === 0 ? stringPositions : [position]).reduce(
+    (previousMap, skippedPosition) => setCell(previousMap, skippedPosition, "skipped"),
+    scan.map,
+  );
+  return { ...scan, ...NO_ATTEMPTS, previousPosition: position, map };
+}
+
+/** Requests `chosenPosition` next. Its reading stays until a new one replaces it. */
+export function choosePosition(scan: Scan, chosenPosition: CellPosition | null): Scan {
+  return { ...scan, ...NO_ATTEMPTS, chosenPosition };
+}
