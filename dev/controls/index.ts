@@ -5,6 +5,7 @@ import { createCameraControls } from "./cameraControls";
 import type { DevContext, DevControl } from "./DevControl";
 import { createGuitarControls } from "./guitarControls";
 import { createMetronomeControls } from "./metronomeControls";
+import { createPlayerControls } from "./playerControls";
 import { createPracticeControls } from "./practiceControls";
 import { createTuningControls } from "./tuningControls";
 
@@ -15,6 +16,7 @@ export function createDevControls(context: DevContext): DevControl[] {
     ...createTuningControls(context),
     ...createBillingControls(context.services.billing),
     ...createGuitarControls(context),
+    ...createPlayerControls(context),
     ...createPracticeControls(context),
     ...createMetronomeControls(context),
     ...createCameraControls(context),

@@ -10,12 +10,12 @@ const CHOKED_DECAY_TIME_S = 0.05;
 /** The pick stops the string before it releases it. */
 const PICK_CONTACT_S = 0.06;
 
-type StringFault = Partial<SimulatedString>;
+export type StringFault = Partial<SimulatedString>;
 
 /** By `stringIndex`: two misplaced saddles, a lifted fret and a high nut slot. */
 export const SAMPLE_FAULTS: StringFault[] = [
   { saddleErrorMm: 3.7 },
-  { saddleErrorMm: -1.4 },
+  { saddleErrorMm: -1.1 },
   { liftedFret: { fret: 7, liftMm: 0.13 } },
   { firstFretGapMm: 1.25 },
 ];

@@ -3,11 +3,14 @@ import type { ReactElement } from "react";
 
 import { TourHost } from "@/components/tour";
 import { AboutScreen } from "@/screens/About";
+import { IntonationMapScreen } from "@/screens/IntonationMap";
 import { LicensesScreen } from "@/screens/Licenses";
 import { NeckReliefScreen } from "@/screens/NeckRelief";
 import { PaywallScreen } from "@/screens/Paywall";
+import { PickupBalanceScreen } from "@/screens/PickupBalance";
 import { PrivacyScreen } from "@/screens/Privacy";
 import { RemindersScreen } from "@/screens/Reminders";
+import { SaddlesScreen } from "@/screens/Saddles";
 import { SettingsScreen } from "@/screens/Settings";
 import { SubscriptionScreen } from "@/screens/Subscription";
 import { TermsScreen } from "@/screens/Terms";
@@ -18,6 +21,9 @@ import { withProGate } from "./withProGate";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+const GatedIntonationMapScreen = withProGate(IntonationMapScreen, "intonationMap");
+const GatedSaddlesScreen = withProGate(SaddlesScreen, "saddles");
+const GatedPickupBalanceScreen = withProGate(PickupBalanceScreen, "pickupBalance");
 const GatedNeckReliefScreen = withProGate(NeckReliefScreen, "neckRelief");
 
 export function RootStack(): ReactElement {
@@ -45,6 +51,9 @@ export function RootStack(): ReactElement {
         // On iOS 26, a swipe from anywhere goes back, which would take over the drag of a marker.
         options={{ fullScreenGestureEnabled: false }}
       />
+      <Stack.Screen name="IntonationMap" component={GatedIntonationMapScreen} />
+      <Stack.Screen name="Saddles" component={GatedSaddlesScreen} />
+      <Stack.Screen name="PickupBalance" component={GatedPickupBalanceScreen} />
     </Stack.Navigator>
   );
 }

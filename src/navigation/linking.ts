@@ -26,6 +26,9 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
       Paywall: { path: "pro/:feature?", parse: { feature: parseProFeature } },
       Licenses: "licenses",
       NeckRelief: "neck-relief",
+      IntonationMap: "intonation-map",
+      Saddles: "saddles",
+      PickupBalance: "pickup-balance",
     },
   },
 };

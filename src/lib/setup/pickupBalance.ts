@@ -8,6 +8,9 @@ export const PLUCKS_PER_STRING = 3;
 /** A hand does not repeat a pluck more exactly than this. */
 export const BALANCE_TOLERANCE_DB = 2;
 
+/** With the string held at the last fret. A nearer magnet shortens the sustain and pulls the pitch. */
+export const MIN_PICKUP_GAP_MM = 2.4;
+
 export type PickupSide = "bass" | "treble";
 
 /** The plucks so far of one string on one pickup. */
@@ -28,6 +31,10 @@ export function applyLevelPluck(check: LevelCheck, pluck: Pluck, stringHz: numbe
 /** Returns the string's mean level to 0.1 dB, or null while plucks are missing. */
 export function getStringLevelDb({ levelsDb }: LevelCheck): number | null {
   return levelsDb.length < PLUCKS_PER_STRING ? null : Number(calculateMean(levelsDb).toFixed(1));
+}
+
+export function isPickupMeasured(levelsDb: (number | null)[]): levelsDb is number[] {
+  return !levelsDb.includes(null);
 }
 
 /** Returns each level relative to the mean of those that are measured. */
@@ -65,8 +72,19 @@ export function findSideImbalance(levelsDb: number[]): Imbalance<PickupSide> | n
 
 export interface PickupLevels<Position = string> {
   position: Position;
-  /** In dBFS, by `stringIndex`. */
+  /** By `stringIndex`. */
   levelsDb: number[];
+}
+
+/** Returns `pickups` relative to their common mean, to 0.1 dB, so that the input's gain drops out. */
+export function normalizePickupLevels<Position>(
+  pickups: PickupLevels<Position>[],
+): PickupLevels<Position>[] {
+  const meanDb = calculateMean(pickups.flatMap((pickup) => pickup.levelsDb));
+  return pickups.map(({ position, levelsDb }) => ({
+    position,
+    levelsDb: levelsDb.map((levelDb) => Number((levelDb - meanDb).toFixed(1))),
+  }));
 }
 
 /** Compares the loudest pickup with the quietest. */

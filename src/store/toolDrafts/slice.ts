@@ -21,6 +21,8 @@ export interface History<Value> {
   latest: Value;
 }
 
+export type HistoryPoint = keyof History<unknown>;
+
 /** Arrays are by `stringIndex`, with null for a string that has not been measured. */
 const DRAFTS_SCHEMA = z
   .object({

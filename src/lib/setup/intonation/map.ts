@@ -1,6 +1,6 @@
 import { createRange } from "@/lib/math";
 
-const OK_LIMIT_CENTS = 5;
+export const OK_LIMIT_CENTS = 5;
 const MINOR_LIMIT_CENTS = 15;
 
 export type Verdict = "ok" | "minor" | "bad" | "dead";
@@ -61,8 +61,8 @@ export function isReading(cell: Cell): cell is CellReading {
   return typeof cell === "object";
 }
 
-export function countReadings(map: IntonationMap): number {
-  return map.flatMap((string) => string.cells).filter(isReading).length;
+export function hasFrettedReading(map: IntonationMap): boolean {
+  return map.some(({ cells }) => cells.slice(1).some(isReading));
 }
 
 /** Judges whole cents, so that a cell's colour agrees with the number in it. */

@@ -2,7 +2,7 @@ import { createRange } from "@/lib/math";
 
 import { type CellPosition, getCell, getFretCount, type IntonationMap } from "./map";
 
-export const SCAN_MODES = ["quick", "full"] as const;
+export const SCAN_MODES = ["full", "quick"] as const;
 export type ScanMode = (typeof SCAN_MODES)[number];
 
 /** Frets 1 and 3 show a high nut, and frets 7 and 12 the saddle. */

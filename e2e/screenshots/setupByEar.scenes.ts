@@ -1,0 +1,73 @@
+import { scene } from "./scene";
+
+const CONTROLS = { plan: "yearly", guitar: "electric" };
+
+scene("intonation map", async ({ page, preview, captureScreen, captureTour, pressButton, t }) => {
+  await preview.open("/intonation-map", CONTROLS);
+  await captureScreen("map-start");
+  await captureTour("map", 3);
+
+  await preview.setControls({ toneHz: "83", sound: "tone" });
+  await page.getByText(t("intonation.feedback.tuneDown", { cents: 12 })).waitFor();
+  await captureScreen("map-tuning");
+
+  await preview.setControls({ drafts: "partial", player: "faulty" });
+  await page.getByText(t("pluck.prompt.fretted", { string: "B", fret: 8 })).waitFor();
+  await preview.setControls({ player: "off" });
+  await captureScreen("map-scanning");
+
+  await page
+    .getByLabel(t("intonation.cell.title", { string: "D", fret: 6 }))
+    .first()
+    .click();
+  await captureScreen("map-cell");
+  await pressButton(t("common.close"));
+
+  await preview.setControls({ drafts: "complete" });
+  await captureScreen("map-complete");
+  await page.getByText(t("pluck.summary.map.faults", { count: 3 })).click();
+  await captureScreen("map-fixes");
+});
+
+scene("saddles", async ({ page, preview, captureScreen, captureTour, pressButton, t }) => {
+  await preview.open("/saddles", CONTROLS);
+  await captureScreen("saddles-start");
+  await captureTour("saddles", 3);
+
+  await preview.setControls({ drafts: "partial" });
+  await captureScreen("saddles-move");
+
+  await page.getByText(t("saddles.height.add"), { exact: true }).click();
+  await page.getByRole("textbox").fill("2,4");
+  await captureScreen("saddles-height-sheet");
+  await pressButton(t("common.save"));
+  await page.getByText(t("saddles.heightAdvice.tremolo")).scrollIntoViewIfNeeded();
+  await captureScreen("saddles-height");
+
+  await pressButton(t("tuner.string.tunedLabel", { number: 4, note: "D3" }));
+  await captureScreen("saddles-fine");
+
+  await preview.setControls({ guitar: "steelString", drafts: "complete" });
+  await captureScreen("saddles-acoustic");
+
+  await preview.setControls({ guitar: "bass", drafts: "complete" });
+  await pressButton(t("tuner.string.label", { number: 3, note: "A1" }));
+  await captureScreen("saddles-bass");
+});
+
+scene("pickup balance", async ({ page, preview, captureScreen, captureTour, t }) => {
+  await preview.open("/pickup-balance", CONTROLS);
+  await captureScreen("pickups-start");
+  await captureTour("pickups", 2);
+
+  await preview.setControls({ drafts: "partial" });
+  await captureScreen("pickups-measuring");
+
+  await preview.setControls({ drafts: "complete" });
+  await captureScreen("pickups-tilted");
+  await page.getByText(t("pickups.positions.bridge"), { exact: true }).click();
+  await captureScreen("pickups-even");
+
+  await preview.setControls({ guitar: "classical" });
+  await captureScreen("pickups-none");
+});

@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import type { ColorName } from "@/themes";
+
+import { HStack, SectionLabel, Text, VStack } from "../ui";
+
+interface ResultHeadlineProps {
+  label: string;
+  value: string;
+  color: ColorName;
+  detail: string;
+}
+
+/** A tool's result as one large value. */
+export function ResultHeadline({ label, value, color, detail }: ResultHeadlineProps): ReactElement {
+  return (
+    <VStack accessible aria-live="polite" gap="xxs">
+      <SectionLabel>{label}</SectionLabel>
+      <HStack align="baseline" isWrapping style={styles.valueLine}>
+        <Text variant="display" color={color}>
+          {value}
+        </Text>
+        <Text variant="headline">{detail}</Text>
+      </HStack>
+    </VStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  valueLine: { rowGap: 0 },
+});

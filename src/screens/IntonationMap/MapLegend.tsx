@@ -1,0 +1,34 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { HStack, Text } from "@/components/ui";
+import type { Verdict } from "@/lib/setup/intonation/map";
+import { INTONATION_COLORS, SPACING } from "@/themes";
+
+const VERDICTS: Verdict[] = ["ok", "minor", "bad", "dead"];
+
+export function MapLegend(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <HStack gap="md" justify="center" isWrapping style={styles.legend}>
+      {VERDICTS.map((verdict) => {
+        const { fill, outline } = INTONATION_COLORS[verdict];
+        return (
+          <HStack key={verdict} gap="xs">
+            <View style={[styles.swatch, { backgroundColor: fill, borderColor: outline }]} />
+            <Text variant="caption" color="secondaryLabel">
+              {t(`intonation.legend.${verdict}`)}
+            </Text>
+          </HStack>
+        );
+      })}
+    </HStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { paddingVertical: SPACING.md },
+  swatch: { width: 12, height: 12, borderRadius: 4, borderWidth: 1 },
+});

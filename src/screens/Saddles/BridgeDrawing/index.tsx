@@ -1,0 +1,135 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { G, Line, Path, Rect, Svg } from "react-native-svg";
+
+import { FittedDrawing } from "@/components/tuner/FittedDrawing";
+import { HStack, SectionLabel, VStack } from "@/components/ui";
+import { useSetting } from "@/hooks/useAppStore";
+import type { BridgeType } from "@/lib/setup/guitar";
+import type { Guitar } from "@/store/profiles/selectors";
+import { MAX_FONT_SCALE, usePalette } from "@/themes";
+
+import { BarBridge, OnePieceBridge, PlateBridge } from "./bridges";
+import { BRIDGE_SIZE, layOutStrings, SADDLE_WIDTHS, type StringLayout } from "./geometry";
+
+const BRIDGES = { plate: PlateBridge, bar: BarBridge, onePiece: OnePieceBridge };
+
+const BRIDGE_SHAPES: Record<BridgeType, keyof typeof BRIDGES> = {
+  fixed: "plate",
+  tremolo: "plate",
+  lockingTremolo: "plate",
+  tuneOMatic: "bar",
+  archtop: "onePiece",
+  acoustic: "onePiece",
+};
+
+interface BridgeDrawingProps {
+  guitar: Guitar;
+  stringIndex: number;
+  /** Null while the string is being checked. */
+  moveMm: number | null;
+}
+
+export function BridgeDrawing({ guitar, stringIndex, moveMm }: BridgeDrawingProps): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const isMirrored = useSetting("isLeftHanded");
+  const shape = BRIDGE_SHAPES[guitar.bridgeType];
+  const Bridge = BRIDGES[shape];
+  const strings = layOutStrings(guitar.gauges);
+  const resultColor = moveMm === 0 ? palette.inTune : palette.outOfTune;
+  const sides = [t("saddles.neck"), t("saddles.tail")];
+  const [leftSide, rightSide] = isMirrored ? sides.reverse() : sides;
+
+  const drawing = (
+    <Svg width="100%" height="100%" viewBox={`0 0 ${BRIDGE_SIZE.width} ${BRIDGE_SIZE.height}`}>
+      <Bridge
+        strings={strings}
+        selectedIndex={stringIndex}
+        selectedColor={moveMm === null ? palette.metal : resultColor}
+      />
+      {strings.map(({ y, saddleX, strokeWidth }, index) => (
+        <Line
+          key={index}
+          x1={3}
+          x2={saddleX}
+          y1={y}
+          y2={y}
+          stroke={index === stringIndex ? palette.label : palette.metal}
+          strokeWidth={strokeWidth}
+          strokeLinecap="round"
+        />
+      ))}
+      {moveMm !== null && moveMm !== 0 && (
+        <MoveArrow
+          string={strings[stringIndex]}
+          saddleWidth={SADDLE_WIDTHS[shape]}
+          direction={Math.sign(moveMm)}
+        />
+      )}
+    </Svg>
+  );
+
+  return (
+    <VStack aria-hidden gap="sm" style={styles.frame}>
+      <HStack justify="space-between">
+        <SectionLabel
+          maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+        >{`← ${leftSide}`}</SectionLabel>
+        <SectionLabel
+          maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+        >{`${rightSide} →`}</SectionLabel>
+      </HStack>
+      <View style={[styles.drawing, isMirrored && styles.mirrored]}>
+        <FittedDrawing size={BRIDGE_SIZE}>{() => drawing}</FittedDrawing>
+      </View>
+    </VStack>
+  );
+}
+
+interface MoveArrowProps {
+  string: StringLayout;
+  saddleWidth: number;
+  /** 1 is away from the neck, and -1 toward it. */
+  direction: number;
+}
+
+function MoveArrow({
+  string: { y, saddleX, saddleHeight },
+  saddleWidth,
+  direction,
+}: MoveArrowProps): ReactElement {
+  const palette = usePalette();
+  const headSize = saddleHeight / 4;
+
+  return (
+    <G
+      transform={`translate(${saddleX + direction * (saddleWidth / 2 + 3)} ${y}) scale(${direction} 1)`}
+      stroke={palette.outOfTune}
+    >
+      <Rect
+        y={-saddleHeight / 2}
+        width={44}
+        height={saddleHeight}
+        rx={headSize}
+        fill={palette.card}
+        strokeWidth={1.5}
+        strokeDasharray="4 3"
+      />
+      <Path
+        d={`M9 0H35m${-headSize} ${-headSize}L35 0l${-headSize} ${headSize}`}
+        fill="none"
+        strokeWidth={2.5}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </G>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flexGrow: 1 },
+  drawing: { flexGrow: 1, minHeight: 168 },
+  mirrored: { transform: [{ scaleX: -1 }] },
+});
