@@ -1,44 +1,67 @@
 import { createNeckCamera } from "../neckRelief";
-import { scene } from "./scene";
+import { scene as baseScene } from "./scene";
 
 const CONTROLS = { plan: "yearly", guitar: "electric" };
 
-scene("neck camera", async ({ page, preview, captureScreen, captureTour, pressButton, t }) => {
-  await preview.open("/neck-relief", { ...CONTROLS, phoneTilt: "upright" });
-  const camera = createNeckCamera(page, t);
-  await page.getByText(t("neck.guide.openCamera")).waitFor();
-  await captureScreen("neck-guide");
-  await captureTour("neck-guide", 3);
+const scene = baseScene.extend<{ camera: ReturnType<typeof createNeckCamera> }>({
+  async camera({ page, t, safeAreaInsets }, runTest) {
+    const session = await page.context().newCDPSession(page);
+    const camera = createNeckCamera(page, t);
+    // In landscape the status bar hides, and a phone's notch moves to the side.
+    const sideInset = safeAreaInsets.top > 24 ? safeAreaInsets.top : 0;
+    const insets = { ...safeAreaInsets, top: 0, left: sideInset, right: sideInset };
 
-  await camera.openCamera();
-  await captureScreen("neck-camera-tilted");
-  await preview.setControls({ phoneTilt: "level" });
-  await captureScreen("neck-camera-level");
-  await captureTour("neck-camera", 3);
-  await pressButton(t("neck.camera.takePicture"));
-  await captureScreen("neck-camera-timer");
-
-  await page.getByText(t("neck.markers.title")).waitFor();
-  await captureScreen("neck-markers");
-  await captureTour("neck-markers", 2);
-  await pressButton(t("neck.markers.measure"));
-  await captureScreen("neck-camera-second");
-  await camera.measurePicture();
-
-  await camera.restorePortrait();
-  await captureScreen("neck-result-concave");
-  await captureTour("neck-result", 2);
-  await page.getByText(t("neck.result.noPictureSaved")).scrollIntoViewIfNeeded();
-  await captureScreen("neck-result-fit");
-  await pressButton(t("neck.fit.correct"));
-  await captureScreen("neck-result-correction");
-  await pressButton(t("common.back"));
-  await captureScreen("neck-discard");
+    await runTest({
+      ...camera,
+      async openCamera() {
+        await camera.openCamera();
+        await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
+      },
+      async restorePortrait() {
+        await camera.restorePortrait();
+        await session.send("Emulation.setSafeAreaInsetsOverride", { insets: safeAreaInsets });
+      },
+    });
+  },
 });
 
-scene("neck problems", async ({ page, preview, captureScreen, pressButton, t }) => {
+scene(
+  "neck camera",
+  async ({ page, preview, camera, captureScreen, captureTour, pressButton, t }) => {
+    await preview.open("/neck-relief", { ...CONTROLS, phoneTilt: "upright" });
+    await page.getByText(t("neck.guide.openCamera")).waitFor();
+    await captureScreen("neck-guide");
+    await captureTour("neck-guide", 3);
+
+    await camera.openCamera();
+    await captureScreen("neck-camera-tilted");
+    await preview.setControls({ phoneTilt: "level" });
+    await captureScreen("neck-camera-level");
+    await captureTour("neck-camera", 3);
+    await pressButton(t("neck.camera.takePicture"));
+    await captureScreen("neck-camera-timer");
+
+    await page.getByText(t("neck.markers.title")).waitFor();
+    await captureScreen("neck-markers");
+    await captureTour("neck-markers", 2);
+    await pressButton(t("neck.markers.measure"));
+    await captureScreen("neck-camera-second");
+    await camera.measurePicture();
+
+    await camera.restorePortrait();
+    await captureScreen("neck-result-concave");
+    await captureTour("neck-result", 2);
+    await page.getByText(t("neck.result.noPictureSaved")).scrollIntoViewIfNeeded();
+    await captureScreen("neck-result-fit");
+    await pressButton(t("neck.fit.correct"));
+    await captureScreen("neck-result-correction");
+    await pressButton(t("common.back"));
+    await captureScreen("neck-discard");
+  },
+);
+
+scene("neck problems", async ({ preview, camera, captureScreen, pressButton, t }) => {
   await preview.open("/neck-relief", { ...CONTROLS, camera: "busy" });
-  const camera = createNeckCamera(page, t);
   await camera.openCamera();
   await captureScreen("neck-problem-camera");
   await preview.setControls({ camera: "granted", neckView: "dark" });
@@ -95,4 +118,6 @@ scene("neck feeler gauge", async ({ page, preview, captureScreen, pressButton, t
   await preview.setControls({ guitar: "classical" });
   await typeReading("0.35");
   await captureScreen("neck-result-no-rod");
+  await page.getByText(t("neck.target.title")).click();
+  await captureScreen("neck-target");
 });

@@ -11,6 +11,7 @@ import { persistenceSlice } from "./persistence/slice";
 import { PRACTICE_DAYS_FORMAT, practiceDaysSlice } from "./practiceDays/slice";
 import { PROFILE_SELECTION_FORMAT, profileSelectionSlice } from "./profiles/selectionSlice";
 import { PROFILES_FORMAT, profilesSlice } from "./profiles/slice";
+import { RELIEF_TARGETS_FORMAT, reliefTargetsSlice } from "./reliefTargets/slice";
 import { notificationsSlice } from "./reminders/notificationsSlice";
 import { REMINDERS_FORMAT, remindersSlice } from "./reminders/slice";
 import { SCALE_FORMAT, scaleSlice } from "./scale/slice";
@@ -31,6 +32,7 @@ const reduceSlices = combineSlices(
   practiceDaysSlice,
   profileSelectionSlice,
   profilesSlice,
+  reliefTargetsSlice,
   remindersSlice,
   scaleSlice,
   settingsSlice,
@@ -50,6 +52,7 @@ export const STORAGE_FORMATS: StorageFormat<keyof RootState>[] = [
   PRACTICE_DAYS_FORMAT,
   PROFILES_FORMAT,
   PROFILE_SELECTION_FORMAT,
+  RELIEF_TARGETS_FORMAT,
   REMINDERS_FORMAT,
   SCALE_FORMAT,
   SETTINGS_FORMAT,

@@ -24,6 +24,7 @@ export const RELIEF_TOLERANCE_MM: Record<ReliefMethod, number> = {
   feelerGauge: 0.025,
 };
 export const CAMERA_ACTION_TOLERANCE_MM = 0.2;
+export const TYPED_RELIEF_RANGE: LengthRange = { minimumMm: 0, maximumMm: 2 };
 const MAX_STRAIGHT_RELIEF_MM = 0.06;
 const MAX_PICTURE_DIFFERENCE_MM = 0.1;
 

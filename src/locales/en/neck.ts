@@ -18,8 +18,7 @@ export const neck = {
       },
       phone: {
         title: "Stand the phone on its long edge",
-        message:
-          "{{distance}} from fret 6, leaning back on a mug, with the lens two fingers below the fretboard.",
+        message: "{{distance}} from fret 6, against a mug, lens two fingers below the fretboard.",
       },
     },
     retune: { title: "Retune first", message: "Then give the neck a few minutes to settle." },
@@ -188,6 +187,15 @@ export const neck = {
         message: "Measure again after each, and Truepeg learns how far a turn moves this neck.",
       },
     },
+  },
+  target: {
+    title: "Target range",
+    message:
+      "A light touch needs less relief, and hard strumming needs more. Makers often quote it to the last fret, which reads 1.3 to 1.7 times higher.",
+    minimum: "Least relief",
+    maximum: "Most relief",
+    orderError: "Enter more than the least relief.",
+    reset: "Use the usual range",
   },
   fit: {
     title: "What the camera saw",

@@ -191,6 +191,15 @@ export const neck: typeof en.neck = {
       },
     },
   },
+  target: {
+    title: "Hedef aralık",
+    message:
+      "Yumuşak çalana az, sert çalana çok eğim gerekir. Üreticiler çoğu kez son perdeye kadar ölçer; o değer 1,3–1,7 kat büyük çıkar.",
+    minimum: "En az eğim",
+    maximum: "En çok eğim",
+    orderError: "En az eğimden büyük bir değer yaz.",
+    reset: "Alışılmış aralığı kullan",
+  },
   fit: {
     title: "Kameranın gördüğü",
     caption: "Kavis görünsün diye dikine uzatıldı. Alttaki çizgi perdelerin tepesine değmeli.",

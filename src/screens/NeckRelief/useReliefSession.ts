@@ -56,11 +56,21 @@ function createToolResult(reading: ReliefReading): ToolResult {
   return { reliefMm, reliefMethod: method, ...(actionMm12 !== null && { actionMm12 }) };
 }
 
+/** An earlier string height stays valid until the rod is turned. */
+function mergeReadings(readings: ReliefReading[]): ToolResult {
+  return readings.reduce<ToolResult>(
+    (result, reading) => ({
+      ...(reading.quarterTurns === 0 && result),
+      ...createToolResult(reading),
+    }),
+    {},
+  );
+}
+
 export function useReliefSession(profileId: string): ReliefSessionControls {
   // The log as it was when the screen opened, so that a saved result is not compared with itself.
   const [logEntries] = useState(useAppSelector((state) => selectLogEntries(state, profileId)));
   const [newReadings, setNewReadings] = useState<SessionReading[]>([]);
-  const lastReading = newReadings[newReadings.length - 1];
 
   function createSession(): ReliefSession {
     const readings = [...findLastLoggedReading(logEntries), ...newReadings];
@@ -71,7 +81,7 @@ export function useReliefSession(profileId: string): ReliefSessionControls {
       readings,
       initialResult: createToolResult(newReadings[0]),
       result: {
-        ...createToolResult(lastReading),
+        ...mergeReadings(newReadings),
         quarterTurns: countQuarterTurns(readings),
         reliefMmPerQuarterTurn: estimateRateMm(readings) ?? loggedRateMm,
       },

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { TourTarget } from "@/components/tour";
 import { STRIP_ASPECT_RATIO } from "@/services/camera/CameraService";
-import { createStylesHook } from "@/themes";
+import { createStylesHook, LIGHT_PALETTE } from "@/themes";
 
 import { FRET_BADGE_SIZE, FretBadge } from "./FretBadge";
 import { MARKED_FRETS, type MarkerPositions } from "./markers";
@@ -29,7 +29,8 @@ export function StringBand({ guidePositions }: { guidePositions: MarkerPositions
 }
 
 const useStyles = createStylesHook((palette) => ({
-  mask: { flex: 1, backgroundColor: palette.backdrop },
+  // The dark palettes' backdrop hides a neck that is still outside the band.
+  mask: { flex: 1, backgroundColor: LIGHT_PALETTE.backdrop },
   band: {
     width: "100%",
     aspectRatio: 2 * STRIP_ASPECT_RATIO,

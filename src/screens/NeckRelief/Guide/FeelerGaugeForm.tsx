@@ -4,13 +4,13 @@ import { Circle, Rect } from "react-native-svg";
 
 import { Button, SheetBody, Text, TextField, useDiscardGuard } from "@/components/ui";
 import { useUnits } from "@/hooks/useUnits";
+import { TYPED_RELIEF_RANGE } from "@/lib/neck/relief";
 import { usePalette } from "@/themes";
 
 import { HandedCanvas } from "../HandedCanvas";
 import { getFretX, NeckProfile, STRING_Y } from "../NeckProfile";
 import type { NewReading } from "../useReliefSession";
 
-const RELIEF_RANGE = { minimumMm: 0, maximumMm: 2 };
 const ACTION_RANGE = { minimumMm: 0.5, maximumMm: 10 };
 
 function FeelerGaugeDrawing(): ReactElement {
@@ -60,7 +60,7 @@ export function FeelerGaugeForm({
   const [isSubmitted, setIsSubmitted] = useState(false);
   useDiscardGuard(reliefText !== "" || actionText !== "");
 
-  const relief = parseLengthInput(reliefText, RELIEF_RANGE);
+  const relief = parseLengthInput(reliefText, TYPED_RELIEF_RANGE);
   const action = actionText.trim() === "" ? null : parseLengthInput(actionText, ACTION_RANGE);
 
   function submitForm(): void {

@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ControlRow, RowGroup, Stepper, ValueRow } from "@/components/ui";
+import { ActionRow, ControlRow, RowGroup, Stepper, ValueRow } from "@/components/ui";
 import { useDateFormat } from "@/hooks/useDateFormat";
 import { useUnits } from "@/hooks/useUnits";
 import { CAMERA_ACTION_TOLERANCE_MM, type ReliefReading, roundReading } from "@/lib/neck/relief";
 import { MAX_QUARTER_TURNS_PER_SESSION } from "@/lib/neck/trussRod";
+import type { LengthRange } from "@/lib/units/parseLength";
 
 import type { SessionReading } from "../useReliefSession";
 
@@ -16,6 +17,8 @@ interface DetailRowsProps {
   reading: ReliefReading;
   previousReading: SessionReading | undefined;
   hasTrussRod: boolean;
+  target: LengthRange;
+  onEditTarget: () => void;
   onQuarterTurnsChange: (quarterTurns: number) => void;
 }
 
@@ -28,6 +31,8 @@ export function DetailRows({
   reading,
   previousReading,
   hasTrussRod,
+  target,
+  onEditTarget,
   onQuarterTurnsChange,
 }: DetailRowsProps): ReactElement {
   const { t } = useTranslation();
@@ -71,6 +76,12 @@ export function DetailRows({
           />
         </ControlRow>
       )}
+      <ActionRow
+        title={t("neck.target.title")}
+        value={`${formatLengthValue(target.minimumMm)}–${formatLength(target.maximumMm)}`}
+        hasChevron
+        onPress={onEditTarget}
+      />
     </RowGroup>
   );
 }

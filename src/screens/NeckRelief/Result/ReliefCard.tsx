@@ -28,7 +28,7 @@ const VERDICT_COLORS: Record<ReliefVerdict, ColorName> = {
 };
 
 /** The drawing exaggerates the bow, in canvas units. */
-const BOW = { perMm: 42, minimum: -14, maximum: 24 };
+const BOW = { perMm: 54, minimum: -16, maximum: 25 };
 
 function ReliefDrawing({ reliefMm, color }: { reliefMm: number; color: ColorName }): ReactElement {
   const { t } = useTranslation();

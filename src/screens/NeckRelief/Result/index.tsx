@@ -1,21 +1,23 @@
 import ShieldCheckIcon from "lucide-react-native/icons/shield-check";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { StackScreen } from "@/components/StackScreen";
 import { TourTarget } from "@/components/tour";
-import { Button, HStack, Text } from "@/components/ui";
+import { Button, HStack, Sheet, Text } from "@/components/ui";
+import { useAppSelector } from "@/hooks/useAppStore";
 import { roundReading } from "@/lib/neck/relief";
 import { getTrussRodAdvice } from "@/lib/neck/trussRod";
-import { getSetupTargets } from "@/lib/setup/targets";
 import type { Guitar } from "@/store/profiles/selectors";
+import { selectReliefTarget } from "@/store/reliefTargets/selectors";
 import { SPACING, usePalette } from "@/themes";
 
 import type { ReadingUpdater, ReliefSession } from "../useReliefSession";
 import { DetailRows } from "./DetailRows";
 import { FitCard } from "./FitCard";
 import { ReliefCard } from "./ReliefCard";
+import { TargetForm } from "./TargetForm";
 import { TrussRodCard } from "./TrussRodCard";
 
 interface ResultProps {
@@ -38,11 +40,12 @@ export function Result({
 }: ResultProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
+  const [isTargetFormOpen, setIsTargetFormOpen] = useState(false);
   const { readings } = session;
   const { hasTrussRod } = guitar;
   const { fit, ...lastReading } = readings[readings.length - 1];
   const reading = roundReading(lastReading);
-  const target = getSetupTargets(guitar).relief;
+  const target = useAppSelector((state) => selectReliefTarget(state, guitar));
   const rateMm = session.result.reliefMmPerQuarterTurn;
 
   const footer = (
@@ -78,6 +81,8 @@ export function Result({
         reading={reading}
         previousReading={readings[readings.length - 2]}
         hasTrussRod={hasTrussRod}
+        target={target}
+        onEditTarget={() => setIsTargetFormOpen(true)}
         onQuarterTurnsChange={(quarterTurns) =>
           onChange((current) => ({ ...current, quarterTurns }))
         }
@@ -93,6 +98,17 @@ export function Result({
           </HStack>
         </>
       )}
+      <Sheet
+        isOpen={isTargetFormOpen}
+        title={t("neck.target.title")}
+        onClose={() => setIsTargetFormOpen(false)}
+      >
+        <TargetForm
+          profileId={guitar.id}
+          target={target}
+          onDone={() => setIsTargetFormOpen(false)}
+        />
+      </Sheet>
     </StackScreen>
   );
 }

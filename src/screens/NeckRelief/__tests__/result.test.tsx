@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createFakeServices } from "@dev/fakeServices";
 import { SAMPLE_GUITARS } from "@dev/sampleData/guitars";
@@ -92,6 +92,53 @@ describe("truss rod advice", () => {
 
     expect(screen.getByText("No rod to turn")).toBeOnTheScreen();
     expect(screen.queryByText(/¼ turn/)).toBeNull();
+  });
+});
+
+describe("string height", () => {
+  it.each([
+    ["is kept when a later reading has none", "Measure again", 2.2],
+    ["is dropped after a turn of the rod", "I've turned it", null],
+  ])("%s", async (_, buttonLabel, expectedHeightMm) => {
+    const { getLogEntries } = await openNeckRelief();
+    await typeReading("0.4", "2.2");
+    await pressControl(buttonLabel);
+    await typeReading("0.35");
+
+    await pressControl("Save to log");
+
+    expect(getLogEntries()).toMatchObject([{ actionMm12: expectedHeightMm }]);
+  });
+});
+
+describe("target range", () => {
+  async function saveMaximum(text) {
+    await openNeckRelief();
+    await typeReading("0.3");
+    await pressControl(/^Target range/);
+    fireEvent.changeText(screen.getByLabelText("Most relief"), text);
+    await pressControl("Save");
+  }
+
+  it("follows the player's own range", async () => {
+    await saveMaximum("0,35");
+
+    expect(screen.getByText("Leave it as it is")).toBeOnTheScreen();
+  });
+
+  it("returns to the default", async () => {
+    await saveMaximum("0.35");
+
+    await pressControl(/^Target range/);
+    await pressControl("Use the usual range");
+
+    expect(screen.getByText("Target 0.10–0.20")).toBeOnTheScreen();
+  });
+
+  it("refuses a maximum below the minimum", async () => {
+    await saveMaximum("0.05");
+
+    expect(screen.getByText("Enter more than the least relief.")).toBeOnTheScreen();
   });
 });
 
