@@ -7,6 +7,7 @@ import { createDevControls } from "../controls";
 import { createStorageControls } from "../controls/storageControls";
 import { createFakeServices } from "../fakeServices";
 import { createFakeStorageService } from "../storage-fake";
+import { createBrowserSystemService } from "./browserSystemService";
 import { createBrowserTickSchedulerService } from "./computerSpeakers";
 import { mountDevPanel } from "./devPanel";
 import { renderMetronomeOnsets } from "./offlineMetronome";
@@ -15,6 +16,7 @@ export function startBrowserPreview(): void {
   const services = {
     ...createFakeServices(),
     storage: createFakeStorageService(createDeviceStorageService()),
+    system: createBrowserSystemService(),
     tickScheduler: createBrowserTickSchedulerService(),
   };
   mountDevPanel(createStorageControls(services.storage));

@@ -32,14 +32,20 @@
       /* A wide window shows the app and its modals in a phone-sized frame, beside the dev panel. */
       @media (min-width: 900px) {
         body {
+          --frame-width: 390px;
+          --frame-height: 844px;
           background: #8c8c91 !important;
+        }
+        body[data-orientation="landscape"] {
+          --frame-width: 844px;
+          --frame-height: 390px;
         }
         #root,
         body > div:not(#root):has([aria-modal]) {
           position: fixed;
           inset: 0 340px 0 0;
-          width: 390px;
-          height: min(844px, 100% - 32px);
+          width: min(var(--frame-width), 100% - 372px);
+          height: min(var(--frame-height), 100% - 32px);
           margin: auto;
           border-radius: 28px;
           contain: paint;
