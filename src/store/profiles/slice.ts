@@ -12,16 +12,18 @@ import {
 import { defineRecordsFormat } from "../persistence/format";
 
 export const STRING_COUNT_RANGE = { minimum: 4, maximum: 12 } as const;
+export const FRET_COUNT_RANGE = { minimum: 12, maximum: 27 } as const;
+export const MAX_NAME_LENGTH = 60;
 
-const PROFILE_SCHEMA = z
+export const PROFILE_SCHEMA = z
   .object({
     id: z.string(),
-    name: z.string().min(1),
+    name: z.string().min(1).max(MAX_NAME_LENGTH),
     type: z.enum(GUITAR_TYPES),
     style: z.enum(GUITAR_STYLES),
     stringCount: z.int().min(STRING_COUNT_RANGE.minimum).max(STRING_COUNT_RANGE.maximum),
     scaleLengthMm: z.number().positive(),
-    fretCount: z.int().min(12),
+    fretCount: z.int().min(FRET_COUNT_RANGE.minimum).max(FRET_COUNT_RANGE.maximum),
     /** In inches. */
     gauges: z.array(z.number().positive()),
     /** Whether each string is wound. Gauges from .017 to .026 are made both ways. */

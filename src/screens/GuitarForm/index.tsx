@@ -1,0 +1,144 @@
+import { type NavigationAction, usePreventRemove } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import TrashIcon from "lucide-react-native/icons/trash";
+import { type ReactElement, useEffect, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, StyleSheet, type TextInput } from "react-native";
+
+import { StackScreen } from "@/components/StackScreen";
+import { TourTarget } from "@/components/tour";
+import { Button, ConfirmSheet, Text, TextField } from "@/components/ui";
+import { DeleteGuitarSheet } from "@/components/workshop/DeleteGuitarSheet";
+import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
+import { createId } from "@/store/createId";
+import { setCurrentProfile } from "@/store/profiles/selectionSlice";
+import { selectGuitars } from "@/store/profiles/selectors";
+import { MAX_NAME_LENGTH, type Profile, saveProfile } from "@/store/profiles/slice";
+import { SPACING } from "@/themes";
+import type { RootStackParamList } from "@/types/routes";
+
+import { findNameError, parseDraft } from "./draft";
+import { HardwareSection } from "./HardwareSection";
+import { InstrumentSection } from "./InstrumentSection";
+import { PresetStrip } from "./PresetStrip";
+import { StringLifeSection } from "./StringLifeSection";
+import { StringsSection } from "./StringsSection";
+import { useDraft } from "./useDraft";
+
+export function GuitarFormScreen({
+  navigation,
+  route,
+}: NativeStackScreenProps<RootStackParamList, "GuitarForm">): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const guitar = useAppSelector((state) =>
+    selectGuitars(state).find(({ id }) => id === route.params?.profileId),
+  );
+  const [profileId] = useState(() => guitar?.id ?? createId());
+  const isNew = profileId !== route.params?.profileId;
+  const { draft, hasChanges, presetId, changeDraft, applyPreset } = useDraft(guitar);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [isFinished, setIsFinished] = useState(false);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const [profileToDelete, setProfileToDelete] = useState<Profile | null>(null);
+  const nameRef = useRef<TextInput>(null);
+  const scaleRef = useRef<TextInput>(null);
+  const gaugesRef = useRef<TextInput>(null);
+
+  usePreventRemove(hasChanges && !isFinished, ({ data }) => {
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
+  useEffect(() => {
+    if (isFinished) navigation.goBack();
+  }, [isFinished, navigation]);
+
+  function submitForm(): void {
+    setIsSubmitted(true);
+    const result = parseDraft(draft, profileId);
+    if (result.status === "invalid") {
+      const fieldRefs = { name: nameRef, scale: scaleRef, gauges: gaugesRef };
+      fieldRefs[result.field].current?.focus();
+      return;
+    }
+    dispatch(saveProfile(result.profile));
+    if (isNew) dispatch(setCurrentProfile(profileId));
+    setIsFinished(true);
+  }
+
+  const nameError = isSubmitted ? findNameError(draft.name) : null;
+  const { presets, ...editSteps } = t("guitars.formTour", { returnObjects: true });
+
+  return (
+    <StackScreen
+      title={t(isNew ? "guitars.newTitle" : "guitars.editTitle")}
+      tour={{ id: "GuitarForm", steps: isNew ? { presets, ...editSteps } : editSteps }}
+      footer={<Button label={t("common.save")} onPress={submitForm} />}
+    >
+      {isNew && (
+        <TourTarget name="presets" style={styles.presets}>
+          <Text variant="callout" color="secondaryLabel" style={styles.presetsLabel}>
+            {t("guitars.presetsLabel")}
+          </Text>
+          <PresetStrip presetId={presetId} onSelect={applyPreset} />
+        </TourTarget>
+      )}
+      <TextField
+        ref={nameRef}
+        label={t("guitars.name.label")}
+        placeholder={t("guitars.name.placeholder")}
+        error={
+          nameError
+            ? t(`guitars.name.errors.${nameError}`, { maximum: MAX_NAME_LENGTH })
+            : undefined
+        }
+        value={draft.name}
+        onChangeText={(name) => changeDraft({ name })}
+        autoCorrect={false}
+      />
+      <InstrumentSection
+        draft={draft}
+        onChange={changeDraft}
+        isSubmitted={isSubmitted}
+        scaleRef={scaleRef}
+      />
+      <StringsSection
+        draft={draft}
+        onChange={changeDraft}
+        isSubmitted={isSubmitted}
+        gaugesRef={gaugesRef}
+      />
+      <TourTarget name="stringLife">
+        <StringLifeSection draft={draft} onChange={changeDraft} />
+      </TourTarget>
+      <HardwareSection draft={draft} onChange={changeDraft} />
+      {guitar && (
+        <Button
+          variant="danger"
+          icon={TrashIcon}
+          label={t("guitars.delete.action")}
+          onPress={() => setProfileToDelete(guitar)}
+        />
+      )}
+      <DeleteGuitarSheet
+        profile={profileToDelete}
+        onClose={() => setProfileToDelete(null)}
+        onDeleted={() => setIsFinished(true)}
+      />
+      <ConfirmSheet
+        isOpen={blockedAction !== null}
+        title={t("common.discard.title")}
+        message={t("common.discard.message")}
+        confirmLabel={t("common.discard.confirm")}
+        cancelLabel={t("common.discard.cancel")}
+        onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+        onClose={() => setBlockedAction(null)}
+      />
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  presets: { gap: SPACING.xs, marginHorizontal: -SPACING.lg },
+  presetsLabel: { paddingHorizontal: SPACING.lg + SPACING.xs },
+});

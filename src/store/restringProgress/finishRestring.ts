@@ -1,0 +1,13 @@
+import { saveProfile } from "../profiles/slice";
+import { addLogEntry } from "../setupLog/addLogEntry";
+import type { AppThunk } from "../types";
+import { clearRestringProgress } from "./slice";
+
+/** Records new strings as of today. The string reminder follows `lastRestringAt`. */
+export function finishRestring(profileId: string): AppThunk {
+  return (dispatch, getState) => {
+    const { date } = dispatch(addLogEntry({ profileId, source: "restring" }));
+    dispatch(saveProfile({ ...getState().profiles[profileId], lastRestringAt: date }));
+    dispatch(clearRestringProgress(profileId));
+  };
+}
