@@ -2,12 +2,12 @@ export const restring = {
   title: "Restring",
   stepNumber: "Step {{number}} of {{total}}",
   progress: "Steps done",
-  stepsFor: "Steps for {{name}}",
+  allSteps: "All steps",
   showStep: "Show step {{number}}: {{title}}",
   next: "Done, next step",
   finish: "Finish",
   finishNow: "Mark as restrung today",
-  finished: "New strings noted. Next change: {{date}}",
+  finished: "New strings noted. The next set is due in {{days}} days.",
   steps: {
     prepare: {
       title: "Get ready",
@@ -124,6 +124,10 @@ export const restring = {
     step: {
       title: "One step at a time",
       message: "The steps fit this guitar’s bridge and strings.",
+    },
+    tuner: {
+      title: "A tuner at hand",
+      message: "Bring each new string to pitch without losing your place.",
     },
     next: {
       title: "Check it off",

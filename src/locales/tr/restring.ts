@@ -4,12 +4,12 @@ export const restring: typeof en.restring = {
   title: "Tel değiştir",
   stepNumber: "Adım {{number}} / {{total}}",
   progress: "Biten adımlar",
-  stepsFor: "{{name}} için adımlar",
+  allSteps: "Bütün adımlar",
   showStep: "{{number}}. adımı göster: {{title}}",
   next: "Tamam, sıradaki adım",
   finish: "Bitir",
   finishNow: "Bugün değişti olarak işaretle",
-  finished: "Yeni teller kaydedildi. Sıradaki değişim: {{date}}",
+  finished: "Yeni teller kaydedildi. Sıradaki değişim {{days}} gün sonra.",
   steps: {
     prepare: {
       title: "Hazırlan",
@@ -57,7 +57,7 @@ export const restring: typeof en.restring = {
     },
     clampSaddle: {
       title: "Yeni teli sıkıştır",
-      text: "Topuzu, burgulu kısmıyla birlikte kes. Teli eşiğe ortala ve vidayı zorlamadan sık; fazlası eşiği çatlatır. Teli üst eşik kilidinin altından geçir.",
+      text: "Topuzu, bükülü kısmıyla birlikte kes. Teli eşiğe ortala ve vidayı zorlamadan sık; fazlası eşiği çatlatır. Teli üst eşik kilidinin altından geçir.",
     },
     seatPin: {
       title: "Yeni teli oturt",
@@ -125,6 +125,10 @@ export const restring: typeof en.restring = {
     step: {
       title: "Adım adım",
       message: "Adımlar bu gitarın köprüsüne ve tellerine göre seçildi.",
+    },
+    tuner: {
+      title: "Akort elinin altında",
+      message: "Rehberden çıkmadan her yeni teli akorda getir.",
     },
     next: {
       title: "Bitince işaretle",

@@ -1,0 +1,67 @@
+import type { ComponentType, ReactElement } from "react";
+import { View } from "react-native";
+import Svg from "react-native-svg";
+
+import type { RestringStep } from "@/lib/setup/restringSteps";
+import { CORNERS, createStylesHook } from "@/themes";
+
+import * as bridge from "./bridgeDrawings";
+import * as headstock from "./headstockDrawings";
+import * as neck from "./neckDrawings";
+import { DRAWING_SIZE, type DrawingProps } from "./parts";
+
+const DRAWINGS: Record<RestringStep, ComponentType<DrawingProps>> = {
+  prepare: neck.PrepareDrawing,
+  blockTremolo: bridge.BlockTremoloDrawing,
+  unlockNut: headstock.UnlockNutDrawing,
+  loosen: headstock.LoosenDrawing,
+  cutOut: neck.CutOutDrawing,
+  unclamp: bridge.UnclampDrawing,
+  pullPin: bridge.PullPinDrawing,
+  untie: bridge.UntieDrawing,
+  clean: neck.CleanDrawing,
+  threadBridge: bridge.ThreadBridgeDrawing,
+  threadTailpiece: bridge.ThreadTailpieceDrawing,
+  clampSaddle: bridge.ClampSaddleDrawing,
+  seatPin: bridge.SeatPinDrawing,
+  tieBridge: bridge.TieBridgeDrawing,
+  measureSlack: headstock.MeasureSlackDrawing,
+  cutToLength: headstock.CutToLengthDrawing,
+  tieRoller: headstock.TieRollerDrawing,
+  wind: headstock.WindDrawing,
+  stretch: neck.StretchDrawing,
+  trim: headstock.TrimDrawing,
+  repeat: neck.RepeatDrawing,
+  levelTremolo: bridge.LevelTremoloDrawing,
+  lockNut: headstock.LockNutDrawing,
+  tune: neck.TuneDrawing,
+};
+
+export function StepDrawing({
+  step,
+  isBass,
+}: {
+  step: RestringStep;
+  isBass: boolean;
+}): ReactElement {
+  const styles = useStyles();
+  const Drawing = DRAWINGS[step];
+
+  return (
+    <View aria-hidden style={styles.frame}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${DRAWING_SIZE.width} ${DRAWING_SIZE.height}`}>
+        <Drawing stringCount={isBass ? 4 : 6} />
+      </Svg>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  frame: {
+    ...CORNERS.md,
+    width: "100%",
+    aspectRatio: DRAWING_SIZE.width / DRAWING_SIZE.height,
+    overflow: "hidden",
+    backgroundColor: palette.sheet,
+  },
+}));
