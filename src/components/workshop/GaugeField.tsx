@@ -5,7 +5,7 @@ import type { TextInput } from "react-native";
 
 import { listGaugeSets } from "@/data/strings/gaugeSets";
 import { useNoteNames } from "@/hooks/useNoteNames";
-import { convertThousandthsToInch, formatGauge, formatGaugeRange } from "@/lib/strings/gauge";
+import { convertThousandthsToInch, formatGaugeRange, formatString } from "@/lib/strings/gauge";
 import { type GaugeSetContext, type GaugeSetError, parseGaugeSet } from "@/lib/strings/gaugeSet";
 import { CORNERS, createStylesHook, MAX_FONT_SCALE, SPACING } from "@/themes";
 
@@ -53,7 +53,7 @@ export function GaugeField({
   const isErrorShown = result.status !== "parsed" && (isSubmitted || !isFocused);
   const strings = result.status === "parsed" ? result.strings : [];
 
-  const cells = strings.map(({ gaugeInch, isWound }, stringIndex) => (
+  const cells = strings.map((string, stringIndex) => (
     <VStack key={stringIndex} accessible gap="xxs" align="center" style={styles.cell}>
       <Text
         variant="caption"
@@ -63,7 +63,7 @@ export function GaugeField({
         {formatNote(context.notes[stringIndex])}
       </Text>
       <Text variant="calloutStrong" maxFontSizeMultiplier={MAX_FONT_SCALE.fixedControl}>
-        {formatGauge(gaugeInch) + (isWound ? "w" : "")}
+        {formatString(string)}
       </Text>
     </VStack>
   ));

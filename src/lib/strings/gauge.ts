@@ -44,6 +44,11 @@ export function formatGauge(gaugeInch: number): string {
   return String(Math.round(gaugeInch * 10_000) / 10);
 }
 
+/** `17`, or `26w` for a wound string. */
+export function formatString({ gaugeInch, isWound }: GuitarString): string {
+  return formatGauge(gaugeInch) + (isWound ? "w" : "");
+}
+
 /** Names a set by its first and its thickest string: `10–46`. */
 export function formatGaugeRange(gauges: number[]): string {
   return `${formatGauge(gauges[gauges.length - 1])}–${formatGauge(Math.max(...gauges))}`;

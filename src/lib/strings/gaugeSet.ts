@@ -77,7 +77,10 @@ export function parseGaugeSet(text: string, context: GaugeSetContext): GaugeSetR
 }
 
 /** The inverse of `parseGaugeSet`: treble first, with `w` or `p` only where it cannot be inferred. */
-export function formatGaugeSet(strings: GuitarString[], context: GaugeSetContext): string {
+export function formatGaugeSet(
+  strings: GuitarString[],
+  context: Omit<GaugeSetContext, "tuning">,
+): string {
   return strings
     .map(({ gaugeInch, isWound }, index) => {
       if (isWound === inferIsWound(gaugeInch, context.notes[index], context))

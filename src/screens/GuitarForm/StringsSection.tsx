@@ -2,6 +2,7 @@ import { type ReactElement, type Ref, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
 
+import { TuningPickerSheet } from "@/components/instruments/TuningPickerSheet";
 import { TourTarget } from "@/components/tour";
 import {
   ActionRow,
@@ -14,7 +15,6 @@ import {
 } from "@/components/ui";
 import { BreakWarning } from "@/components/workshop/BreakWarning";
 import { GaugeField } from "@/components/workshop/GaugeField";
-import { GuitarTuningSheet } from "@/components/workshop/GuitarTuningSheet";
 import { filterGuitarTunings } from "@/data/guitarTunings";
 import { createStringing } from "@/data/strings/unitWeights";
 import { useAppSelector } from "@/hooks/useAppStore";
@@ -99,11 +99,11 @@ export function StringsSection({
         />
       </TourTarget>
       <BreakWarning tensions={calculateDraftTensions(draft)} />
-      <GuitarTuningSheet
+      <TuningPickerSheet
         isOpen={isTuningOpen}
         tunings={filterGuitarTunings(offeredTunings, draft)}
-        tuningId={draft.tuning.id}
-        onChange={(tuning) => onChange({ tuning })}
+        selectedId={draft.tuning.id}
+        onSelect={(tuning) => onChange({ tuning, stringCount: tuning.notes.length })}
         onClose={() => setIsTuningOpen(false)}
       />
     </Section>

@@ -1,38 +1,74 @@
 import { useNavigation } from "@react-navigation/native";
-import ChartColumnIcon from "lucide-react-native/icons/chart-column";
-import Grid3x3Icon from "lucide-react-native/icons/grid-3x3";
-import MoveHorizontalIcon from "lucide-react-native/icons/move-horizontal";
-import ScanLineIcon from "lucide-react-native/icons/scan-line";
+import PlusIcon from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { TabScreen } from "@/components/TabScreen";
-import { Tile, TileGrid } from "@/components/ui";
+import { TourTarget } from "@/components/tour";
+import { Button, Card, HStack, IconButton, Section, Text, VStack } from "@/components/ui";
+import { GuitarDrawing } from "@/components/workshop/GuitarDrawing";
+import { GUITAR_PRESETS } from "@/data/guitarPresets";
+import { useAppSelector } from "@/hooks/useAppStore";
+import { useCurrentGuitar } from "@/hooks/useCurrentGuitar";
+import { selectIsPro } from "@/store/entitlement/selectors";
+import type { Guitar } from "@/store/profiles/selectors";
 
-const TOOLS = [
-  { route: "NeckRelief", icon: ScanLineIcon },
-  { route: "Saddles", icon: MoveHorizontalIcon },
-  { route: "IntonationMap", icon: Grid3x3Icon },
-  { route: "PickupBalance", icon: ChartColumnIcon },
-] as const;
+import { GuitarCard } from "./GuitarCard";
+import { ToolGrid } from "./ToolGrid";
+import { useToolStatuses } from "./useToolStatuses";
 
 export function WorkshopScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const guitar = useCurrentGuitar();
+  const isPro = useAppSelector(selectIsPro);
+  const openForm = (): void => navigation.navigate("GuitarForm");
 
   return (
-    <TabScreen title={t("tabs.Workshop")}>
-      <TileGrid>
-        {TOOLS.map(({ route, icon }) => (
-          <Tile
-            key={route}
-            icon={icon}
-            title={t(`workshop.tools.${route}`)}
-            status={t("workshop.status.notChecked")}
-            onPress={() => navigation.navigate(route)}
+    <TabScreen
+      title={t("tabs.Workshop")}
+      headerActions={
+        guitar && (
+          <IconButton
+            icon={PlusIcon}
+            accessibilityLabel={t("workshop.addGuitar")}
+            onPress={openForm}
           />
-        ))}
-      </TileGrid>
+        )
+      }
+      tour={{ id: "Workshop", steps: t("workshop.tour", { returnObjects: true }) }}
+    >
+      <TourTarget name="guitar">
+        {guitar ? <GuitarCard guitar={guitar} /> : <NoGuitarCard onAdd={openForm} />}
+      </TourTarget>
+      <Section title={t("workshop.setupTools")}>
+        {guitar && isPro ? <LiveToolGrid guitar={guitar} /> : <ToolGrid />}
+      </Section>
     </TabScreen>
+  );
+}
+
+function LiveToolGrid({ guitar }: { guitar: Guitar }): ReactElement {
+  return <ToolGrid statuses={useToolStatuses(guitar)} />;
+}
+
+function NoGuitarCard({ onAdd }: { onAdd: () => void }): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Card>
+      <HStack gap="md">
+        <VStack gap="xs" isFlexible>
+          <Text role="heading" variant="title">
+            {t("workshop.noGuitar.title")}
+          </Text>
+          <Text variant="callout" color="secondaryLabel">
+            {t("workshop.noGuitar.benefits")}
+          </Text>
+        </VStack>
+        <GuitarDrawing guitar={GUITAR_PRESETS.strat} width={72} isThumbnail />
+      </HStack>
+      <Button isCompact icon={PlusIcon} label={t("workshop.addGuitar")} onPress={onAdd} />
+    </Card>
   );
 }

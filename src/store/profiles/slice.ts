@@ -52,6 +52,9 @@ export const profilesSlice = createSlice({
     saveProfile(profiles, { payload: profile }: PayloadAction<Profile>) {
       profiles[profile.id] = profile;
     },
+    updateProfile(profiles, { payload }: PayloadAction<Pick<Profile, "id"> & Partial<Profile>>) {
+      Object.assign(profiles[payload.id], payload);
+    },
     /** Every slice that holds data of a profile also handles this action. */
     removeProfile(profiles, { payload: profileId }: PayloadAction<string>) {
       delete profiles[profileId];

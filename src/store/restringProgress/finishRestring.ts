@@ -1,13 +1,13 @@
-import { saveProfile } from "../profiles/slice";
+import { updateProfile } from "../profiles/slice";
 import { addLogEntry } from "../setupLog/addLogEntry";
 import type { AppThunk } from "../types";
 import { clearRestringProgress } from "./slice";
 
 /** Records new strings as of today. The string reminder follows `lastRestringAt`. */
 export function finishRestring(profileId: string): AppThunk {
-  return (dispatch, getState) => {
+  return (dispatch) => {
     const { date } = dispatch(addLogEntry({ profileId, source: "restring" }));
-    dispatch(saveProfile({ ...getState().profiles[profileId], lastRestringAt: date }));
+    dispatch(updateProfile({ id: profileId, lastRestringAt: date }));
     dispatch(clearRestringProgress(profileId));
   };
 }

@@ -4,6 +4,8 @@ import { defineRecordsFormat } from "../persistence/format";
 import { removeProfile } from "../profiles/slice";
 import { SETUP_LOG_ENTRY_SCHEMA, type SetupLogEntry } from "./schema";
 
+type LogEntryEdit = Pick<SetupLogEntry, "id" | "date" | "note" | "reliefMm" | "actionMm12">;
+
 const INITIAL_STATE: Record<string, SetupLogEntry> = {};
 
 export const setupLogSlice = createSlice({
@@ -12,6 +14,10 @@ export const setupLogSlice = createSlice({
   reducers: {
     saveLogEntry(entries, { payload: entry }: PayloadAction<SetupLogEntry>) {
       entries[entry.id] = entry;
+    },
+    editLogEntry(entries, { payload: edit }: PayloadAction<LogEntryEdit>) {
+      const entry = Object.assign(entries[edit.id], edit);
+      if (entry.stringHeightsMm) entry.stringHeightsMm[0] = edit.actionMm12;
     },
     removeLogEntry(entries, { payload: entryId }: PayloadAction<string>) {
       delete entries[entryId];
@@ -26,6 +32,6 @@ export const setupLogSlice = createSlice({
   },
 });
 
-export const { removeLogEntry, saveLogEntry } = setupLogSlice.actions;
+export const { editLogEntry, removeLogEntry, saveLogEntry } = setupLogSlice.actions;
 
 export const SETUP_LOG_FORMAT = defineRecordsFormat(setupLogSlice.name, SETUP_LOG_ENTRY_SCHEMA);

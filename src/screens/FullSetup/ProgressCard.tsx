@@ -1,0 +1,35 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Card, HStack, ProgressBar, Text, VStack } from "@/components/ui";
+import { GuitarDrawing } from "@/components/workshop/GuitarDrawing";
+import type { Guitar } from "@/store/profiles/selectors";
+
+interface ProgressCardProps {
+  guitar: Guitar;
+  finishedCount: number;
+  stepCount: number;
+}
+
+export function ProgressCard({
+  guitar,
+  finishedCount,
+  stepCount,
+}: ProgressCardProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Card>
+      <VStack align="center">
+        <GuitarDrawing guitar={guitar} width={240} />
+      </VStack>
+      <HStack align="baseline" justify="space-between" isWrapping>
+        <Text variant="headline">{guitar.name}</Text>
+        <Text variant="callout" color="secondaryLabel" isTabular>
+          {t("fullSetup.progress", { finishedCount, stepCount })}
+        </Text>
+      </HStack>
+      <ProgressBar ratio={finishedCount / stepCount} accessibilityLabel={t("restring.progress")} />
+    </Card>
+  );
+}
