@@ -52,23 +52,6 @@ export const workshop = {
     map: "Intonation",
     tension: "Total tension",
   },
-  results: {
-    pickups: {
-      fine: "Even",
-      faults_one: "{{count}} to adjust",
-      faults_other: "{{count}} to adjust",
-    },
-    saddles: {
-      fine: "In place",
-      faults_one: "{{count}} to move",
-      faults_other: "{{count}} to move",
-    },
-    map: {
-      fine: "Nothing to fix",
-      faults_one: "{{count}} thing to fix",
-      faults_other: "{{count}} things to fix",
-    },
-  },
   beforeAndAfter: "{{before}} before, {{after}} after",
   saveToLog: "Save to log",
   savedToLog: "Saved to the setup log",

@@ -54,19 +54,6 @@ export const workshop: typeof en.workshop = {
     map: "Entonasyon",
     tension: "Toplam gerilim",
   },
-  results: {
-    pickups: {
-      fine: "Dengeli",
-      faults_one: "{{count}} ayar gerekli",
-      faults_other: "{{count}} ayar gerekli",
-    },
-    saddles: {
-      fine: "Yerinde",
-      faults_one: "{{count}} eşik kayacak",
-      faults_other: "{{count}} eşik kayacak",
-    },
-    map: { fine: "Sorun yok", faults_one: "{{count}} sorun", faults_other: "{{count}} sorun" },
-  },
   beforeAndAfter: "Önce {{before}}, sonra {{after}}",
   saveToLog: "Günlüğe kaydet",
   savedToLog: "Ayar günlüğüne kaydedildi",

@@ -103,7 +103,7 @@ export function StringsSection({
         isOpen={isTuningOpen}
         tunings={filterGuitarTunings(offeredTunings, draft)}
         selectedId={draft.tuning.id}
-        onSelect={(tuning) => onChange({ tuning, stringCount: tuning.notes.length })}
+        onSelect={(tuning) => onChange({ tuning })}
         onClose={() => setIsTuningOpen(false)}
       />
     </Section>

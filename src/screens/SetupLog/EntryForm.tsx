@@ -1,18 +1,17 @@
-import { formatISO } from "date-fns/formatISO";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, DateRow, RowGroup, SheetBody, TextField, useDiscardGuard } from "@/components/ui";
 import { useAppDispatch } from "@/hooks/useAppStore";
-import { useServices } from "@/hooks/useServices";
+import { useLocalDate } from "@/hooks/useLocalDate";
 import { useUnits } from "@/hooks/useUnits";
+import { STRING_HEIGHT_RANGE } from "@/lib/setup/stringHeight";
 import type { LengthRange } from "@/lib/units/parseLength";
 import { addLogEntry } from "@/store/setupLog/addLogEntry";
 import { MAX_NOTE_LENGTH, type SetupLogEntry } from "@/store/setupLog/schema";
 import { editLogEntry } from "@/store/setupLog/slice";
 
 const RELIEF_RANGE: LengthRange = { minimumMm: -2, maximumMm: 3 };
-const ACTION_RANGE: LengthRange = { minimumMm: 0.3, maximumMm: 10 };
 
 interface LengthField {
   text: string;
@@ -45,15 +44,15 @@ interface EntryFormProps {
 export function EntryForm({ profileId, entry, onSaved }: EntryFormProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { clock } = useServices();
+  const today = useLocalDate();
   const { lengthUnit } = useUnits();
-  const initialDate = entry?.date ?? formatISO(clock.getNowMs(), { representation: "date" });
+  const initialDate = entry?.date ?? today;
   const initialNote = entry?.note ?? "";
   const [date, setDate] = useState(initialDate);
   const [noteText, setNoteText] = useState(initialNote);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const relief = useLengthField(entry?.reliefMm ?? null, RELIEF_RANGE);
-  const action = useLengthField(entry?.actionMm12 ?? null, ACTION_RANGE);
+  const action = useLengthField(entry?.actionMm12 ?? null, STRING_HEIGHT_RANGE);
   const note = noteText.trim();
   const excessLength = note.length - MAX_NOTE_LENGTH;
   const isBlank =

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Card, HStack, SegmentedControl, Text } from "@/components/ui";
 import { useDateFormat } from "@/hooks/useDateFormat";
 import { useUnits } from "@/hooks/useUnits";
-import { ACTION_TOLERANCE_MM } from "@/lib/setup/stringHeight";
+import { HEIGHT_TOLERANCE_MM } from "@/lib/setup/stringHeight";
 import { getSetupTargets } from "@/lib/setup/targets";
 import type { LengthRange } from "@/lib/units/parseLength";
 import type { Guitar } from "@/store/profiles/selectors";
@@ -21,8 +21,8 @@ function getTarget(guitar: Guitar, field: ChartedField): LengthRange {
   const { relief, action } = getSetupTargets(guitar);
   if (field === "reliefMm") return relief;
   return {
-    minimumMm: action.bassMm - ACTION_TOLERANCE_MM,
-    maximumMm: action.bassMm + ACTION_TOLERANCE_MM,
+    minimumMm: action.bassMm - HEIGHT_TOLERANCE_MM,
+    maximumMm: action.bassMm + HEIGHT_TOLERANCE_MM,
   };
 }
 

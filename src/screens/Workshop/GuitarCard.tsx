@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { parseISO } from "date-fns/parseISO";
 import ChevronDownIcon from "lucide-react-native/icons/chevron-down";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,7 +13,7 @@ import { SOURCE_ICONS } from "@/components/workshop/sourceIcons";
 import { useGuitarSummary } from "@/components/workshop/useGuitarSummary";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { useDateFormat } from "@/hooks/useDateFormat";
-import { useServices } from "@/hooks/useServices";
+import { useLocalDate } from "@/hooks/useLocalDate";
 import { getStringsDueDate } from "@/lib/setup/stringLife";
 import type { Guitar } from "@/store/profiles/selectors";
 import { SPACING, usePalette } from "@/themes";
@@ -24,14 +25,14 @@ export function GuitarCard({ guitar }: { guitar: Guitar }): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const navigation = useNavigation();
-  const { clock } = useServices();
+  const today = parseISO(useLocalDate());
   const { formatDate } = useDateFormat();
   const summary = useGuitarSummary()(guitar);
   const isSetupStarted = useAppSelector((state) => guitar.id in state.fullSetups);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const dueDate = getStringsDueDate(guitar);
-  const remainingDays = dueDate && differenceInCalendarDays(dueDate, clock.getNowMs());
+  const remainingDays = dueDate && differenceInCalendarDays(dueDate, today);
   const isDue = remainingDays !== null && remainingDays <= 0;
   const stringStatus = dueDate
     ? t(isDue ? "workshop.stringsOverdue" : "workshop.stringsDue", { date: formatDate(dueDate) })

@@ -1,4 +1,4 @@
-import { formatISO } from "date-fns/formatISO";
+import { getLocalDate } from "@/lib/practice/localDate";
 
 import { createId } from "../createId";
 import type { AppThunk } from "../types";
@@ -12,7 +12,7 @@ export function addLogEntry(fields: NewLogEntry): AppThunk<SetupLogEntry> {
   return (dispatch, _getState, { clock }) => {
     const createdAtMs = clock.getNowMs();
     const {
-      date = formatISO(createdAtMs, { representation: "date" }),
+      date = getLocalDate(createdAtMs),
       reliefMm = null,
       actionMm12 = null,
       saddleMoves = [],

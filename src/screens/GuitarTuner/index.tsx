@@ -1,0 +1,106 @@
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import { type ReactElement, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
+
+import { MicrophoneGate } from "@/components/MicrophoneGate";
+import { StackScreen } from "@/components/StackScreen";
+import { TourTarget } from "@/components/tour";
+import { StringRow, StringSelector } from "@/components/tuner/strings";
+import { TUNER_DISPLAY_ASPECT_RATIO, TunerDisplay } from "@/components/tuner/TunerDisplay";
+import { TunerFeedback } from "@/components/tuner/TunerFeedback";
+import { Button } from "@/components/ui";
+import { GuitarGate } from "@/components/workshop/GuitarGate";
+import { TEMPERAMENT_OFFSETS_CENTS } from "@/data/temperaments";
+import { useAppDispatch, useSetting } from "@/hooks/useAppStore";
+import { useNoteNames } from "@/hooks/useNoteNames";
+import { usePitchReading } from "@/hooks/usePitchReading";
+import { createTargetSet } from "@/lib/tuner/targets";
+import { IN_TUNE_TOLERANCE_CENTS } from "@/lib/tuner/tunerState";
+import { recordSetupStep } from "@/store/fullSetups/slice";
+import type { Guitar } from "@/store/profiles/selectors";
+import type { RootStackParamList } from "@/types/routes";
+
+type ScreenProps = NativeStackScreenProps<RootStackParamList, "GuitarTuner">;
+
+/** A shorter screen has no room for the headstock above the button. */
+const MIN_HEADSTOCK_SCREEN_HEIGHT = 780;
+
+/** Tunes the open strings in equal temperament, which the setup tools assume, whatever the Tuner tab is set to. */
+export function GuitarTunerScreen(props: ScreenProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <GuitarGate title={t("fullSetup.tuner.title")}>
+      {(guitar) => <GuitarTuner {...props} guitar={guitar} />}
+    </GuitarGate>
+  );
+}
+
+function GuitarTuner({
+  guitar,
+  navigation,
+  route,
+}: ScreenProps & { guitar: Guitar }): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { formatNote } = useNoteNames();
+  const referenceHz = useSetting("refHz");
+  const targets = useMemo(
+    () =>
+      createTargetSet(guitar.notes, {
+        referenceHz,
+        centsOffsets: TEMPERAMENT_OFFSETS_CENTS.equal,
+        rootPitchClass: 0,
+      }),
+    [guitar.notes, referenceHz],
+  );
+  const [lockedStringIndex, setLockedStringIndex] = useState<number | null>(null);
+  const tuner = usePitchReading({
+    targets,
+    lockedStringIndex,
+    toleranceCents: IN_TUNE_TOLERANCE_CENTS,
+  });
+  const Strings =
+    useSafeAreaFrame().height < MIN_HEADSTOCK_SCREEN_HEIGHT ? StringRow : StringSelector;
+  const lockedTarget = targets.strings.find((target) => target.stringIndex === lockedStringIndex);
+  const prompt = lockedTarget
+    ? t("tuner.playLockedString", { note: formatNote(lockedTarget.note) })
+    : t("tuner.playAnyString");
+
+  function finishTuning(): void {
+    if (!navigation.isFocused()) return;
+    const step = route.params?.setupStep;
+    if (step) dispatch(recordSetupStep({ profileId: guitar.id, step, result: {} }));
+    navigation.goBack();
+  }
+
+  return (
+    <StackScreen
+      title={t("fullSetup.tuner.title")}
+      tour={{ id: "GuitarTuner", steps: t("fullSetup.tuner.tour", { returnObjects: true }) }}
+      footer={<Button label={t("common.done")} onPress={finishTuning} />}
+    >
+      <MicrophoneGate>
+        <TourTarget name="display" style={styles.display}>
+          <TunerDisplay tuner={tuner} lockedTarget={lockedTarget} prompt={prompt} />
+        </TourTarget>
+        <TourTarget name="strings" style={styles.strings}>
+          <Strings
+            tuner={tuner}
+            tuning={guitar.tuning}
+            strings={targets.strings}
+            lockedStringIndex={lockedStringIndex}
+            onLockChange={setLockedStringIndex}
+          />
+        </TourTarget>
+        <TunerFeedback tuner={tuner} />
+      </MicrophoneGate>
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  display: { width: "100%", aspectRatio: TUNER_DISPLAY_ASPECT_RATIO },
+  strings: { flexGrow: 1, justifyContent: "center" },
+});
