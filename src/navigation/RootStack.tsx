@@ -3,6 +3,10 @@ import type { ReactElement } from "react";
 
 import { TourHost } from "@/components/tour";
 import { AboutScreen } from "@/screens/About";
+import { FullSetupScreen } from "@/screens/FullSetup";
+import { GuitarFormScreen } from "@/screens/GuitarForm";
+import { GuitarsScreen } from "@/screens/Guitars";
+import { GuitarTunerScreen } from "@/screens/GuitarTuner";
 import { IntonationMapScreen } from "@/screens/IntonationMap";
 import { LicensesScreen } from "@/screens/Licenses";
 import { NeckReliefScreen } from "@/screens/NeckRelief";
@@ -10,8 +14,11 @@ import { PaywallScreen } from "@/screens/Paywall";
 import { PickupBalanceScreen } from "@/screens/PickupBalance";
 import { PrivacyScreen } from "@/screens/Privacy";
 import { RemindersScreen } from "@/screens/Reminders";
+import { RestringScreen } from "@/screens/Restring";
 import { SaddlesScreen } from "@/screens/Saddles";
 import { SettingsScreen } from "@/screens/Settings";
+import { SetupLogScreen } from "@/screens/SetupLog";
+import { StringTensionScreen } from "@/screens/StringTension";
 import { SubscriptionScreen } from "@/screens/Subscription";
 import { TermsScreen } from "@/screens/Terms";
 import type { RootStackParamList } from "@/types/routes";
@@ -25,6 +32,10 @@ const GatedIntonationMapScreen = withProGate(IntonationMapScreen, "intonationMap
 const GatedSaddlesScreen = withProGate(SaddlesScreen, "saddles");
 const GatedPickupBalanceScreen = withProGate(PickupBalanceScreen, "pickupBalance");
 const GatedNeckReliefScreen = withProGate(NeckReliefScreen, "neckRelief");
+
+const ProFullSetupScreen = withProGate(FullSetupScreen, "fullSetup");
+const ProStringTensionScreen = withProGate(StringTensionScreen, "stringTension");
+const ProSetupLogScreen = withProGate(SetupLogScreen, "setupLog");
 
 export function RootStack(): ReactElement {
   return (
@@ -54,6 +65,13 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="IntonationMap" component={GatedIntonationMapScreen} />
       <Stack.Screen name="Saddles" component={GatedSaddlesScreen} />
       <Stack.Screen name="PickupBalance" component={GatedPickupBalanceScreen} />
+      <Stack.Screen name="Guitars" component={GuitarsScreen} />
+      <Stack.Screen name="GuitarForm" component={GuitarFormScreen} />
+      <Stack.Screen name="GuitarTuner" component={GuitarTunerScreen} />
+      <Stack.Screen name="Restring" component={RestringScreen} />
+      <Stack.Screen name="FullSetup" component={ProFullSetupScreen} />
+      <Stack.Screen name="StringTension" component={ProStringTensionScreen} />
+      <Stack.Screen name="SetupLog" component={ProSetupLogScreen} />
     </Stack.Navigator>
   );
 }

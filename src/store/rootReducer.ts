@@ -14,6 +14,7 @@ import { PROFILES_FORMAT, profilesSlice } from "./profiles/slice";
 import { RELIEF_TARGETS_FORMAT, reliefTargetsSlice } from "./reliefTargets/slice";
 import { notificationsSlice } from "./reminders/notificationsSlice";
 import { REMINDERS_FORMAT, remindersSlice } from "./reminders/slice";
+import { RESTRING_PROGRESS_FORMAT, restringProgressSlice } from "./restringProgress/slice";
 import { SCALE_FORMAT, scaleSlice } from "./scale/slice";
 import { SETTINGS_FORMAT, settingsSlice } from "./settings/slice";
 import { SETUP_LOG_FORMAT, setupLogSlice } from "./setupLog/slice";
@@ -34,6 +35,7 @@ const reduceSlices = combineSlices(
   profilesSlice,
   reliefTargetsSlice,
   remindersSlice,
+  restringProgressSlice,
   scaleSlice,
   settingsSlice,
   setupLogSlice,
@@ -54,6 +56,7 @@ export const STORAGE_FORMATS: StorageFormat<keyof RootState>[] = [
   PROFILE_SELECTION_FORMAT,
   RELIEF_TARGETS_FORMAT,
   REMINDERS_FORMAT,
+  RESTRING_PROGRESS_FORMAT,
   SCALE_FORMAT,
   SETTINGS_FORMAT,
   SETUP_LOG_FORMAT,

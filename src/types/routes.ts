@@ -31,6 +31,7 @@ export type RootStackParamList = {
   /** `profileId` selects that guitar first. */
   Restring: { profileId?: string } | undefined;
   FullSetup: undefined;
+  GuitarTuner: SetupToolParams | undefined;
   NeckRelief: SetupToolParams | undefined;
   Saddles: SetupToolParams | undefined;
   /** `logEntryId` opens a saved map. */

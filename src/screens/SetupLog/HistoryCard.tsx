@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { Card, HStack, SegmentedControl, Text } from "@/components/ui";
 import { useDateFormat } from "@/hooks/useDateFormat";
 import { useUnits } from "@/hooks/useUnits";
-import { HEIGHT_TOLERANCE_MM } from "@/lib/setup/stringHeight";
 import { getSetupTargets } from "@/lib/setup/targets";
 import type { LengthRange } from "@/lib/units/parseLength";
 import type { Guitar } from "@/store/profiles/selectors";
@@ -16,6 +15,9 @@ type ChartedField = "reliefMm" | "actionMm12";
 
 /** More dots than this would merge on a phone. */
 const MAX_READING_COUNT = 40;
+
+/** Widens the target height into a band that the chart can show. */
+const HEIGHT_TOLERANCE_MM = 0.2;
 
 function getTarget(guitar: Guitar, field: ChartedField): LengthRange {
   const { relief, action } = getSetupTargets(guitar);

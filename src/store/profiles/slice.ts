@@ -62,6 +62,6 @@ export const profilesSlice = createSlice({
   },
 });
 
-export const { removeProfile, saveProfile } = profilesSlice.actions;
+export const { removeProfile, saveProfile, updateProfile } = profilesSlice.actions;
 
 export const PROFILES_FORMAT = defineRecordsFormat(profilesSlice.name, PROFILE_SCHEMA);
