@@ -1,5 +1,5 @@
 import BellOffIcon from "lucide-react-native/icons/bell-off";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, Notice } from "@/components/ui";
@@ -8,12 +8,21 @@ import { useServices } from "@/hooks/useServices";
 import { requestNotificationPermission } from "@/store/reminders/operations";
 import { selectDeliveryProblem } from "@/store/reminders/selectors";
 
+interface DeliveryNoticeProps {
+  onAppear: () => void;
+}
+
 /** Says why the reminders that are on cannot arrive, and what to do about it. */
-export function DeliveryNotice(): ReactNode {
+export function DeliveryNotice({ onAppear }: DeliveryNoticeProps): ReactNode {
   const { t } = useTranslation();
   const { system } = useServices();
   const dispatch = useAppDispatch();
   const problem = useAppSelector(selectDeliveryProblem);
+
+  useEffect(() => {
+    if (problem !== null) onAppear();
+  }, [problem, onAppear]);
+
   if (problem === null) return null;
 
   const actions = {

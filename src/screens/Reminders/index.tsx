@@ -1,5 +1,6 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useCallback, useRef } from "react";
 import { useTranslation } from "react-i18next";
+import type { ScrollView } from "react-native";
 
 import { StackScreen } from "@/components/StackScreen";
 import { TourTarget } from "@/components/tour";
@@ -12,13 +13,16 @@ import { ReminderRow } from "./ReminderRow";
 
 export function RemindersScreen(): ReactElement {
   const { t } = useTranslation();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollToTop = useCallback(() => scrollViewRef.current?.scrollTo({ y: 0 }), []);
 
   return (
     <StackScreen
       title={t("reminders.title")}
+      scrollViewRef={scrollViewRef}
       tour={{ id: "Reminders", steps: t("reminders.tour", { returnObjects: true }) }}
     >
-      <DeliveryNotice />
+      <DeliveryNotice onAppear={scrollToTop} />
       <Section title={t("reminders.sections.schedule")}>
         <TourTarget name="schedule">
           <RowGroup>
