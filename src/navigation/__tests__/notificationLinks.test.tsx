@@ -3,8 +3,6 @@ import { act, screen } from "@testing-library/react-native";
 import { saveProfile } from "@/store/profiles/slice";
 import { updateReminders } from "@/store/reminders/slice";
 import { createFakeServices } from "@dev/fakeServices";
-import { SAMPLE_GUITARS } from "@dev/sampleData/guitars";
-import { createProServices } from "@test/proServices";
 import { advanceTime, pressControl, renderApp } from "@test/renderApp";
 
 async function renderWithReminders(services = createFakeServices()) {
