@@ -25,7 +25,7 @@ const NATURAL_SIZE = {
 /** The shape that a display and its guidance fill without margins. */
 export const TUNER_DISPLAY_ASPECT_RATIO = NATURAL_SIZE.width / NATURAL_SIZE.height;
 
-const MAX_GUIDANCE_SCALE = 1.6;
+const GUIDANCE_SCALE = { minimum: 0.85, maximum: 1.6 };
 
 interface TunerDisplayProps extends ReadoutProps {
   /** Shown while no note sounds. */
@@ -43,7 +43,7 @@ export function TunerDisplay({ prompt, style, ...readoutProps }: TunerDisplayPro
     <TuningGuidance
       tuner={readoutProps.tuner}
       prompt={prompt}
-      scale={clamp(sizeRatio, 1, MAX_GUIDANCE_SCALE)}
+      scale={clamp(sizeRatio, GUIDANCE_SCALE.minimum, GUIDANCE_SCALE.maximum)}
     />
   );
 

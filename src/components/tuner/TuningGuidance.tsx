@@ -27,7 +27,7 @@ export function TuningGuidance({ tuner, prompt, scale = 1 }: TuningGuidanceProps
       gap="xxs"
       align="center"
       justify="center"
-      style={{ minHeight: GUIDANCE_HEIGHT * scale }}
+      style={{ minHeight: GUIDANCE_HEIGHT * Math.max(1, scale) }}
     >
       <Text
         variant="headline"

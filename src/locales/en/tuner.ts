@@ -1,5 +1,4 @@
 export const tuner = {
-  standardGuitar: "Guitar · Standard",
   playAnyString: "Play any string",
   playAnyNote: "Play a note",
   playLockedString: "Play the {{note}} string",

@@ -1,7 +1,6 @@
 import type * as en from "../en";
 
 export const tuner: typeof en.tuner = {
-  standardGuitar: "Gitar · Standart",
   playAnyString: "Bir tel çal",
   playAnyNote: "Bir ses çal",
   playLockedString: "{{note}} telini çal",

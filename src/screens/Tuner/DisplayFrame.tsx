@@ -26,5 +26,5 @@ export function DisplayFrame({
 
 const styles = StyleSheet.create({
   fixed: { width: "100%", aspectRatio: TUNER_DISPLAY_ASPECT_RATIO, marginBottom: -SPACING.xs },
-  flexible: { flexGrow: 1, minHeight: 208 },
+  flexible: { flexGrow: 3, minHeight: 208 },
 });

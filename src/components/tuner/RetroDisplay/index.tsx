@@ -10,7 +10,7 @@ import { CentsMeter, LevelMeter } from "./meters";
 import { TubePanel } from "./TubePanel";
 
 /** In a wider space the tubes and the meter are larger side by side than stacked. */
-const MAX_STACKED_ASPECT_RATIO = 1.2;
+const MAX_STACKED_ASPECT_RATIO = 1.05;
 
 interface RetroDisplayProps extends ReadoutProps {
   size: Size;
