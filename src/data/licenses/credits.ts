@@ -9,4 +9,14 @@ export interface Credit {
 }
 
 /** Bundled works that are not packages: recordings, chord data and fonts. */
-export const ASSET_CREDITS: Credit[] = [];
+export const ASSET_CREDITS: Credit[] = [
+  {
+    name: "Bravura",
+    license: "OFL-1.1",
+    source: "https://github.com/steinbergmedia/bravura",
+    paragraphs: [
+      'Copyright © 2019, Steinberg Media Technologies GmbH, with Reserved Font Name "Bravura".',
+      "This font draws the Turkish and Arabic accidentals. Its licence, the SIL Open Font License 1.1, is listed in full under @vexflow-fonts/bravura.",
+    ],
+  },
+];
