@@ -16,6 +16,7 @@ import {
   createFakeTickSchedulerService,
   type FakeTickSchedulerService,
 } from "./tick-scheduler-fake";
+import { createFakeTonePlayerService, type FakeTonePlayerService } from "./tone-player-fake";
 import { createFakeWidgetService, type FakeWidgetService } from "./widget-fake";
 
 export interface FakeServices extends Services {
@@ -29,6 +30,7 @@ export interface FakeServices extends Services {
   storage: FakeStorageService;
   system: FakeSystemService;
   tickScheduler: FakeTickSchedulerService;
+  tonePlayer: FakeTonePlayerService;
   widget: FakeWidgetService;
 }
 
@@ -47,6 +49,7 @@ export function createFakeServices(): FakeServices {
     storage: createFakeStorageService(),
     system: createFakeSystemService(),
     tickScheduler: createFakeTickSchedulerService(),
+    tonePlayer: createFakeTonePlayerService(),
     widget: createFakeWidgetService(clock),
   };
 }

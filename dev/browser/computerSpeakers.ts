@@ -1,10 +1,12 @@
 import type { PlaybackSession } from "@/services/audioSession/audioSession";
 import { createDeviceTickSchedulerService } from "@/services/tickScheduler/deviceTickSchedulerService";
+import { createDeviceTonePlayerService } from "@/services/tonePlayer/deviceTonePlayerService";
 
 import {
   createFakeTickSchedulerService,
   type FakeTickSchedulerService,
 } from "../tick-scheduler-fake";
+import { createFakeTonePlayerService, type FakeTonePlayerService } from "../tone-player-fake";
 
 /** A browser has no audio session to activate. */
 const BROWSER_SESSION: PlaybackSession = {
@@ -15,4 +17,9 @@ const BROWSER_SESSION: PlaybackSession = {
 /** Plays through the phone's own adapter, on react-native-audio-api's Web Audio build. */
 export function createBrowserTickSchedulerService(): FakeTickSchedulerService {
   return createFakeTickSchedulerService(createDeviceTickSchedulerService(BROWSER_SESSION));
+}
+
+/** Plays through the phone's own adapter, on expo-audio's web build. */
+export function createBrowserTonePlayerService(): FakeTonePlayerService {
+  return createFakeTonePlayerService(createDeviceTonePlayerService(BROWSER_SESSION));
 }

@@ -8,7 +8,10 @@ import { createStorageControls } from "../controls/storageControls";
 import { createFakeServices } from "../fakeServices";
 import { createFakeStorageService } from "../storage-fake";
 import { createBrowserSystemService } from "./browserSystemService";
-import { createBrowserTickSchedulerService } from "./computerSpeakers";
+import {
+  createBrowserTickSchedulerService,
+  createBrowserTonePlayerService,
+} from "./computerSpeakers";
 import { mountDevPanel } from "./devPanel";
 import { renderMetronomeOnsets } from "./offlineMetronome";
 
@@ -18,6 +21,7 @@ export function startBrowserPreview(): void {
     storage: createFakeStorageService(createDeviceStorageService()),
     system: createBrowserSystemService(),
     tickScheduler: createBrowserTickSchedulerService(),
+    tonePlayer: createBrowserTonePlayerService(),
   };
   mountDevPanel(createStorageControls(services.storage));
   window.renderMetronomeOnsets = renderMetronomeOnsets;

@@ -10,6 +10,7 @@ import type { Services } from "./services";
 import { createDeviceStorageService } from "./storage/deviceStorageService";
 import { createDeviceSystemService } from "./system/deviceSystemService";
 import { createDeviceTickSchedulerService } from "./tickScheduler/deviceTickSchedulerService";
+import { createDeviceTonePlayerService } from "./tonePlayer/deviceTonePlayerService";
 import { createDeviceWidgetService } from "./widget/deviceWidgetService";
 
 export function createDeviceServices(): Services {
@@ -26,6 +27,7 @@ export function createDeviceServices(): Services {
     storage: createDeviceStorageService(),
     system: createDeviceSystemService(),
     tickScheduler: createDeviceTickSchedulerService(audioSession),
+    tonePlayer: createDeviceTonePlayerService(audioSession),
     widget: createDeviceWidgetService(),
   };
 }

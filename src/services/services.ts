@@ -1,3 +1,5 @@
+import type { ToneTool } from "@/types/toneTools";
+
 import type { AudioInputService } from "./audioInput/AudioInputService";
 import { createMicrophone, type Microphone } from "./audioInput/microphone";
 import type { BillingService } from "./billing/BillingService";
@@ -10,6 +12,9 @@ import type { StorageService } from "./storage/StorageService";
 import type { SystemService } from "./system/SystemService";
 import { createMetronome, type Metronome } from "./tickScheduler/metronome";
 import type { TickSchedulerService } from "./tickScheduler/TickSchedulerService";
+import type { Sound } from "./tonePlayer/playerGroup";
+import { createSampler, type Sampler } from "./tonePlayer/sampler";
+import type { TonePlayerService } from "./tonePlayer/TonePlayerService";
 import type { WidgetService } from "./widget/WidgetService";
 
 /** What an entry point hands to `registerApp`: device adapters or their stand-ins. */
@@ -24,19 +29,25 @@ export interface Services {
   storage: StorageService;
   system: SystemService;
   tickScheduler: TickSchedulerService;
+  tonePlayer: TonePlayerService;
   widget: WidgetService;
 }
 
 /** `Services`, and the app's own long-lived controllers on top of them. */
 export interface AppServices extends Services {
+  chordSampler: Sampler;
   metronome: Metronome;
   microphone: Microphone;
+  /** Shared by the tone generator and the drone, so starting one stops the other. */
+  toneSampler: Sampler<Sound & { tool: ToneTool }>;
 }
 
 export function createAppServices(services: Services): AppServices {
   return {
     ...services,
+    chordSampler: createSampler("previews", services),
     metronome: createMetronome(services.tickScheduler, services.mediaControls),
     microphone: createMicrophone(services.audioInput, services.system.isInForeground),
+    toneSampler: createSampler("tones", services),
   };
 }

@@ -1,3 +1,5 @@
+import RECORDINGS_CREDIT from "./recordings.json";
+
 export interface Credit {
   name: string;
   /** An SPDX identifier: `MIT`, `CC-BY-3.0`. */
@@ -10,6 +12,7 @@ export interface Credit {
 
 /** Bundled works that are not packages: recordings, chord data and fonts. */
 export const ASSET_CREDITS: Credit[] = [
+  RECORDINGS_CREDIT,
   {
     name: "Bravura",
     license: "OFL-1.1",

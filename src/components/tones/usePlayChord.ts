@@ -1,0 +1,32 @@
+import VolumeOffIcon from "lucide-react-native/icons/volume-off";
+import { useTranslation } from "react-i18next";
+import useLatestCallback from "use-latest-callback";
+
+import { useShowToast } from "@/components/ui";
+import { useAppSelector } from "@/hooks/useAppStore";
+import { useServices } from "@/hooks/useServices";
+import { calculateNoteHz } from "@/lib/music/note";
+
+const STRUM_INTERVAL_MS = 45;
+
+/**
+ * Returns a stable function that strums `midiNotes`, in their order, on the modelled guitar. Frets
+ * are equal-tempered, so it follows the reference pitch and not the temperament.
+ */
+export function usePlayChord(): (midiNotes: readonly number[]) => void {
+  const { t } = useTranslation();
+  const { chordSampler } = useServices();
+  const referenceHz = useAppSelector((state) => state.settings.refHz);
+  const showToast = useShowToast();
+
+  return useLatestCallback(async (midiNotes: readonly number[]) => {
+    const result = await chordSampler.play({
+      voiceId: "guitar",
+      tones: midiNotes.map((midi) => ({ midi, frequencyHz: calculateNoteHz(midi, referenceHz) })),
+      volume: 1,
+      strumIntervalMs: STRUM_INTERVAL_MS,
+    });
+    if (result === "sampleMissing" || result === "outputUnavailable")
+      showToast({ icon: VolumeOffIcon, message: t("metronome.startFailed") });
+  });
+}
