@@ -3,6 +3,8 @@ import { act, screen } from "@testing-library/react-native";
 import { saveProfile } from "@/store/profiles/slice";
 import { updateReminders } from "@/store/reminders/slice";
 import { createFakeServices } from "@dev/fakeServices";
+import { SAMPLE_GUITARS } from "@dev/sampleData/guitars";
+import { createProServices } from "@test/proServices";
 import { advanceTime, pressControl, renderApp } from "@test/renderApp";
 
 async function renderWithReminders(services = createFakeServices()) {
@@ -37,4 +39,32 @@ it("opens the Practice tab from a cold start", async () => {
   services.notifications.tapNotification("practice/1");
   await relaunchApp();
   expect(screen.getByRole("heading", { name: "Practice" })).toBeOnTheScreen();
+});
+
+it("opens Full setup from the seasonal check", async () => {
+  const { tapNotification } = await renderWithReminders(createProServices());
+  await tapNotification("seasonal/2");
+  expect(screen.getByRole("heading", { name: "Full setup" })).toBeOnTheScreen();
+});
+
+it("shows a free player the paywall from the seasonal check", async () => {
+  const { tapNotification } = await renderWithReminders();
+  await tapNotification("seasonal/2");
+  expect(screen.getByRole("button", { name: "Restore" })).toBeOnTheScreen();
+});
+
+it("opens the restringing guide of the guitar that is due", async () => {
+  const { store, saveOverdueGuitar, tapNotification } = await renderWithReminders();
+  await saveOverdueGuitar(SAMPLE_GUITARS.bass);
+  await tapNotification("strings/overdue");
+  expect(screen.getByRole("heading", { name: /^Restring/ })).toBeOnTheScreen();
+  expect(store.getState().profileSelection.profileId).toBe(SAMPLE_GUITARS.bass.id);
+});
+
+it("opens the guitar list when several guitars are overdue", async () => {
+  const { saveOverdueGuitar, tapNotification } = await renderWithReminders();
+  await saveOverdueGuitar(SAMPLE_GUITARS.bass);
+  await saveOverdueGuitar(SAMPLE_GUITARS.electric);
+  await tapNotification("strings/overdue");
+  expect(screen.getByRole("heading", { name: /guitars$/i })).toBeOnTheScreen();
 });
