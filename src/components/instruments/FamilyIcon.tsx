@@ -39,13 +39,14 @@ export function FamilyIcon({
   instrument: Instrument;
 }): ReactElement {
   const palette = usePalette();
-  const angleDeg = shape === "harp" || shape === "zither" ? 0 : 45;
+  const isZither = shape === "zither" || (family === "harp" && shape !== "harp");
+  const angleDeg = isZither || shape === "harp" ? 0 : 45;
 
   return (
     <Svg width={ICON_SIZE} height={ICON_SIZE}>
       <Rect width={ICON_SIZE} height={ICON_SIZE} rx={12} fill={palette.fill} />
       <Path
-        d={shape === "zither" ? ZITHER_PATH : FAMILY_PATHS[family]}
+        d={isZither ? ZITHER_PATH : FAMILY_PATHS[family]}
         transform={`translate(${ICON_SIZE / 2} ${ICON_SIZE / 2}) rotate(${angleDeg})`}
         fill="none"
         stroke={palette.label}

@@ -1,6 +1,6 @@
 import ChevronDownIcon from "lucide-react-native/icons/chevron-down";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { getTuningInstrument, type Tuning } from "@/data/instruments";
 import { useInstrumentNames } from "@/hooks/useInstrumentNames";
@@ -16,8 +16,8 @@ import {
 
 import { Chip, createCardSurface, Text, Touchable } from "../ui";
 
-/** The longest label that fits on one line beside the mode switch. */
-const MAX_SINGLE_LINE_LENGTH = 17;
+/** One line fits beside the mode switch within these limits, at the default text size. */
+const SINGLE_LINE = { maxLength: 17, minWindowWidth: 375 };
 
 const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE.fixedControl };
 
@@ -35,8 +35,11 @@ export function TuningButton({ tuning, transposition, onPress }: TuningButtonPro
   const { formatInstrumentAndTuning, getInstrumentName, getTuningName } = useInstrumentNames();
   const name = formatInstrumentAndTuning(tuning);
   const isTransposed = transposition !== 0;
+  const { width, fontScale } = useWindowDimensions();
+  const fitsOneLine =
+    name.length <= SINGLE_LINE.maxLength && width / fontScale >= SINGLE_LINE.minWindowWidth;
 
-  if (!isTransposed && (name.length <= MAX_SINGLE_LINE_LENGTH || tuning.notes.length === 0)) {
+  if (!isTransposed && (fitsOneLine || tuning.notes.length === 0)) {
     return <Chip label={name} hasChevron onPress={onPress} />;
   }
   return (
