@@ -50,9 +50,9 @@ export function createStrum(stringsHz: number[], seed = 1): Signal {
   );
 }
 
-/** Strings of `stringsHz` plucked one by one. Each sounds for `durationS`. */
+/** Strings of `stringsHz` plucked one by one, `durationS` apart. Each is muted before the next. */
 export function createPluckSequence(stringsHz: number[], durationS = 1): Signal {
   return concatenateSegments(
-    stringsHz.map((stringHz) => ({ signal: delaySignal(createPluck(stringHz), 0.1), durationS })),
+    stringsHz.map((stringHz) => ({ signal: delaySignal(createPluck(stringHz), 0.15), durationS })),
   );
 }

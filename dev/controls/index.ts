@@ -7,6 +7,7 @@ import { createGuitarControls } from "./guitarControls";
 import { createMetronomeControls } from "./metronomeControls";
 import { createPlayerControls } from "./playerControls";
 import { createPracticeControls } from "./practiceControls";
+import { createStrumControls } from "./strumControls";
 import { createTuningControls } from "./tuningControls";
 
 export function createDevControls(context: DevContext): DevControl[] {
@@ -14,6 +15,7 @@ export function createDevControls(context: DevContext): DevControl[] {
     ...createAudioInputControls(context),
     ...createAppControls(context),
     ...createTuningControls(context),
+    ...createStrumControls(context),
     ...createBillingControls(context.services.billing),
     ...createGuitarControls(context),
     ...createPlayerControls(context),

@@ -18,6 +18,7 @@ import { RESTRING_PROGRESS_FORMAT, restringProgressSlice } from "./restringProgr
 import { SCALE_FORMAT, scaleSlice } from "./scale/slice";
 import { SETTINGS_FORMAT, settingsSlice } from "./settings/slice";
 import { SETUP_LOG_FORMAT, setupLogSlice } from "./setupLog/slice";
+import { tuningSuggestionSlice } from "./strum/suggestionSlice";
 import { TOOL_DRAFTS_FORMAT, toolDraftsSlice } from "./toolDrafts/slice";
 import { TUNING_FORMAT, tuningSlice } from "./tuning/slice";
 
@@ -41,6 +42,7 @@ const reduceSlices = combineSlices(
   setupLogSlice,
   toolDraftsSlice,
   tuningSlice,
+  tuningSuggestionSlice,
 );
 
 export type RootState = ReturnType<typeof reduceSlices>;

@@ -19,16 +19,20 @@ const KEEP_AWAKE_AFTER_NOTE_MS = 30_000;
 /** What a reading does besides showing: the haptic, speech, and keeping the screen on. */
 export function TunerFeedback({ tuner }: TunerProps): ReactNode {
   const isConfirmed = useObservableSelector(tuner, (state) => state.isConfirmed);
-  const hasRecentNote = useObservableSelector(
-    tuner,
-    (state) => state.silentMs < KEEP_AWAKE_AFTER_NOTE_MS,
-  );
 
   useReadingAnnouncements({ tuner });
   useEffect(() => {
     if (isConfirmed) void notificationAsync(NotificationFeedbackType.Success);
   }, [isConfirmed]);
 
+  return <TunerKeepAwake tuner={tuner} />;
+}
+
+export function TunerKeepAwake({ tuner }: TunerProps): ReactNode {
+  const hasRecentNote = useObservableSelector(
+    tuner,
+    (state) => state.silentMs < KEEP_AWAKE_AFTER_NOTE_MS,
+  );
   return hasRecentNote && <KeepAwake />;
 }
 

@@ -2,7 +2,7 @@ import { calculateCents } from "../music/cents";
 import type { Target, TargetSet } from "./targets";
 
 /** Half of a fourth: every pitch between two neighbouring guitar strings belongs to one of them. */
-const MAX_STRING_DISTANCE_CENTS = 250;
+export const MAX_STRING_DISTANCE_CENTS = 250;
 
 /** Keeps a pitch midway between two targets from alternating between them. */
 const HYSTERESIS_CENTS = 8;

@@ -26,6 +26,7 @@ export { scale } from "./scale";
 export { settings } from "./settings";
 export { setupLog } from "./setupLog";
 export { storage } from "./storage";
+export { strum } from "./strum";
 export { subscription } from "./subscription";
 export { tabs } from "./tabs";
 export { tension } from "./tension";

@@ -11,24 +11,43 @@ import { DisplayControls } from "./DisplayControls";
 import { DisplayFrame } from "./DisplayFrame";
 import { MakamLadder } from "./MakamLadder";
 import { PitchGraph } from "./PitchGraph";
+import { StrumCard } from "./strum/StrumCard";
+import { StrumCell } from "./strum/StrumCell";
 import type { ModeProps } from "./types";
 
-export function AdvancedMode({ session, onOpenAdjustment }: ModeProps): ReactElement {
+export function AdvancedMode({ session, strum, onOpenAdjustment }: ModeProps): ReactElement {
   const makamScale = useAppSelector(selectMakamScale);
   const graph = (
-    <TourTarget name="graph" style={styles.graph}>
+    <TourTarget name="graph" style={styles.flexible}>
       <PitchGraph tuner={session.tuner} />
     </TourTarget>
   );
+  // The key keeps the strip mounted, and a screen reader's focus on it, when Strum is toggled.
+  const strip = (
+    <TourTarget key="strip" name="adjustments">
+      <AdjustmentStrip onOpen={onOpenAdjustment}>
+        <StrumCell {...strum} />
+      </AdjustmentStrip>
+    </TourTarget>
+  );
+
+  if (strum.isOn) {
+    return (
+      <>
+        <TourTarget name="columns" style={styles.flexible}>
+          <StrumCard readings={strum.readings} strings={session.strings} />
+        </TourTarget>
+        {strip}
+      </>
+    );
+  }
 
   return (
     <>
       <DisplayFrame session={session} isFlexible={makamScale !== null} />
       <StringRow {...session} />
       {makamScale ? <MakamLadder tuner={session.tuner} scale={makamScale} /> : graph}
-      <TourTarget name="adjustments">
-        <AdjustmentStrip onOpen={onOpenAdjustment} />
-      </TourTarget>
+      {strip}
       <TourTarget name="displays">
         <DisplayControls />
       </TourTarget>
@@ -38,5 +57,5 @@ export function AdvancedMode({ session, onOpenAdjustment }: ModeProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  graph: { flexGrow: 1 },
+  flexible: { flexGrow: 1 },
 });

@@ -1,7 +1,14 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { View } from "react-native";
 
-import { createCardSurface, SectionLabel, Text, Touchable } from "@/components/ui";
+import {
+  createCardSurface,
+  ProBadge,
+  SectionLabel,
+  Text,
+  Touchable,
+  useProHint,
+} from "@/components/ui";
 import { createStylesHook, MAX_FONT_SCALE, SPACING } from "@/themes";
 
 import { type AdjustmentListProps, useAdjustments } from "./useAdjustments";
@@ -34,29 +41,45 @@ interface StripCellProps {
   title: string;
   value: string;
   isActive: boolean;
+  /** Shown in place of `value`. */
+  hasProBadge?: boolean;
   onPress: () => void;
 }
 
-export function StripCell({ title, value, isActive, onPress }: StripCellProps): ReactElement {
+export function StripCell({
+  title,
+  value,
+  isActive,
+  hasProBadge,
+  onPress,
+}: StripCellProps): ReactElement {
   const styles = useStyles();
+  const proHint = useProHint(hasProBadge);
 
   return (
     <Touchable
       accessibilityLabel={`${title}, ${value}`}
+      accessibilityHint={proHint}
       hasHaptic
       onPress={() => onPress()}
       style={styles.cell}
     >
       <View style={styles.separator} />
       <SectionLabel maxFontSizeMultiplier={MAX_FONT_SCALE.fixedControl}>{title}</SectionLabel>
-      <Text
-        variant="bodyStrong"
-        color={isActive ? "inTune" : "label"}
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE.fixedControl}
-      >
-        {value}
-      </Text>
+      {hasProBadge ? (
+        <View style={styles.badge}>
+          <ProBadge />
+        </View>
+      ) : (
+        <Text
+          variant="bodyStrong"
+          color={isActive ? "inTune" : "label"}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.fixedControl}
+        >
+          {value}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -71,6 +94,7 @@ const useStyles = createStylesHook((palette) => ({
     gap: SPACING.xxs,
     padding: SPACING.sm + 1,
   },
+  badge: { flexGrow: 1, justifyContent: "center" },
   // The strip clips the first cell's separator.
   separator: {
     position: "absolute",
