@@ -14,10 +14,6 @@ export interface PitchSystem {
   rootPitchClass: number;
 }
 
-export function createEqualPitchSystem(referenceHz: number): PitchSystem {
-  return { referenceHz, centsOffsets: EQUAL_OFFSETS_CENTS, rootPitchClass: 0 };
-}
-
 /** Returns the distance of `midi` from equal temperament. It is 0 for A, whatever the root. */
 export function calculateOffsetCents(
   midi: number,

@@ -2,14 +2,15 @@ import fc from "fast-check";
 
 import { shiftByCents } from "../../music/cents";
 import { parseNote } from "../../music/note";
-import { createEqualPitchSystem } from "../../music/pitchSystem";
+import { EQUAL_OFFSETS_CENTS } from "../../music/pitchSystem";
 import { selectTarget } from "../selectTarget";
 import { createTargetSet } from "../targets";
 
-const targets = createTargetSet(
-  ["E2", "A2", "D3", "G3", "B3", "E4"].map(parseNote),
-  createEqualPitchSystem(440),
-);
+const targets = createTargetSet(["E2", "A2", "D3", "G3", "B3", "E4"].map(parseNote), {
+  referenceHz: 440,
+  centsOffsets: EQUAL_OFFSETS_CENTS,
+  rootPitchClass: 0,
+});
 const unlocked = { targets, lockedStringIndex: null };
 
 it("selects a string for every pitch within 190 cents of it", () => {

@@ -1,12 +1,16 @@
 import { shiftByCents } from "../../music/cents";
 import { parseNote } from "../../music/note";
-import { createEqualPitchSystem } from "../../music/pitchSystem";
+import { EQUAL_OFFSETS_CENTS } from "../../music/pitchSystem";
 import { createTargetSet } from "../targets";
 import { advanceTunerState, INITIAL_TUNER_STATE, isStringTooTight } from "../tunerState";
 
 const FRAME_MS = 20;
 const options = {
-  targets: createTargetSet([parseNote("A2")], createEqualPitchSystem(440)),
+  targets: createTargetSet([parseNote("A2")], {
+    referenceHz: 440,
+    centsOffsets: EQUAL_OFFSETS_CENTS,
+    rootPitchClass: 0,
+  }),
   lockedStringIndex: null,
   toleranceCents: 2,
 };

@@ -1,11 +1,12 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { notificationAsync, selectionAsync } from "expo-haptics";
 import { AccessibilityInfo } from "react-native";
 
 import { KeepAwake } from "@/components/KeepAwake";
 import { NeedleDisplay } from "@/components/tuner/NeedleDisplay";
 import { shiftByCents } from "@/lib/music/cents";
-import { createPluck, createSilence, createTone } from "@dev/audio/synthesis";
+import { createPluck, createSilence, createTone, generateSamples } from "@dev/audio/synthesis";
+import { createFakeServices } from "@dev/fakeServices";
 import { advanceTime, pressControl, renderApp } from "@test/renderApp";
 
 it("acceptance 1: a 440 Hz tone shows A4 at 0 cents", async () => {
@@ -46,6 +47,23 @@ it("keeps D3 selected when its second partial is 15 dB stronger", async () => {
   );
 
   expect(screen.getByRole("button", { name: /D3/ })).toBeSelected();
+});
+
+it("keeps reading A4 when an open stream changes from 48 to 16 kHz", async () => {
+  const services = createFakeServices();
+  let emitBuffer;
+  services.audioInput.setSource(async (onBuffer) => {
+    emitBuffer = onBuffer;
+    return { stop: async () => {} };
+  });
+  await renderApp(services);
+
+  for (const sampleRate of [48_000, 16_000]) {
+    const samples = generateSamples(createTone(440)(sampleRate), sampleRate);
+    act(() => emitBuffer({ samples, sampleRate }));
+  }
+
+  expect(screen.getByTestId("tuner-note")).toHaveTextContent("A4");
 });
 
 it("marks a string that has come into tune", async () => {
