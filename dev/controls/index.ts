@@ -8,6 +8,7 @@ import { createMetronomeControls } from "./metronomeControls";
 import { createPlayerControls } from "./playerControls";
 import { createPracticeControls } from "./practiceControls";
 import { createStrumControls } from "./strumControls";
+import { createToneControls } from "./toneControls";
 import { createTuningControls } from "./tuningControls";
 
 export function createDevControls(context: DevContext): DevControl[] {
@@ -21,6 +22,7 @@ export function createDevControls(context: DevContext): DevControl[] {
     ...createPlayerControls(context),
     ...createPracticeControls(context),
     ...createMetronomeControls(context),
+    ...createToneControls(context),
     ...createCameraControls(context),
   ];
 }

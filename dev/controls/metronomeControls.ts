@@ -11,6 +11,7 @@ export function createMetronomeControls({ services, store }: DevContext): DevCon
       options: ["none", "active"],
       applyValue(value) {
         services.tickScheduler.state.isBusy = value === "active";
+        services.tonePlayer.state.isBusy = value === "active";
         if (value === "active") services.mediaControls.requestStop();
       },
     }),

@@ -21,6 +21,7 @@ import { SetupLogScreen } from "@/screens/SetupLog";
 import { StringTensionScreen } from "@/screens/StringTension";
 import { SubscriptionScreen } from "@/screens/Subscription";
 import { TermsScreen } from "@/screens/Terms";
+import { DroneScreen, ToneGeneratorScreen } from "@/screens/Tones";
 import type { RootStackParamList } from "@/types/routes";
 
 import { Tabs } from "./Tabs";
@@ -31,6 +32,8 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 const GatedIntonationMapScreen = withProGate(IntonationMapScreen, "intonationMap");
 const GatedSaddlesScreen = withProGate(SaddlesScreen, "saddles");
 const GatedPickupBalanceScreen = withProGate(PickupBalanceScreen, "pickupBalance");
+const GatedDroneScreen = withProGate(DroneScreen, "drone");
+const GatedToneGeneratorScreen = withProGate(ToneGeneratorScreen, "toneGenerator");
 const GatedNeckReliefScreen = withProGate(NeckReliefScreen, "neckRelief");
 
 const ProFullSetupScreen = withProGate(FullSetupScreen, "fullSetup");
@@ -46,6 +49,8 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Reminders" component={RemindersScreen} />
+      <Stack.Screen name="ToneGenerator" component={GatedToneGeneratorScreen} />
+      <Stack.Screen name="Drone" component={GatedDroneScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="Terms" component={TermsScreen} />

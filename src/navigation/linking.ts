@@ -19,6 +19,8 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
       },
       Settings: "settings",
       Reminders: "reminders",
+      ToneGenerator: "tone-generator",
+      Drone: "drone",
       About: "about",
       Privacy: "privacy",
       Terms: "terms",

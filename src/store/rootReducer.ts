@@ -19,6 +19,7 @@ import { SCALE_FORMAT, scaleSlice } from "./scale/slice";
 import { SETTINGS_FORMAT, settingsSlice } from "./settings/slice";
 import { SETUP_LOG_FORMAT, setupLogSlice } from "./setupLog/slice";
 import { tuningSuggestionSlice } from "./strum/suggestionSlice";
+import { TONES_FORMAT, tonesSlice } from "./tones/slice";
 import { TOOL_DRAFTS_FORMAT, toolDraftsSlice } from "./toolDrafts/slice";
 import { TUNING_FORMAT, tuningSlice } from "./tuning/slice";
 
@@ -41,6 +42,7 @@ const reduceSlices = combineSlices(
   settingsSlice,
   setupLogSlice,
   toolDraftsSlice,
+  tonesSlice,
   tuningSlice,
   tuningSuggestionSlice,
 );
@@ -63,6 +65,7 @@ export const STORAGE_FORMATS: StorageFormat<keyof RootState>[] = [
   SETTINGS_FORMAT,
   SETUP_LOG_FORMAT,
   TOOL_DRAFTS_FORMAT,
+  TONES_FORMAT,
   TUNING_FORMAT,
 ];
 

@@ -5,6 +5,7 @@ import { watchMetronome } from "./metronome/watchMetronome";
 import { startPersistence } from "./persistence/startPersistence";
 import { watchPracticeTime } from "./practiceDays/watchPracticeTime";
 import { watchReminders } from "./reminders/operations";
+import { watchTones } from "./tones/operations";
 import type { AppStore, AppThunk } from "./types";
 import { watchWidget } from "./widget/watchWidget";
 
@@ -14,6 +15,7 @@ const WATCHERS: AppThunk[] = [
   watchMetronome,
   watchPracticeTime,
   watchReminders,
+  watchTones,
   watchWidget,
 ];
 

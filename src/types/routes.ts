@@ -24,6 +24,8 @@ export type RootStackParamList = {
   About: undefined;
   Settings: undefined;
   Reminders: undefined;
+  ToneGenerator: undefined;
+  Drone: undefined;
   Paywall: { feature?: ProFeature } | undefined;
   Subscription: undefined;
   Guitars: undefined;

@@ -26,7 +26,11 @@ export function usePlayChord(): (midiNotes: readonly number[]) => void {
       volume: 1,
       strumIntervalMs: STRUM_INTERVAL_MS,
     });
-    if (result === "sampleMissing" || result === "outputUnavailable")
-      showToast({ icon: VolumeOffIcon, message: t("metronome.startFailed") });
+    if (result === "outputUnavailable")
+      showToast({ icon: VolumeOffIcon, message: t("tones.playFailed") });
+    if (result === "sampleMissing") {
+      const message = t("tones.missingSample.title", { voice: t("tones.voices.guitar") });
+      showToast({ icon: VolumeOffIcon, message });
+    }
   });
 }

@@ -30,6 +30,7 @@ export { strum } from "./strum";
 export { subscription } from "./subscription";
 export { tabs } from "./tabs";
 export { tension } from "./tension";
+export { tones } from "./tones";
 export { tour } from "./tour";
 export { tuner } from "./tuner";
 export { units } from "./units";

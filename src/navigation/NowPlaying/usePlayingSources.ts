@@ -3,6 +3,7 @@ import type { LucideIcon } from "lucide-react-native";
 import MetronomeIcon from "lucide-react-native/icons/metronome";
 import { useTranslation } from "react-i18next";
 
+import { useToneSummary } from "@/components/tones/useToneSummary";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { useMetronomeBpm } from "@/hooks/useMetronomeTempo";
 import { useObservable } from "@/hooks/useObservable";
@@ -11,6 +12,7 @@ import { formatTimeSignature } from "@/lib/metronome/timeSignature";
 import type { NowPlayingInfo } from "@/services/mediaControls/MediaControlsService";
 import { selectPattern } from "@/store/metronome/selectors";
 import type { TabParamList } from "@/types/routes";
+import type { ToneTool } from "@/types/toneTools";
 
 export interface PlayingSource extends NowPlayingInfo {
   icon: LucideIcon;
@@ -39,7 +41,18 @@ function useMetronomeSource(): PlayingSource | null {
   };
 }
 
+function useToneSource(tool: ToneTool): PlayingSource | null {
+  const navigation = useNavigation();
+  const { toneSampler } = useServices();
+  const { isPlaying, routeName, ...summary } = useToneSummary(tool);
+  if (!isPlaying) return null;
+
+  return { ...summary, open: () => navigation.navigate(routeName), stop: toneSampler.stop };
+}
+
 /** Returns every sound that is playing. Each source is a hook that returns null while it is silent. */
 export function usePlayingSources(): PlayingSource[] {
-  return [useMetronomeSource()].filter((source) => source !== null);
+  return [useMetronomeSource(), useToneSource("toneGenerator"), useToneSource("drone")].filter(
+    (source) => source !== null,
+  );
 }

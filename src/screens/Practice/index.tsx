@@ -7,6 +7,7 @@ import { TileGrid } from "@/components/ui";
 
 import { RemindersButton } from "./RemindersButton";
 import { StreakCard } from "./StreakCard";
+import { ToneTile } from "./ToneTile";
 
 export function PracticeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -25,7 +26,10 @@ export function PracticeScreen(): ReactElement {
         <StreakCard />
       </TourTarget>
       <TourTarget name="tools">
-        <TileGrid></TileGrid>
+        <TileGrid>
+          <ToneTile tool="toneGenerator" />
+          <ToneTile tool="drone" />
+        </TileGrid>
       </TourTarget>
     </TabScreen>
   );

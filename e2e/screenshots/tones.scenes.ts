@@ -1,0 +1,30 @@
+import { scene } from "./scene";
+
+scene("tone generator", async ({ page, preview, captureScreen, captureTour, pressButton, t }) => {
+  await preview.open("/tone-generator", { plan: "yearly" });
+  await captureScreen("tone-stopped");
+  await page.getByRole("radio", { name: t("tones.voices.violin") }).click();
+  await page.getByRole("radio", { name: t("tones.octave", { number: 3 }) }).click();
+  await page.getByRole("button", { name: /^(G|Sol)♯3$/ }).click();
+  await captureScreen("tone-playing");
+  await captureTour("tone", 3);
+
+  await preview.setControls({ missingVoice: "flute" });
+  await page.getByRole("radio", { name: t("tones.voices.flute") }).click();
+  await captureScreen("tone-sample-missing");
+  await pressButton(t("tones.missingSample.download"));
+  await captureScreen("tone-download-unavailable");
+});
+
+scene("drone", async ({ page, preview, captureScreen, captureTour, pressButton, t }) => {
+  await preview.open("/drone", { plan: "yearly" });
+  await captureScreen("drone-stopped");
+  await pressButton(t("tones.drone.types.major"));
+  await pressButton(t("tones.drone.intervals.pure"));
+  await pressButton(t("tones.play"));
+  await captureScreen("drone-playing");
+  await captureTour("drone", 3);
+  await pressButton(t("common.back"));
+  await page.getByRole("tab", { name: t("tabs.Practice") }).click();
+  await captureScreen("drone-now-playing");
+});

@@ -1,0 +1,140 @@
+import { selectionAsync } from "expo-haptics";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { Text, Touchable } from "@/components/ui";
+import { useNoteNames } from "@/hooks/useNoteNames";
+import { getPitchClass } from "@/lib/music/note";
+import { type ColorName, CORNERS, createStylesHook, SPACING, usePalette } from "@/themes";
+
+import { BLACK_PITCH_CLASSES, getKeyCenter, WHITE_PITCH_CLASSES } from "./layout";
+
+/** Half of the gap between two white keys. */
+export const KEY_INSET = 1.5;
+
+/** A black key's target is as wide as a white key's, although it is drawn narrower. */
+const TARGET_WIDTH_PERCENT = 100 / WHITE_PITCH_CLASSES.length;
+
+interface KeyColors {
+  face: ColorName;
+  text: ColorName;
+}
+
+const COLORS = {
+  light: { white: { face: "fill", text: "label" }, black: { face: "label", text: "background" } },
+  dark: {
+    white: { face: "metalHighlight", text: "background" },
+    black: { face: "fill", text: "label" },
+  },
+  sounding: { face: "inTune", text: "background" },
+} as const;
+
+interface KeyProps {
+  midi: number;
+  isSelected: boolean;
+  isInChord: boolean;
+  isPlaying: boolean;
+  isDisabled: boolean;
+  onPress: (midi: number) => void;
+}
+
+export function Key({
+  midi,
+  isSelected,
+  isInChord,
+  isPlaying,
+  isDisabled,
+  onPress,
+}: KeyProps): ReactElement {
+  const palette = usePalette();
+  const styles = useStyles();
+  const { formatNote, formatPitchClass } = useNoteNames();
+  const pitchClass = getPitchClass(midi);
+  const kind = BLACK_PITCH_CLASSES.includes(pitchClass) ? "black" : "white";
+  const colors: KeyColors =
+    isPlaying && isInChord ? COLORS.sounding : COLORS[palette.colorScheme][kind];
+  const name = formatPitchClass({ midi });
+
+  function pressKey(): void {
+    void selectionAsync();
+    onPress(midi);
+  }
+
+  return (
+    <Touchable
+      accessibilityLabel={formatNote({ midi })}
+      aria-selected={isSelected}
+      disabled={isDisabled}
+      onPressIn={pressKey}
+      // A screen reader's activation is not a touch, so it has no press-in.
+      accessibilityActions={isDisabled ? [] : [{ name: "activate" }]}
+      onAccessibilityAction={pressKey}
+      style={[
+        styles.target,
+        styles[`${kind}Target`],
+        { left: `${(getKeyCenter(pitchClass) - 0.5) * TARGET_WIDTH_PERCENT}%` },
+      ]}
+      pressedStyle={styles.pressed}
+    >
+      <View style={[styles.face, styles[`${kind}Face`], { backgroundColor: palette[colors.face] }]}>
+        <View
+          style={[
+            styles.marker,
+            { borderColor: palette[isInChord ? colors.text : colors.face] },
+            isSelected && { backgroundColor: palette[colors.text] },
+          ]}
+        >
+          <Text
+            variant={kind === "white" ? "calloutStrong" : "captionStrong"}
+            color={isSelected ? colors.face : colors.text}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1}
+            style={kind === "black" && name.length > 2 && styles.longName}
+          >
+            {name}
+          </Text>
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  target: { position: "absolute", top: 0, width: `${TARGET_WIDTH_PERCENT}%` },
+  whiteTarget: { height: "100%", paddingHorizontal: KEY_INSET },
+  blackTarget: { height: "56%", zIndex: 1, alignItems: "center" },
+  pressed: { paddingBottom: SPACING.xs },
+  face: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "flex-end",
+    borderBottomLeftRadius: 12,
+    borderBottomRightRadius: 12,
+    borderCurve: "continuous",
+  },
+  whiteFace: {
+    paddingBottom: SPACING.sm + 2,
+    borderTopLeftRadius: SPACING.xs,
+    borderTopRightRadius: SPACING.xs,
+    borderWidth: 1,
+    borderColor: palette.separator,
+  },
+  blackFace: {
+    width: "78%",
+    minWidth: 38,
+    paddingBottom: SPACING.xs + 1,
+    borderWidth: 2.5,
+    borderTopWidth: 0,
+    borderColor: palette.background,
+  },
+  marker: {
+    ...CORNERS.full,
+    minWidth: 28,
+    height: 28,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: SPACING.xxs,
+    borderWidth: 1.5,
+  },
+  longName: { fontSize: 10 },
+}));

@@ -1,0 +1,54 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { getPitchClass } from "@/lib/music/note";
+import { PITCH_CLASSES } from "@/lib/music/pitchSystem";
+import { isInRange, type MidiRange, type Tone } from "@/lib/tones/voice";
+import { MIN_TARGET_SIZE } from "@/themes";
+
+import { Key, KEY_INSET } from "./Key";
+import { WHITE_PITCH_CLASSES } from "./layout";
+
+interface KeyboardProps {
+  /** The first is the selected note, whose octave the keyboard shows. */
+  tones: Tone[];
+  range: MidiRange;
+  isPlaying: boolean;
+  onKeyPress: (midi: number) => void;
+}
+
+export function Keyboard({ tones, range, isPlaying, onKeyPress }: KeyboardProps): ReactElement {
+  const selectedMidi = tones[0].midi;
+  const firstMidi = selectedMidi - getPitchClass(selectedMidi);
+
+  return (
+    <View style={styles.frame}>
+      <View style={styles.keyboard}>
+        {PITCH_CLASSES.map((pitchClass) => {
+          const midi = firstMidi + pitchClass;
+          return (
+            <Key
+              key={pitchClass}
+              midi={midi}
+              isSelected={midi === selectedMidi}
+              isInChord={tones.some((tone) => getPitchClass(tone.midi) === pitchClass)}
+              isPlaying={isPlaying}
+              isDisabled={!isInRange(midi, range)}
+              onPress={onKeyPress}
+            />
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { marginHorizontal: -6, paddingHorizontal: 6 - KEY_INSET, alignItems: "center" },
+  // On the narrowest phones the keys extend into the frame's padding to keep their target size.
+  keyboard: {
+    width: "100%",
+    minWidth: WHITE_PITCH_CLASSES.length * MIN_TARGET_SIZE,
+    aspectRatio: 2.45,
+  },
+});

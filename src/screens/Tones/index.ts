@@ -1,0 +1,2 @@
+export { DroneScreen } from "./Drone";
+export { ToneGeneratorScreen } from "./ToneGenerator";
