@@ -3,6 +3,7 @@ import type {
   AudioInputService,
   PcmBuffer,
 } from "@/services/audioInput/AudioInputService";
+import { type InputDevice, PHONE_MIC } from "@/services/audioInput/inputDevice";
 
 import {
   createSilence,
@@ -14,31 +15,97 @@ import { createFakePermissionRequester, type FakePermissionRequester } from "./p
 
 const BUFFER_DURATION_MS = 20;
 
-export type CaptureSource = AudioInputService["startCapture"];
+export interface FakeInput extends InputDevice {
+  sampleRate: number;
+  /** The signal's gain on each channel. */
+  channelGains: number[];
+}
+
+const MONO_FORMAT = { sampleRate: DEFAULT_SAMPLE_RATE, channelGains: [1] };
+const FAKE_PHONE_MIC: FakeInput = { ...PHONE_MIC, ...MONO_FORMAT };
+
+export const FAKE_INPUTS = {
+  cable: { id: "cable", kind: "cable", name: null, ...MONO_FORMAT },
+  // The instrument socket of this interface is its second channel.
+  usb: {
+    id: "usb",
+    kind: "usb",
+    name: "Scarlett Solo USB",
+    sampleRate: 44_100,
+    channelGains: [0, 1],
+  },
+  receiver: {
+    id: "receiver",
+    kind: "usb",
+    name: "Wireless Microphone RX (USB-C Digital Audio)",
+    ...MONO_FORMAT,
+  },
+  bluetooth: {
+    id: "bluetooth",
+    kind: "bluetooth",
+    name: "AirPods Pro",
+    sampleRate: 16_000,
+    channelGains: [1],
+  },
+} satisfies Record<string, FakeInput>;
+
+export type CaptureSource = (
+  onBuffer: (buffer: PcmBuffer) => void,
+  sampleRate: number,
+) => Promise<AudioCapture>;
 
 export interface FakeAudioInputService extends AudioInputService, FakePermissionRequester {
-  state: { isBusy: boolean; startDelayMs: number; openStreamCount: number };
-  /** Makes `signal` the sound in the room, from its first sample. */
+  state: {
+    isBusy: boolean;
+    startDelayMs: number;
+    openStreamCount: number;
+    /** The input of the latest stream. */
+    capturedInputId: string | null;
+    /** An input that is listed but fails to open. */
+    failingInputId: string | null;
+  };
+  /** Makes `signal` the sound at every input, from its first sample. */
   playSignal: (signal: Signal) => void;
   /** Takes later streams from `source`, or from `playSignal` when it is null. */
   setSource: (source: CaptureSource | null) => void;
   /** Stops the buffers of every open stream without an error, as a phone call does. */
   interruptStreams: () => void;
+  connectInput: (input: FakeInput) => void;
+  disconnectInput: (input: FakeInput) => void;
 }
 
 export function createFakeAudioInputService(): FakeAudioInputService {
-  const state = { isBusy: false, startDelayMs: 0, openStreamCount: 0 };
-  let generateSample = createSilence()(DEFAULT_SAMPLE_RATE);
+  const state: FakeAudioInputService["state"] = {
+    isBusy: false,
+    startDelayMs: 0,
+    openStreamCount: 0,
+    capturedInputId: null,
+    failingInputId: null,
+  };
+  const externalInputs = new Map<string, FakeInput>();
+  const deviceListeners = new Set<() => void>();
+  let currentSignal = createSilence();
+  let signalSampleRate = DEFAULT_SAMPLE_RATE;
+  let generateSample = currentSignal(signalSampleRate);
   let startSource: CaptureSource = startSignalCapture;
   let interruptionCount = 0;
 
-  async function startSignalCapture(onBuffer: (buffer: PcmBuffer) => void): Promise<AudioCapture> {
-    const sampleCount = (DEFAULT_SAMPLE_RATE * BUFFER_DURATION_MS) / 1000;
+  function playSignal(signal: Signal): void {
+    currentSignal = signal;
+    generateSample = signal(signalSampleRate);
+  }
+
+  async function startSignalCapture(
+    onBuffer: (buffer: PcmBuffer) => void,
+    sampleRate: number,
+  ): Promise<AudioCapture> {
+    if (sampleRate !== signalSampleRate) {
+      signalSampleRate = sampleRate;
+      playSignal(currentSignal);
+    }
+    const sampleCount = (sampleRate * BUFFER_DURATION_MS) / 1000;
     const timer = setInterval(() => {
-      onBuffer({
-        samples: generateSamples(generateSample, sampleCount),
-        sampleRate: DEFAULT_SAMPLE_RATE,
-      });
+      onBuffer({ samples: generateSamples(generateSample, sampleCount), sampleRate });
     }, BUFFER_DURATION_MS);
     return { stop: async () => clearInterval(timer) };
   }
@@ -47,29 +114,48 @@ export function createFakeAudioInputService(): FakeAudioInputService {
     interruptionCount += 1;
   }
 
+  function emitDeviceChange(): void {
+    deviceListeners.forEach((listener) => listener());
+  }
+
   return {
     ...createFakePermissionRequester("granted"),
     state,
     interruptStreams,
-    playSignal(signal) {
-      generateSample = signal(DEFAULT_SAMPLE_RATE);
-    },
+    playSignal,
     setSource(source) {
       const nextSource = source ?? startSignalCapture;
       if (nextSource !== startSource) interruptStreams();
       startSource = nextSource;
     },
-    async startCapture(onBuffer) {
+    connectInput(input) {
+      externalInputs.set(input.id, input);
+      emitDeviceChange();
+    },
+    disconnectInput(input) {
+      if (externalInputs.delete(input.id)) emitDeviceChange();
+    },
+    async startCapture({ selectInput, onBuffer, onDeviceChange }) {
       await new Promise((resolve) => setTimeout(resolve, state.startDelayMs));
       if (state.isBusy) throw new Error("startCapture failed: state.isBusy is true");
 
+      const { id } = selectInput([...externalInputs.values()]);
+      if (id === state.failingInputId)
+        throw new Error(`startCapture failed: state.failingInputId is "${id}"`);
+      const input = externalInputs.get(id) ?? FAKE_PHONE_MIC;
+
       const initialInterruptionCount = interruptionCount;
-      const capture = await startSource((buffer) => {
-        if (interruptionCount === initialInterruptionCount) onBuffer(buffer);
-      });
+      const capture = await startSource(({ samples, sampleRate }) => {
+        if (interruptionCount !== initialInterruptionCount) return;
+        const channels = input.channelGains.map((gain) => samples.map((sample) => gain * sample));
+        onBuffer({ channels, sampleRate });
+      }, input.sampleRate);
+      deviceListeners.add(onDeviceChange);
+      state.capturedInputId = id;
       state.openStreamCount += 1;
       return {
         async stop() {
+          deviceListeners.delete(onDeviceChange);
           await capture.stop();
           state.openStreamCount -= 1;
         },

@@ -5,6 +5,7 @@ import { addAppListener } from "@/store/listeners";
 import { selectPitchSystem } from "@/store/scale/selectors";
 import { selectSoundingNotes } from "@/store/tuning/selectors";
 
+import { FAKE_INPUTS } from "../audio-input-fake";
 import { createSilence, createTone, type Signal } from "../audio/synthesis";
 import { createTuningDemo } from "../audio/tuningDemo";
 import { startComputerMicrophone } from "../browser/computerMicrophone";
@@ -13,6 +14,13 @@ import { createChoiceControl, type DevContext, type DevControl } from "./DevCont
 
 const SOUNDS = ["guitar", "tone", "silence", "microphone"] as const;
 const DEFAULT_TONE_HZ = 440;
+
+const INPUT_CONTROLS = [
+  { label: "Cable", input: FAKE_INPUTS.cable },
+  { label: "USB interface", input: FAKE_INPUTS.usb },
+  { label: "Wireless receiver", input: FAKE_INPUTS.receiver },
+  { label: "Bluetooth headset", input: FAKE_INPUTS.bluetooth },
+];
 
 /** Played for an instrument without strings. */
 const STRINGLESS_MIDI_NUMBERS = ["D4", "F#4", "A4"].map((note) => parseNote(note).midi);
@@ -77,5 +85,16 @@ export function createAudioInputControls({
         audioInput.interruptStreams();
       },
     }),
+    ...INPUT_CONTROLS.map(({ label, input }) =>
+      createChoiceControl({
+        name: input.id,
+        label,
+        options: ["disconnected", "connected"],
+        applyValue(value) {
+          if (value === "connected") audioInput.connectInput(input);
+          else audioInput.disconnectInput(input);
+        },
+      }),
+    ),
   ];
 }

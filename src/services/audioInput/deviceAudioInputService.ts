@@ -1,7 +1,7 @@
 import { AudioManager, AudioRecorder } from "react-native-audio-api";
 
 import type { AudioSession } from "../audioSession/audioSession";
-import type { AudioInputService, PcmBuffer } from "./AudioInputService";
+import type { AudioInputService, MultichannelBuffer } from "./AudioInputService";
 
 /** One buffer lasts 21 ms, the pitch detector's hop. */
 const CAPTURE_FORMAT = { sampleRate: 48_000, bufferLength: 1024, channelCount: 1 };
@@ -15,10 +15,10 @@ const PERMISSION_STATUSES = {
 export function createDeviceAudioInputService(audioSession: AudioSession): AudioInputService {
   const recorder = new AudioRecorder();
 
-  async function startRecorder(onBuffer: (buffer: PcmBuffer) => void): Promise<void> {
+  async function startRecorder(onBuffer: (buffer: MultichannelBuffer) => void): Promise<void> {
     await audioSession.beginCapture();
     const callbackResult = recorder.onAudioReady(CAPTURE_FORMAT, ({ buffer }) => {
-      onBuffer({ samples: buffer.getChannelData(0), sampleRate: buffer.sampleRate });
+      onBuffer({ channels: [buffer.getChannelData(0)], sampleRate: buffer.sampleRate });
     });
     if (callbackResult.status === "error")
       throw new Error(`AudioRecorder.onAudioReady failed: ${callbackResult.message}`);
@@ -38,7 +38,7 @@ export function createDeviceAudioInputService(audioSession: AudioSession): Audio
     requestPermission: async () =>
       PERMISSION_STATUSES[await AudioManager.requestRecordingPermissions()],
 
-    async startCapture(onBuffer) {
+    async startCapture({ onBuffer }) {
       try {
         await startRecorder(onBuffer);
       } catch (error) {

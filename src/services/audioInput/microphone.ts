@@ -3,6 +3,8 @@ import { calculateMeterLevel } from "@/lib/tuner/meterLevel";
 
 import type { PermissionStatus } from "../permission";
 import type { AudioCapture, AudioInputService, PcmBuffer } from "./AudioInputService";
+import { createChannelSelector } from "./channelSelector";
+import { createInputRouter, type InputRouting } from "./inputRouter";
 
 /** A call or another app can end the stream without an error event. */
 const BUFFER_TIMEOUT_MS = 1000;
@@ -28,7 +30,7 @@ export interface MicrophoneListener {
 }
 
 /** Shares one stream, which is open only while it has a listener and the app is in the foreground. */
-export interface Microphone {
+export interface Microphone extends InputRouting {
   status: Observable<MicrophoneStatus>;
   /** From 0 (silence) to 1 (full scale). */
   level: Observable<number>;
@@ -48,6 +50,7 @@ export function createMicrophone(
   const status = createObservable<MicrophoneStatus>("idle");
   const level = createObservable(0);
   const listeners = new Set<MicrophoneListener>();
+  const router = createInputRouter(restartCapture);
   let capture: AudioCapture | null = null;
   let operationQueue = Promise.resolve();
   let restartTimer: ReturnType<typeof setTimeout> | undefined;
@@ -57,6 +60,10 @@ export function createMicrophone(
 
   function isCaptureNeeded(): boolean {
     return listeners.size > 0 && isInForeground.getValue();
+  }
+
+  function isBluetoothActive(): boolean {
+    return router.routing.activeInput.getValue().kind === "bluetooth";
   }
 
   /** Runs operations one at a time, so that a stop never overtakes the start that it cancels. */
@@ -100,8 +107,21 @@ export function createMicrophone(
     const permission = await audioInput.getPermission();
     applyPermission(permission);
     if (permission !== "granted" || !isCaptureNeeded()) return;
-    capture = await audioInput.startCapture(handleBuffer);
-    setRestartTimer(handleBufferTimeout, BUFFER_TIMEOUT_MS);
+
+    const selectChannel = createChannelSelector();
+    const wasBluetoothActive = isBluetoothActive();
+    try {
+      capture = await audioInput.startCapture({
+        selectInput: router.selectInput,
+        onBuffer: (buffer) => handleBuffer(selectChannel(buffer)),
+        onDeviceChange: restartCapture,
+      });
+      setRestartTimer(handleBufferTimeout, BUFFER_TIMEOUT_MS);
+    } catch (error) {
+      // A listed Bluetooth device may have no microphone, so it is not retried.
+      if (wasBluetoothActive && isBluetoothActive()) router.rejectChosenInput();
+      else throw error;
+    }
   }
 
   async function closeCapture(): Promise<void> {
@@ -117,6 +137,7 @@ export function createMicrophone(
   async function reconcileCapture(): Promise<void> {
     if (!isCaptureNeeded()) {
       timeoutCount = 0;
+      if (listeners.size === 0) router.releaseInput();
       if (isCaptureStatus(status.getValue())) status.setValue("idle");
       await closeCapture();
     } else if (capture === null) {
@@ -136,6 +157,7 @@ export function createMicrophone(
   });
 
   return {
+    ...router.routing,
     status,
     level,
     restartCapture,

@@ -38,12 +38,12 @@ it("captures unprocessed input with haptics allowed", async () => {
 it("forwards each buffer with its sample rate", async () => {
   const onBuffer = jest.fn();
   const samples = Float32Array.of(0.5);
-  await createService().startCapture(onBuffer);
+  await createService().startCapture({ onBuffer });
 
   const [, emitAudio] = mockRecorder.onAudioReady.mock.lastCall;
   emitAudio({ buffer: { sampleRate: 48_000, getChannelData: () => samples } });
 
-  expect(onBuffer).toHaveBeenCalledWith({ samples, sampleRate: 48_000 });
+  expect(onBuffer).toHaveBeenCalledWith({ channels: [samples], sampleRate: 48_000 });
 });
 
 it("rejects when the recorder resolves with an error result", async () => {
