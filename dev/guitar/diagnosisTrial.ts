@@ -116,21 +116,20 @@ function isCorrectFix(fix: Fix, string: SimulatedString, stringIndex: number): b
   }
 }
 
-/** Returns every clear fault of the seeded faulty guitars, and whether the diagnosis found it. */
-export function runFaultyGuitarTrial(): { cause: Cause; isFound: boolean }[] {
+/** Counts by cause the clear faults of the seeded faulty guitars, and those that were found. */
+export function runFaultyGuitarTrial(): { cause: Cause; faultCount: number; foundCount: number }[] {
+  const diagnoses = diagnoseGuitars(drawFaultyGuitar);
   const causes: Cause[] = ["lifted_fret", "high_nut", "saddle"];
-  return diagnoseGuitars(drawFaultyGuitar).flatMap(({ strings, fixes }) =>
-    strings.flatMap((string, stringIndex) =>
-      causes
-        .filter((cause) => hasClearFault(string, cause))
-        .map((cause) => ({
-          cause,
-          isFound: fixes.some(
-            (fix) => fix.kind === cause && isCorrectFix(fix, string, stringIndex),
-          ),
-        })),
-    ),
-  );
+  return causes.map((cause) => {
+    const outcomes = diagnoses.flatMap(({ strings, fixes }) =>
+      strings.flatMap((string, stringIndex) =>
+        hasClearFault(string, cause)
+          ? fixes.some((fix) => fix.kind === cause && isCorrectFix(fix, string, stringIndex))
+          : [],
+      ),
+    );
+    return { cause, faultCount: outcomes.length, foundCount: outcomes.filter(Boolean).length };
+  });
 }
 
 /** Returns the share of the seeded healthy guitars on which the diagnosis reports a fault. */

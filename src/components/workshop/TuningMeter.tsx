@@ -2,12 +2,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Animated, View } from "react-native";
 
+import { useSetting } from "@/hooks/useAppStore";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useLiveAnimatedValue } from "@/hooks/useLiveAnimatedValue";
 import { useNumberFormat } from "@/hooks/useNumberFormat";
 import { useObservableSelector } from "@/hooks/useObservable";
 import { clamp } from "@/lib/math";
 import { calculateCents } from "@/lib/music/cents";
+import { calculateNoteHz, type Note } from "@/lib/music/note";
 import { getVerdict, OK_LIMIT_CENTS } from "@/lib/setup/intonation/map";
 import type { PluckMeterStatus } from "@/lib/setup/pluck/pluckMeter";
 import { applyOpacity, CORNERS, createStylesHook, MAX_FONT_SCALE, usePalette } from "@/themes";
@@ -16,26 +18,23 @@ import { HStack, Text } from "../ui";
 import type { PluckStatusProps } from "./usePluckListener";
 
 const RANGE_CENTS = 30;
-/** A note further from every target is another string. */
+/** A note further from the target is another string. */
 const MAX_OFFSET_CENTS = 250;
 export const TUNING_METER_HEIGHT = 18;
 
 /** A slim tuner for one string, so that the player need not leave the tool to retune it. */
-export function TuningMeter({
-  status,
-  targetsHz,
-}: PluckStatusProps & { targetsHz: number[] }): ReactElement {
+export function TuningMeter({ status, note }: PluckStatusProps & { note: Note }): ReactElement {
   const { t } = useTranslation();
   const { formatSigned } = useNumberFormat();
+  const targetHz = calculateNoteHz(note.midi, useSetting("refHz"));
   const palette = usePalette();
   const styles = useStyles();
   const [{ width }, handleLayout] = useLayoutSize();
 
   function selectCents({ frequencyHz }: PluckMeterStatus): number | undefined {
     if (frequencyHz === null) return undefined;
-    return targetsHz
-      .map((targetHz) => Math.round(calculateCents(frequencyHz, targetHz)))
-      .find((offsetCents) => Math.abs(offsetCents) <= MAX_OFFSET_CENTS);
+    const offsetCents = Math.round(calculateCents(frequencyHz, targetHz));
+    return Math.abs(offsetCents) <= MAX_OFFSET_CENTS ? offsetCents : undefined;
   }
 
   const cents = useObservableSelector(status, selectCents);
@@ -52,7 +51,11 @@ export function TuningMeter({
         <View style={styles.track} />
         <View style={[styles.track, styles.zone]} />
         <Animated.View
-          style={[styles.marker, { backgroundColor: palette[color], transform: [{ translateX }] }]}
+          style={[
+            styles.marker,
+            { backgroundColor: palette[color], transform: [{ translateX }] },
+            cents === undefined && styles.hidden,
+          ]}
         />
       </View>
       <Text
@@ -84,5 +87,6 @@ const useStyles = createStylesHook((palette) => ({
     backgroundColor: applyOpacity(palette.inTune, 0.45),
   },
   marker: { ...CORNERS.full, width: 4, height: TUNING_METER_HEIGHT },
+  hidden: { opacity: 0 },
   value: { minWidth: 66, textAlign: "right" },
 }));

@@ -45,7 +45,6 @@ export function calculateRelativeLevelsDb(levelsDb: (number | null)[]): (number 
 
 export interface Imbalance<Part> {
   louder: Part;
-  quieter: Part;
   differenceDb: number;
 }
 
@@ -58,7 +57,7 @@ function findImbalance<Part>(parts: { part: Part; levelsDb: number[] }[]): Imbal
 
   const differenceDb = loudest.meanDb - quietest.meanDb;
   if (differenceDb <= BALANCE_TOLERANCE_DB) return null;
-  return { louder: loudest.part, quieter: quietest.part, differenceDb };
+  return { louder: loudest.part, differenceDb };
 }
 
 /** Compares the two halves of one pickup. The middle one of an odd number of strings is in neither. */

@@ -43,15 +43,17 @@ export const intonation = {
     },
   },
   noFixes: "No fault in the notes measured",
-  workingOrder: "Work from the top: each fix changes the ones below it.",
+  workingOrder: "Work in this order: each fix changes the next.",
   forTechnician: "For a technician",
   forPlayer: "You can do this",
+  strings_one: "the {{string}} string",
+  strings_other: "the {{string}} strings",
   fixes: {
     dead_range: {
       name: "Choked notes",
       title: "Several notes in a row choke",
       cause:
-        "That is more than one fret can explain. A worn string, low action or the neck’s relief is more likely. Heard on: {{string}}.",
+        "That is more than one fret can explain. A worn string, low action or the neck’s relief is more likely. It shows on {{strings}}.",
       advice:
         "Try a fresh string, then check Neck relief and the string height. If the notes stay dead, see a technician.",
     },
@@ -59,7 +61,7 @@ export const intonation = {
       name: "Fret {{fret}} lifted",
       title: "Fret {{fret}} may have lifted",
       cause:
-        "A fret that stands too high chokes the note below it, or makes a note sound sharp. Heard on: {{string}}.",
+        "A fret that stands too high chokes the note below it, or makes a note sound sharp. It shows on {{strings}}.",
       advice:
         "Lay a bank card’s edge across fret {{fret}} and its neighbours. If it rocks, have a technician reseat the fret. Do not hammer or file it yourself.",
     },

@@ -1,7 +1,7 @@
 export const pickups = {
   positions: { neck: "Neck", middle: "Middle", bridge: "Bridge" },
   names: { neck: "Neck pickup", middle: "Middle pickup", bridge: "Bridge pickup" },
-  hint: "{{pickup}} only. Three equal plucks.",
+  hint: "{{pickup}}, 3 equal plucks",
   pluckCount: "{{done}} of {{total}} plucks",
   decibels: "{{value}} dB",
   chartCaption: "dB from the average. Tap a bar to redo it.",
@@ -9,13 +9,13 @@ export const pickups = {
   next: "Next pickup",
   sides: {
     bass: {
-      louder: "louder on the bass side",
+      louder: "bass side louder",
       title: "Lower the bass side",
       advice:
         "Give its height screw half a turn, then measure again. Or raise the treble side, but keep {{gap}} under a string held at the last fret.",
     },
     treble: {
-      louder: "louder on the treble side",
+      louder: "treble side louder",
       title: "Lower the treble side",
       advice:
         "Give its height screw half a turn, then measure again. Or raise the bass side, but keep {{gap}} under a string held at the last fret.",

@@ -4,7 +4,7 @@ export const intonation: typeof en.intonation = {
   modes: { full: "Tüm perdeler", quick: "Hızlı tarama" },
   progress: "{{done}} / {{total}}",
   skip: "Atla",
-  redo: "Sonuncuyu yinele",
+  redo: "Bir nota geri",
   markDead: "Ölü nota olarak işaretle",
   feedback: {
     unconfirmed: "Emin olmak için bir kez daha.",
@@ -51,12 +51,14 @@ export const intonation: typeof en.intonation = {
   workingOrder: "Yukarıdan başla: her iş, altındakileri etkiler.",
   forTechnician: "Usta işi",
   forPlayer: "Kendin yapabilirsin",
+  strings_one: "{{string}} telinde",
+  strings_other: "{{string}} tellerinde",
   fixes: {
     dead_range: {
       name: "Boğulan notalar",
       title: "Art arda birkaç nota boğuluyor",
       cause:
-        "Bunu tek bir perde açıklamaz. Eski tel, alçak tel yüksekliği ya da sap eğimi daha olası. Duyulduğu tel: {{string}}.",
+        "Bunu tek bir perde açıklamaz. Eski tel, alçak tel yüksekliği ya da sap eğimi daha olası. Sorun {{strings}} duyuluyor.",
       advice:
         "Yeni bir tel dene, sonra sap eğimine ve tel yüksekliğine bak. Notalar yine ölüyse bir ustaya götür.",
     },
@@ -64,7 +66,7 @@ export const intonation: typeof en.intonation = {
       name: "{{fret}}. perde kalkık",
       title: "{{fret}}. perde kalkmış olabilir",
       cause:
-        "Yüksekte kalan perde, bir önceki notayı boğar ya da sesi tizleştirir. Duyulduğu tel: {{string}}.",
+        "Yüksekte kalan perde, bir önceki notayı boğar ya da sesi tizleştirir. Sorun {{strings}} duyuluyor.",
       advice:
         "Bir banka kartının kenarını {{fret}}. perdeyle komşularının üstüne koy. Kart sallanıyorsa perdeyi bir usta oturtsun. Kendin çakma, eğeleme.",
     },

@@ -3,12 +3,12 @@ import type * as en from "../en";
 export const pickups: typeof en.pickups = {
   positions: { neck: "Sap", middle: "Orta", bridge: "Köprü" },
   names: { neck: "Sap manyetiği", middle: "Orta manyetik", bridge: "Köprü manyetiği" },
-  hint: "{{pickup}} tek başına açık olsun. Aynı güçte üç kez çal.",
+  hint: "{{pickup}}, 3 eşit vuruş",
   pluckCount: "{{done}} / {{total}} vuruş",
   decibels: "{{value}} dB",
   chartCaption: "Ortalamaya göre dB. Yinelemek için çubuğa dokun.",
   evenDetail: "bastan tize",
-  next: "Sonraki manyetik",
+  next: "Sonraki",
   sides: {
     bass: {
       louder: "bas taraf daha gür",

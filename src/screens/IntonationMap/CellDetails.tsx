@@ -11,10 +11,11 @@ import { useNumberFormat } from "@/hooks/useNumberFormat";
 import type { Note } from "@/lib/music/note";
 import { diagnoseCell, type IntonationResult } from "@/lib/setup/intonation/diagnosis";
 import type { CellPosition } from "@/lib/setup/intonation/map";
-import { CORNERS, INTONATION_COLORS, MAX_FONT_SCALE } from "@/themes";
+import { CORNERS, MAX_FONT_SCALE } from "@/themes";
 
 import { FixCard } from "./FixCard";
 import { listOpenNotes, type MapProps } from "./mapProps";
+import { useCellColors } from "./useCellColors";
 import { useFixFormat } from "./useFixFormat";
 
 /** A cell's reading, its cause and what to do. */
@@ -58,7 +59,7 @@ function ReadingCard({ result, note }: { result: IntonationResult; note: Note })
   const { formatNote } = useNoteNames();
   const { formatNumber, formatSigned } = useNumberFormat();
   const { cents, sustainMs, verdict } = result;
-  const { fill, outline, label } = INTONATION_COLORS[verdict];
+  const { fill, outline, label } = useCellColors()[verdict];
   const direction = cents !== null && cents < 0 ? "flat" : "sharp";
   const detail =
     cents === null

@@ -5,7 +5,9 @@ import { View } from "react-native";
 import { Text, Touchable } from "@/components/ui";
 import { useNumberFormat } from "@/hooks/useNumberFormat";
 import { type CellPosition, getVerdict } from "@/lib/setup/intonation/map";
-import { createStylesHook, INTONATION_COLORS, usePalette } from "@/themes";
+import { createStylesHook } from "@/themes";
+
+import { useCellColors } from "./useCellColors";
 
 export const ROW_HEIGHT = 34;
 
@@ -30,13 +32,9 @@ export const MapCell = memo(function MapCellView({
 }: MapCellProps): ReactElement {
   const { t } = useTranslation();
   const { formatSigned } = useNumberFormat();
-  const palette = usePalette();
   const styles = useStyles();
   const isHighlighted = highlightedNote !== null;
-  const colors =
-    typeof value === "string"
-      ? { fill: palette.fill, outline: palette.fill, label: palette.label }
-      : INTONATION_COLORS[getVerdict(value)];
+  const colors = useCellColors()[typeof value === "string" ? "empty" : getVerdict(value)];
 
   function getTexts(): { symbol: string; state: string } {
     if (value === null) return { symbol: "×", state: t("intonation.verdicts.dead") };

@@ -4,17 +4,20 @@ import { StyleSheet, View } from "react-native";
 
 import { HStack, Text } from "@/components/ui";
 import type { Verdict } from "@/lib/setup/intonation/map";
-import { INTONATION_COLORS, SPACING } from "@/themes";
+import { SPACING } from "@/themes";
+
+import { useCellColors } from "./useCellColors";
 
 const VERDICTS: Verdict[] = ["ok", "minor", "bad", "dead"];
 
 export function MapLegend(): ReactElement {
   const { t } = useTranslation();
+  const colors = useCellColors();
 
   return (
     <HStack gap="md" justify="center" isWrapping style={styles.legend}>
       {VERDICTS.map((verdict) => {
-        const { fill, outline } = INTONATION_COLORS[verdict];
+        const { fill, outline } = colors[verdict];
         return (
           <HStack key={verdict} gap="xs">
             <View style={[styles.swatch, { backgroundColor: fill, borderColor: outline }]} />

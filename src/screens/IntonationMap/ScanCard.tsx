@@ -9,8 +9,6 @@ import { TUNING_METER_HEIGHT, TuningMeter } from "@/components/workshop/TuningMe
 import type { PluckStatusProps } from "@/components/workshop/usePluckListener";
 import { useRejectionFormat } from "@/components/workshop/useRejectionFormat";
 import { useStringNames } from "@/components/workshop/useStringNames";
-import { useSetting } from "@/hooks/useAppStore";
-import { calculateNoteHz } from "@/lib/music/note";
 import type { CellPosition } from "@/lib/setup/intonation/map";
 import {
   canMarkDead,
@@ -63,7 +61,6 @@ function RequestCard({
   onChange,
 }: ScanCardProps & { position: CellPosition }): ReactElement {
   const { t } = useTranslation();
-  const referenceHz = useSetting("refHz");
   const formatRejection = useRejectionFormat();
   const string = useStringNames(guitar.notes)[stringIndex];
   const openNote = guitar.notes[stringIndex];
@@ -111,11 +108,7 @@ function RequestCard({
           onPress={() => onChange(markDead(scan))}
         />
       )}
-      {fret === 0 ? (
-        <TuningMeter status={status} targetsHz={[calculateNoteHz(openNote.midi, referenceHz)]} />
-      ) : (
-        <ScanProgress scan={scan} />
-      )}
+      {fret === 0 ? <TuningMeter status={status} note={openNote} /> : <ScanProgress scan={scan} />}
     </Card>
   );
 }

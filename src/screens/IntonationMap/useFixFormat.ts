@@ -36,8 +36,10 @@ export function useFixFormat(mapProps: MapProps): (fix: Fix) => FixDescription {
   return (fix) => {
     const { kind } = fix;
     const stringIndexes = "stringIndexes" in fix ? fix.stringIndexes : [fix.stringIndex];
+    const string = stringIndexes.map((stringIndex) => stringNames[stringIndex]).join(", ");
     const values = {
-      string: stringIndexes.map((stringIndex) => stringNames[stringIndex]).join(", "),
+      string,
+      strings: t("intonation.strings", { string, count: stringIndexes.length }),
       fret: kind === "lifted_fret" ? fix.fret : undefined,
     };
     return {

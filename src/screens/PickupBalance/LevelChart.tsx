@@ -119,7 +119,7 @@ function LevelBar({ note, levelDb, isRequested, isNarrow, onPress }: LevelBarPro
 
 const useStyles = createStylesHook((palette) => ({
   chart: { flexGrow: 1 },
-  columns: { flexGrow: 1, minHeight: 180, gap: 0 },
+  columns: { flexGrow: 1, minHeight: 150, gap: 0 },
   column: { flex: 1, alignItems: "center", gap: SPACING.sm },
   track: {
     ...CORNERS.sm,

@@ -9,9 +9,7 @@ import { TuningMeter } from "@/components/workshop/TuningMeter";
 import type { PluckStatusProps } from "@/components/workshop/usePluckListener";
 import { useRejectionFormat } from "@/components/workshop/useRejectionFormat";
 import { useStringNames } from "@/components/workshop/useStringNames";
-import { useSetting } from "@/hooks/useAppStore";
 import { useUnits } from "@/hooks/useUnits";
-import { calculateNoteHz } from "@/lib/music/note";
 import { OCTAVE_FRET } from "@/lib/setup/saddles";
 import type { Guitar } from "@/store/profiles/selectors";
 
@@ -49,7 +47,6 @@ function SaddlePrompt({
   status,
 }: SaddleCardProps): ReactElement {
   const { t } = useTranslation();
-  const referenceHz = useSetting("refHz");
   const formatRejection = useRejectionFormat();
   const string = useStringNames(guitar.notes)[stringIndex];
   const openNote = guitar.notes[stringIndex];
@@ -66,12 +63,7 @@ function SaddlePrompt({
         feedback={check.rejection && formatRejection(check.rejection, octaveNote)}
       />
       {/* Retuning between the two notes would change their difference. */}
-      {kind === "harmonic" && (
-        <TuningMeter
-          status={status}
-          targetsHz={[openNote, octaveNote].map(({ midi }) => calculateNoteHz(midi, referenceHz))}
-        />
-      )}
+      {kind === "harmonic" && <TuningMeter status={status} note={openNote} />}
     </>
   );
 }

@@ -55,8 +55,8 @@ export function StringPicker({
 }
 
 const useStyles = createStylesHook((palette) => ({
-  picker: { columnGap: 0 },
-  column: { alignItems: "center" },
+  picker: { gap: 0, marginVertical: -SPACING.xs },
+  column: { alignItems: "center", paddingVertical: SPACING.xs },
   badge: {
     ...CORNERS.full,
     position: "absolute",

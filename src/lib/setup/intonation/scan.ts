@@ -12,7 +12,7 @@ import {
   setCell,
 } from "./map";
 import { calculateErrorSemitones, listRingingNotes } from "./ringingNotes";
-import { listEmptyPositions, type ScanMode } from "./scanOrder";
+import { findFirstEmptyPosition, listEmptyPositions, type ScanMode } from "./scanOrder";
 
 /** A confirming pluck agrees with the first within this. */
 const CONFIRMATION_TOLERANCE_CENTS = 6;
@@ -57,8 +57,7 @@ export const INITIAL_CURSOR: ScanCursor = {
 
 /** Returns the cell to play, or null when the scan is complete. A string starts with its open note. */
 export function getRequestedPosition(scan: Scan): CellPosition | null {
-  const [nextPosition = null] = listEmptyPositions(scan.map, scan.mode);
-  const position = scan.chosenPosition ?? nextPosition;
+  const position = scan.chosenPosition ?? findFirstEmptyPosition(scan.map, scan.mode);
   if (position === null || position.stringIndex === scan.reference?.stringIndex) return position;
   return { stringIndex: position.stringIndex, fret: 0 };
 }

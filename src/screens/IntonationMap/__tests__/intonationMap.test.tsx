@@ -1,0 +1,93 @@
+import { act, screen } from "@testing-library/react-native";
+
+import { saveProfile } from "@/store/profiles/slice";
+import { createSilence } from "@dev/audio/synthesis";
+import { SAMPLE_GUITARS } from "@dev/sampleData/guitars";
+import { openPluckTool } from "@test/openPluckTool";
+import { pressControl } from "@test/renderApp";
+
+const CHOKED = { decayTimeS: 0.05 };
+
+async function scanNotes(...notes) {
+  const tool = await openPluckTool("Intonation map");
+  for (const note of notes) await tool.pluckNote(note);
+  return tool;
+}
+
+it("fills the cell and asks for the next fret", async () => {
+  const tool = await scanNotes("E2");
+
+  await tool.pluckNote("F2", 3);
+
+  expect(screen.getByLabelText("Fret 1, low E string, +3 cents")).toBeOnTheScreen();
+  expect(screen.getByText("Play the low E string, fret 2")).toBeOnTheScreen();
+});
+
+it("points out a wrong note", async () => {
+  await scanNotes("E2", "A2");
+
+  expect(screen.getByText("That was A2, not F2. Play it again.")).toBeOnTheScreen();
+});
+
+it("does not take waiting for a dead note", async () => {
+  const tool = await scanNotes("E2");
+
+  await tool.playSignal(createSilence(), 4000);
+
+  expect(screen.getByLabelText("Fret 1, low E string, Not measured")).toBeSelected();
+});
+
+it("names the next fret in the sheet of a dead note", async () => {
+  const tool = await scanNotes("E2");
+  await tool.pluckNote("F2", 0, CHOKED);
+  await tool.pluckNote("F2", 0, CHOKED);
+
+  await pressControl("Fret 1, low E string, Dead note");
+
+  expect(screen.getByText("Fret 2 may have lifted")).toBeOnTheScreen();
+});
+
+it("steps to a neighbouring cell, and measures it after its open string", async () => {
+  const tool = await scanNotes();
+  await pressControl(/^Fret 5, low E string/);
+  await pressControl("Next string");
+  await pressControl("Measure this note");
+
+  await tool.pluckNote("A2");
+
+  expect(screen.getByText("Play the A string, fret 5")).toBeOnTheScreen();
+});
+
+it("asks for the last note again on Redo last", async () => {
+  await scanNotes("E2", "F2");
+
+  await pressControl("Redo last");
+
+  expect(screen.getByText("Play the low E string, fret 1")).toBeOnTheScreen();
+});
+
+it("resumes after a restart", async () => {
+  const tool = await (await scanNotes("E2", "F2")).reopenAfterRestart();
+
+  await tool.pluckNote("E2");
+
+  expect(screen.getByText("Play the low E string, fret 2")).toBeOnTheScreen();
+});
+
+it("starts a new map when the guitar's fret count changes", async () => {
+  const { store } = await scanNotes("E2");
+
+  act(() => void store.dispatch(saveProfile({ ...SAMPLE_GUITARS.electric, fretCount: 24 })));
+
+  expect(screen.getAllByLabelText(/Not measured$/)).toHaveLength(6 * 25);
+});
+
+it("saves the map to the log", async () => {
+  const tool = await scanNotes("E2", "F2");
+
+  await pressControl("Save to log");
+
+  expect(tool.getLogEntries()).toMatchObject([
+    { intonationMap: expect.stringMatching(/^40:[-\d.]+,[-\d.]+,,/) },
+  ]);
+});
