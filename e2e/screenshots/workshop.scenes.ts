@@ -6,6 +6,7 @@ scene("workshop hub", async ({ page, preview, captureScreen, captureTour, pressB
   await preview.open("/guitars");
   await captureScreen("guitars-empty");
   await pressButton(t("common.back"));
+  await page.getByRole("tab", { name: t("tabs.Workshop") }).click();
   await captureScreen("workshop-empty");
   for (const guitar of ["bass", "classical", "steelString"]) await preview.setControls({ guitar });
   await captureScreen("workshop-free");
@@ -29,7 +30,7 @@ scene("guitar form", async ({ page, preview, captureScreen, captureTour, pressBu
   await captureTour("guitar-form", 3);
   await page.getByRole("radio", { name: t("guitars.presets.steelString") }).click();
   await captureScreen("guitar-form");
-  await page.getByText(t("guitars.stringLife")).scrollIntoViewIfNeeded();
+  await page.getByLabel(t("guitars.gauges.label")).scrollIntoViewIfNeeded();
   await captureScreen("guitar-form-strings");
   await pressButton(`${t("guitars.bridge")}, ${t("guitars.bridges.acoustic.name")}`);
   await captureScreen("guitar-form-bridge");
@@ -59,6 +60,7 @@ scene("restringing", async ({ page, preview, captureScreen, captureTour, pressBu
   await page.getByText(t("restring.finishNow")).scrollIntoViewIfNeeded();
   await captureScreen("restring-checklist");
   await pressButton(t("common.back"));
+  await page.getByRole("tab", { name: t("tabs.Workshop") }).click();
 
   for (const preset of ["lesPaul", "lockingTremolo", "steelString", "classical", "bass"] as const) {
     await pressButton(t("workshop.addGuitar"));

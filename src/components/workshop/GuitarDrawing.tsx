@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import Svg, { Circle, G, Line, Path, Rect } from "react-native-svg";
 
+import { useSetting } from "@/hooks/useAppStore";
 import { createRange } from "@/lib/math";
 import { SEMITONES_PER_OCTAVE } from "@/lib/music/cents";
 import type { BridgeType, GuitarKind, PickupPosition } from "@/lib/setup/guitar";
@@ -13,6 +14,7 @@ interface DrawnGuitar extends GuitarKind {
 
 const SIZE = { width: 240, height: 84 };
 const BRIDGE_X = 34;
+const MIRROR_TRANSFORM = ` translate(0 ${SIZE.height}) scale(1 -1)`;
 
 const BODY_PATHS = {
   doubleCutaway:
@@ -64,6 +66,7 @@ interface GuitarDrawingProps {
 
 export function GuitarDrawing({ guitar, width, isThumbnail }: GuitarDrawingProps): ReactElement {
   const palette = usePalette();
+  const isLeftHanded = useSetting("isLeftHanded");
   const shape = getBodyShape(guitar);
   const nutX = guitar.type === "bass" ? 204 : 186;
   const isSymmetric = shape === "hollow" || guitar.bridgeType === "tuneOMatic";
@@ -78,7 +81,7 @@ export function GuitarDrawing({ guitar, width, isThumbnail }: GuitarDrawingProps
 
   return (
     <Svg aria-hidden width={width} {...frame}>
-      <G transform={`rotate(${isThumbnail ? -90 : 0})`}>
+      <G transform={`rotate(${isThumbnail ? -90 : 0})${isLeftHanded ? MIRROR_TRANSFORM : ""}`}>
         <Path d={BODY_PATHS[shape]} {...wood} />
         <G transform={`translate(${nutX} 0)`}>
           {headstock.pegs.map(([x, y]) => (

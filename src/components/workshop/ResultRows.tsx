@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import type { ToolResult } from "@/store/setupLog/schema";
+import { SPACING } from "@/themes";
 
 import { ControlRow, Text } from "../ui";
 import { MEASUREMENT_NAMES, useResultSummary } from "./useResultSummary";
@@ -25,8 +27,9 @@ export function ResultRows({ result, before = {} }: ResultRowsProps): ReactEleme
     const textBefore = summaryBefore[name]?.text ?? value.text;
     const hasChanged = textBefore !== value.text;
     return (
-      <ControlRow key={name} title={t(`workshop.measurements.${name}`)}>
+      <ControlRow key={name} title={t(`workshop.measurements.${name}`)} color="secondaryLabel">
         <Text
+          style={styles.value}
           color="secondaryLabel"
           accessibilityLabel={
             hasChanged
@@ -43,3 +46,7 @@ export function ResultRows({ result, before = {} }: ResultRowsProps): ReactEleme
     );
   });
 }
+
+const styles = StyleSheet.create({
+  value: { paddingVertical: SPACING.sm - 2 },
+});

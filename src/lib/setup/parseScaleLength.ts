@@ -3,7 +3,7 @@ import { type LengthRange, parseLength } from "../units/parseLength";
 /** From a soprano ukulele to a double bass. */
 export const SCALE_LENGTH_RANGE: LengthRange = { minimumMm: 330, maximumMm: 1100 };
 
-type ScaleLengthResult =
+export type ScaleLengthResult =
   | { status: "parsed"; lengthMm: number }
   | { status: "unknownUnit"; unit: string }
   | { status: "empty" | "notALength" | "outOfRange" };

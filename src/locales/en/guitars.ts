@@ -47,7 +47,7 @@ export const guitars = {
   nylonOnly: "Nylon only",
   gauges: {
     label: "Gauges",
-    hint: "Type or paste them in either order. A w marks a wound string.",
+    hint: "Type or paste, in either order. “w” marks a wound string.",
     errors: {
       wrongCount:
         "This guitar needs {{stringCount}} gauges, one per string. You entered {{typedCount}}.",

@@ -9,7 +9,7 @@ export const tension = {
   reset: "Reset",
   apply: "Save to guitar",
   applied: "{{name}} has been updated",
-  basis: "Estimated for {{name}}, with a scale of {{scale}}. Brands differ by a few percent.",
+  estimate: "An estimate: brands differ by a few percent.",
   statuses: { slack: "Slack", mayBreak: "May break" },
   mayBreak: {
     title_one: "The string tuned to {{notes}} may break",

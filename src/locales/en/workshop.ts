@@ -34,9 +34,10 @@ export const workshop = {
   status: {
     notChecked: "Not checked yet",
     checked: "Checked {{date}}",
-    tooMuch: "{{length}} · too much",
-    tooLittle: "{{length}} · too little",
+    aboveTarget: "{{length}} · too much",
+    belowTarget: "{{length}} · too little",
     onTarget: "{{length}} · good",
+    nearTarget: "{{length}} · close",
     noPickups: "No pickups",
     totalTension: "{{tension}} in total",
     mayBreak: "A string may break",

@@ -11,8 +11,7 @@ export const tension: typeof en.tension = {
   reset: "Sıfırla",
   apply: "Gitara kaydet",
   applied: "{{name}} güncellendi",
-  basis:
-    "{{name}} için {{scale}} tel boyuna göre tahmin. Markalar arasında yüzde birkaç fark olur.",
+  estimate: "Tahminîdir: markalar arasında yüzde birkaç fark olur.",
   statuses: { slack: "Gevşek", mayBreak: "Kopabilir" },
   mayBreak: {
     title_one: "{{notes}} sesine çekilen tel kopabilir",

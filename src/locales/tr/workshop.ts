@@ -36,9 +36,10 @@ export const workshop: typeof en.workshop = {
   status: {
     notChecked: "Henüz bakılmadı",
     checked: "Son kontrol: {{date}}",
-    tooMuch: "{{length}} · fazla",
-    tooLittle: "{{length}} · az",
+    aboveTarget: "{{length}} · fazla",
+    belowTarget: "{{length}} · az",
     onTarget: "{{length}} · iyi",
+    nearTarget: "{{length}} · yakın",
     noPickups: "Manyetik yok",
     totalTension: "Toplam {{tension}}",
     mayBreak: "Bir tel kopabilir",

@@ -2,13 +2,21 @@ import { type ReactElement, type Ref, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
 
-import { ControlRow, RowGroup, Section, SegmentedRow, Stepper, TextField } from "@/components/ui";
+import {
+  ControlRow,
+  RowGroup,
+  Section,
+  SegmentedRow,
+  Stepper,
+  TextField,
+  VStack,
+} from "@/components/ui";
 import { GUITAR_STYLES, GUITAR_TYPES } from "@/lib/setup/guitar";
-import { parseScaleLength, SCALE_LENGTH_RANGE } from "@/lib/setup/parseScaleLength";
+import { SCALE_LENGTH_RANGE } from "@/lib/setup/parseScaleLength";
 import { formatLengthValue, MM_PER_INCH } from "@/lib/units/format";
 import { FRET_COUNT_RANGE } from "@/store/profiles/slice";
 
-import type { DraftProps } from "./draft";
+import { type DraftProps, parseDraftScale } from "./draft";
 
 interface InstrumentSectionProps extends DraftProps {
   isSubmitted: boolean;
@@ -21,29 +29,31 @@ export function InstrumentSection(props: InstrumentSectionProps): ReactElement {
 
   return (
     <Section title={t("guitars.instrument")}>
-      <RowGroup>
-        <SegmentedRow
-          title={t("guitars.type")}
-          options={GUITAR_TYPES.map((value) => ({ value, label: t(`guitars.types.${value}`) }))}
-          value={draft.type}
-          onChange={(type) => onChange({ type })}
-        />
-        <SegmentedRow
-          title={t("guitars.style")}
-          options={GUITAR_STYLES.map((value) => ({ value, label: t(`guitars.styles.${value}`) }))}
-          value={draft.style}
-          onChange={(style) => onChange({ style })}
-        />
-        <ControlRow title={t("guitars.frets")}>
-          <Stepper
-            name={t("guitars.frets")}
-            value={draft.fretCount}
-            {...FRET_COUNT_RANGE}
-            onChange={(fretCount) => onChange({ fretCount })}
+      <VStack gap="lg">
+        <RowGroup>
+          <SegmentedRow
+            title={t("guitars.type")}
+            options={GUITAR_TYPES.map((value) => ({ value, label: t(`guitars.types.${value}`) }))}
+            value={draft.type}
+            onChange={(type) => onChange({ type })}
           />
-        </ControlRow>
-      </RowGroup>
-      <ScaleField {...props} />
+          <SegmentedRow
+            title={t("guitars.style")}
+            options={GUITAR_STYLES.map((value) => ({ value, label: t(`guitars.styles.${value}`) }))}
+            value={draft.style}
+            onChange={(style) => onChange({ style })}
+          />
+          <ControlRow title={t("guitars.frets")}>
+            <Stepper
+              name={t("guitars.frets")}
+              value={draft.fretCount}
+              {...FRET_COUNT_RANGE}
+              onChange={(fretCount) => onChange({ fretCount })}
+            />
+          </ControlRow>
+        </RowGroup>
+        <ScaleField {...props} />
+      </VStack>
     </Section>
   );
 }
@@ -56,7 +66,7 @@ function ScaleField({
 }: InstrumentSectionProps): ReactElement {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
-  const result = parseScaleLength(draft.scaleText);
+  const result = parseDraftScale(draft);
 
   function getHint(): string {
     if (result.status !== "parsed") return t("guitars.scale.hint");

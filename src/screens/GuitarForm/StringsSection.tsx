@@ -11,7 +11,8 @@ import {
   Section,
   SegmentedRow,
   Stepper,
-  Text,
+  ValueRow,
+  VStack,
 } from "@/components/ui";
 import { BreakWarning } from "@/components/workshop/BreakWarning";
 import { GaugeField } from "@/components/workshop/GaugeField";
@@ -20,19 +21,18 @@ import { createStringing } from "@/data/strings/unitWeights";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { useInstrumentNames } from "@/hooks/useInstrumentNames";
 import { STRING_MATERIALS } from "@/lib/setup/guitar";
-import { parseScaleLength } from "@/lib/setup/parseScaleLength";
 import { packStrings } from "@/lib/strings/gauge";
 import { parseGaugeSet } from "@/lib/strings/gaugeSet";
 import { calculateTensions, type StringTension } from "@/lib/strings/tension";
 import { STRING_COUNT_RANGE } from "@/store/profiles/slice";
 import { selectOfferedTunings } from "@/store/tuning/selectors";
 
-import { type Draft, type DraftProps, getGaugeContext } from "./draft";
+import { type Draft, type DraftProps, getGaugeContext, parseDraftScale } from "./draft";
 
 /** Returns no tensions while the scale or the gauges are invalid. */
 function calculateDraftTensions(draft: Draft): StringTension[] {
   const context = getGaugeContext(draft);
-  const scale = parseScaleLength(draft.scaleText);
+  const scale = parseDraftScale(draft);
   const set = parseGaugeSet(draft.gaugeText, context);
   if (scale.status !== "parsed" || set.status !== "parsed") return [];
   return calculateTensions(
@@ -58,47 +58,47 @@ export function StringsSection({
 
   return (
     <Section title={t("guitars.strings")}>
-      <RowGroup>
-        <ControlRow title={t("guitars.stringCount")}>
-          <Stepper
-            name={t("guitars.stringCount")}
-            value={draft.stringCount}
-            {...STRING_COUNT_RANGE}
-            onChange={(stringCount) => onChange({ stringCount })}
-          />
-        </ControlRow>
-        <ActionRow
-          title={t("guitars.tuning")}
-          value={formatInstrumentAndTuning(draft.tuning)}
-          hasChevron
-          onPress={() => setIsTuningOpen(true)}
-        />
-        {draft.style === "classical" ? (
-          <ControlRow title={t("guitars.material")}>
-            <Text color="secondaryLabel">{t("guitars.nylonOnly")}</Text>
+      <VStack gap="lg">
+        <RowGroup>
+          <ControlRow title={t("guitars.stringCount")}>
+            <Stepper
+              name={t("guitars.stringCount")}
+              value={draft.stringCount}
+              {...STRING_COUNT_RANGE}
+              onChange={(stringCount) => onChange({ stringCount })}
+            />
           </ControlRow>
-        ) : (
-          <SegmentedRow
-            title={t("guitars.material")}
-            options={STRING_MATERIALS.map((value) => ({
-              value,
-              label: t(`guitars.materials.${value}`),
-            }))}
-            value={draft.stringMaterial}
-            onChange={(stringMaterial) => onChange({ stringMaterial })}
+          <ActionRow
+            title={t("guitars.tuning")}
+            value={formatInstrumentAndTuning(draft.tuning)}
+            hasChevron
+            onPress={() => setIsTuningOpen(true)}
           />
-        )}
-      </RowGroup>
-      <TourTarget name="gauges">
-        <GaugeField
-          ref={gaugesRef}
-          text={draft.gaugeText}
-          onChangeText={(gaugeText) => onChange({ gaugeText })}
-          context={getGaugeContext(draft)}
-          isSubmitted={isSubmitted}
-        />
-      </TourTarget>
-      <BreakWarning tensions={calculateDraftTensions(draft)} />
+          {draft.style === "classical" ? (
+            <ValueRow title={t("guitars.material")} value={t("guitars.nylonOnly")} />
+          ) : (
+            <SegmentedRow
+              title={t("guitars.material")}
+              options={STRING_MATERIALS.map((value) => ({
+                value,
+                label: t(`guitars.materials.${value}`),
+              }))}
+              value={draft.stringMaterial}
+              onChange={(stringMaterial) => onChange({ stringMaterial })}
+            />
+          )}
+        </RowGroup>
+        <TourTarget name="gauges">
+          <GaugeField
+            ref={gaugesRef}
+            text={draft.gaugeText}
+            onChangeText={(gaugeText) => onChange({ gaugeText })}
+            context={getGaugeContext(draft)}
+            isSubmitted={isSubmitted}
+          />
+        </TourTarget>
+        <BreakWarning tensions={calculateDraftTensions(draft)} />
+      </VStack>
       <TuningPickerSheet
         isOpen={isTuningOpen}
         tunings={filterGuitarTunings(offeredTunings, draft)}

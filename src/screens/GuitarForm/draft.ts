@@ -4,7 +4,7 @@ import type { Tuning } from "@/data/instruments";
 import { listGaugeSets } from "@/data/strings/gaugeSets";
 import { parseNote } from "@/lib/music/note";
 import type { GuitarStyle } from "@/lib/setup/guitar";
-import { parseScaleLength } from "@/lib/setup/parseScaleLength";
+import { parseScaleLength, type ScaleLengthResult } from "@/lib/setup/parseScaleLength";
 import { packStrings } from "@/lib/strings/gauge";
 import { type GaugeSetContext, parseGaugeSet } from "@/lib/strings/gaugeSet";
 import { MAX_NAME_LENGTH, type Profile, PROFILE_SCHEMA } from "@/store/profiles/slice";
@@ -15,6 +15,8 @@ export interface Draft extends Omit<
   "id" | "scaleLengthMm" | "gauges" | "woundStrings" | "tuningId"
 > {
   scaleText: string;
+  /** The scale of the preset or the stored profile, which its text only gives rounded. */
+  exactScale: { text: string; lengthMm: number };
   gaugeText: string;
   tuning: Tuning;
 }
@@ -24,7 +26,7 @@ export interface DraftProps {
   onChange: (changes: Partial<Draft>) => void;
 }
 
-export type TextFieldName = "name" | "scale" | "gauges";
+type TextFieldName = "name" | "scale" | "gauges";
 
 /** What a style usually comes with. A classical guitar never gets steel strings, which would harm it. */
 const STYLE_DEFAULTS: Record<GuitarStyle, Partial<GuitarPreset>> = {
@@ -75,6 +77,12 @@ export function getGaugeContext({ type, stringMaterial, tuning }: Draft): GaugeS
   return { type, stringMaterial, tuning, notes: tuning.notes.map(parseNote) };
 }
 
+export function parseDraftScale({ scaleText, exactScale }: Draft): ScaleLengthResult {
+  return scaleText === exactScale.text
+    ? { status: "parsed", lengthMm: exactScale.lengthMm }
+    : parseScaleLength(scaleText);
+}
+
 function normalizeName(name: string): string {
   return name.normalize("NFC").replace(/\s+/g, " ").trim();
 }
@@ -91,7 +99,7 @@ type DraftResult =
 
 /** Returns the profile, or the first field that is invalid. */
 export function parseDraft(draft: Draft, id: string): DraftResult {
-  const scale = parseScaleLength(draft.scaleText);
+  const scale = parseDraftScale(draft);
   const set = parseGaugeSet(draft.gaugeText, getGaugeContext(draft));
   if (findNameError(draft.name)) return { status: "invalid", field: "name" };
   if (scale.status !== "parsed") return { status: "invalid", field: "scale" };

@@ -30,6 +30,11 @@ export function useDraft(guitar: Guitar | undefined): DraftState {
   const { formatLengthValue } = useUnits();
   const offeredTunings = useAppSelector(selectOfferedTunings);
 
+  function getScaleFields(lengthMm: number): Pick<Draft, "scaleText" | "exactScale"> {
+    const text = formatLengthValue(lengthMm, "scale");
+    return { scaleText: text, exactScale: { text, lengthMm } };
+  }
+
   function getPresetFields(
     id: GuitarPresetId,
   ): Omit<Draft, "name" | "lastRestringAt" | "stringLifeDays"> {
@@ -37,7 +42,7 @@ export function useDraft(guitar: Guitar | undefined): DraftState {
     const tunings = filterGuitarTunings(offeredTunings, preset);
     return {
       ...preset,
-      scaleText: formatLengthValue(preset.scaleLengthMm, "scale"),
+      ...getScaleFields(preset.scaleLengthMm),
       gaugeText: listGaugeSets(preset)[0],
       tuning: tunings.find((tuning) => tuning.id === preset.tuningId) ?? tunings[0],
     };
@@ -54,7 +59,7 @@ export function useDraft(guitar: Guitar | undefined): DraftState {
     }
     return {
       ...guitar,
-      scaleText: formatLengthValue(guitar.scaleLengthMm, "scale"),
+      ...getScaleFields(guitar.scaleLengthMm),
       gaugeText: formatGaugeSet(unpackStrings(guitar), guitar),
     };
   }

@@ -20,7 +20,7 @@ export function StepCard({ guitar, step }: { guitar: Guitar; step: RestringStep 
   return (
     <Card>
       <TourTarget name="step">
-        <StepDrawing step={step} isBass={guitar.type === "bass"} />
+        <StepDrawing step={step} guitar={guitar} />
       </TourTarget>
       <VStack gap="xs" aria-live="polite">
         <Text role="heading" variant="title">

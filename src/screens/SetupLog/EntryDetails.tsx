@@ -6,7 +6,6 @@ import {
   ActionRow,
   Button,
   Card,
-  ControlRow,
   HStack,
   RowGroup,
   Section,
@@ -49,9 +48,7 @@ export function EntryDetails({
   return (
     <SheetBody footer={footer}>
       <RowGroup>
-        <ControlRow title={t("setupLog.date")}>
-          <Text variant="bodyStrong">{formatDate(entry.date)}</Text>
-        </ControlRow>
+        <ValueRow title={t("setupLog.date")} value={formatDate(entry.date)} />
         <ResultRows result={entry} before={entry.before} />
         {entry.intonationMap !== undefined && (
           <ActionRow

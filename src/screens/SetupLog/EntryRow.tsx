@@ -20,18 +20,19 @@ export function EntryRow({ entry, onEdit, ...rowProps }: EntryRowProps): ReactEl
   const { formatDate } = useDateFormat();
   const { relief, action, ...others } = useResultSummary()(entry);
   const details = [
-    formatDate(entry.date),
     relief && t("setupLog.relief", { length: relief.text }),
     action && t("setupLog.action", { length: action.text }),
     ...Object.values(others).map(({ text }) => text),
     entry.note,
-  ];
+  ]
+    .filter(Boolean)
+    .join(" · ");
 
   return (
     <ListRow
       {...rowProps}
       title={t(`setupLog.sources.${entry.source}`)}
-      subtitle={details.filter(Boolean).join(" · ")}
+      subtitle={`${formatDate(entry.date)}\n${details}`.trim()}
       leading={<IconWell icon={SOURCE_ICONS[entry.source]} size={40} />}
       actions={[{ label: t("common.edit"), icon: PencilIcon, onPress: onEdit }]}
     />

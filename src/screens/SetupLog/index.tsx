@@ -128,7 +128,12 @@ function SetupLog({ guitar }: { guitar: Guitar }): ReactElement {
         title={t(sheet?.entry ? "setupLog.form.editTitle" : "setupLog.form.newTitle")}
         onClose={closeSheet}
       >
-        <EntryForm profileId={guitar.id} entry={sheet?.entry} onSaved={closeSheet} />
+        <EntryForm
+          key={sheet?.entry?.id}
+          profileId={guitar.id}
+          entry={sheet?.entry}
+          onSaved={closeSheet}
+        />
       </Sheet>
     </>
   );

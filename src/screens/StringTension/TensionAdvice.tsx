@@ -21,14 +21,17 @@ interface TensionAdviceProps {
   trial: Stringing;
 }
 
-export function LoadNotice({ current, trial }: TensionAdviceProps): ReactElement | null {
+export function LoadNotice({
+  current,
+  trial,
+  direction,
+}: TensionAdviceProps & { direction: "higher" | "lower" }): ReactElement | null {
   const { t } = useTranslation();
   const percent = Math.round(
     100 * (calculateTotalTensionKg(trial) / calculateTotalTensionKg(current) - 1),
   );
-  if (Math.abs(percent) < NOTABLE_CHANGE_PERCENT) return null;
+  if ((direction === "higher" ? percent : -percent) < NOTABLE_CHANGE_PERCENT) return null;
 
-  const direction = percent > 0 ? "higher" : "lower";
   return (
     <Notice
       icon={WrenchIcon}

@@ -5,7 +5,16 @@ import { useTranslation } from "react-i18next";
 import { TuningPickerSheet } from "@/components/instruments/TuningPickerSheet";
 import { StackScreen } from "@/components/StackScreen";
 import { TourTarget } from "@/components/tour";
-import { Button, Chip, HStack, Sheet, Text, useShowToast } from "@/components/ui";
+import {
+  Button,
+  Chip,
+  HStack,
+  RowGroup,
+  Sheet,
+  Text,
+  useShowToast,
+  ValueRow,
+} from "@/components/ui";
 import { BreakWarning } from "@/components/workshop/BreakWarning";
 import { GuitarGate } from "@/components/workshop/GuitarGate";
 import { useSaveToolResult } from "@/components/workshop/useSaveToolResult";
@@ -103,14 +112,23 @@ function StringTension({ guitar }: { guitar: Guitar }): ReactElement {
         </HStack>
       </TourTarget>
       <BreakWarning tensions={calculateTensions(trial)} />
+      <LoadNotice direction="higher" current={current} trial={trial} />
       <TensionCard stringing={trial} baseline={hasChanges ? current : undefined} />
       <GaugeSuggestion current={current} trial={trial} onTry={setStrings} />
-      <LoadNotice current={current} trial={trial} />
+      <LoadNotice direction="lower" current={current} trial={trial} />
+      <RowGroup>
+        <ValueRow title={t("guitars.instrument")} value={guitar.name} />
+        <ValueRow
+          title={t("guitars.scale.label")}
+          value={formatLength(guitar.scaleLengthMm, "scale")}
+        />
+        <ValueRow
+          title={t("guitars.material")}
+          value={t(`guitars.materials.${guitar.stringMaterial}`)}
+        />
+      </RowGroup>
       <Text variant="caption" color="secondaryLabel" isCentered>
-        {t("tension.basis", {
-          name: guitar.name,
-          scale: formatLength(guitar.scaleLengthMm, "scale"),
-        })}
+        {t("tension.estimate")}
       </Text>
       <TuningPickerSheet
         isOpen={openSheet === "tuning"}

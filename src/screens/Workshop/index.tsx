@@ -8,9 +8,7 @@ import { TourTarget } from "@/components/tour";
 import { Button, Card, HStack, IconButton, Section, Text, VStack } from "@/components/ui";
 import { GuitarDrawing } from "@/components/workshop/GuitarDrawing";
 import { GUITAR_PRESETS } from "@/data/guitarPresets";
-import { useAppSelector } from "@/hooks/useAppStore";
 import { useCurrentGuitar } from "@/hooks/useCurrentGuitar";
-import { selectIsPro } from "@/store/entitlement/selectors";
 import type { Guitar } from "@/store/profiles/selectors";
 
 import { GuitarCard } from "./GuitarCard";
@@ -21,7 +19,6 @@ export function WorkshopScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const guitar = useCurrentGuitar();
-  const isPro = useAppSelector(selectIsPro);
   const openForm = (): void => navigation.navigate("GuitarForm");
 
   return (
@@ -42,7 +39,7 @@ export function WorkshopScreen(): ReactElement {
         {guitar ? <GuitarCard guitar={guitar} /> : <NoGuitarCard onAdd={openForm} />}
       </TourTarget>
       <Section title={t("workshop.setupTools")}>
-        {guitar && isPro ? <LiveToolGrid guitar={guitar} /> : <ToolGrid />}
+        {guitar ? <LiveToolGrid guitar={guitar} /> : <ToolGrid />}
       </Section>
     </TabScreen>
   );

@@ -5,12 +5,22 @@ import { createStringing } from "@/data/strings/unitWeights";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { useDateFormat } from "@/hooks/useDateFormat";
 import { useUnits } from "@/hooks/useUnits";
+import { getReliefVerdict, type ReliefVerdict } from "@/lib/neck/relief";
 import { getSetupTargets } from "@/lib/setup/targets";
 import { calculateTensions, calculateTotalTensionKg } from "@/lib/strings/tension";
 import type { Guitar } from "@/store/profiles/selectors";
-import { selectLatestLengthMm, selectLogEntries } from "@/store/setupLog/selectors";
+import type { ToolResult } from "@/store/setupLog/schema";
+import { selectLogEntries } from "@/store/setupLog/selectors";
+import type { ColorName } from "@/themes";
 
 import type { ToolStatuses } from "./ToolGrid";
+
+const RELIEF_COLORS: Record<ReliefVerdict, ColorName> = {
+  onTarget: "inTune",
+  nearTarget: "secondaryLabel",
+  aboveTarget: "outOfTune",
+  belowTarget: "outOfTune",
+};
 
 /** Returns the newest result of each tool that has one for `guitar`. */
 export function useToolStatuses(guitar: Guitar): ToolStatuses {
@@ -20,7 +30,7 @@ export function useToolStatuses(guitar: Guitar): ToolStatuses {
   const summarizeResult = useResultSummary();
   const entries = useAppSelector((state) => selectLogEntries(state, guitar.id));
   const setupResult = useAppSelector((state) => state.fullSetups[guitar.id]?.after);
-  const reliefMm = useAppSelector((state) => selectLatestLengthMm(state, guitar.id, "reliefMm"));
+  const results: ToolResult[] = setupResult ? [setupResult, ...entries] : entries;
 
   const mapEntry = entries.find((entry) => entry.intonationMap !== undefined);
   const { saddles, pickups, map } = summarizeResult({
@@ -31,14 +41,18 @@ export function useToolStatuses(guitar: Guitar): ToolStatuses {
   });
 
   function getReliefStatus(): MeasurementSummary | undefined {
+    const { reliefMm = null, reliefMethod = "feelerGauge" } =
+      results.find((result) => typeof result.reliefMm === "number") ?? {};
     if (reliefMm === null) return undefined;
-    const { minimumMm, maximumMm } = getSetupTargets(guitar).relief;
-    const length = formatLength(reliefMm);
-    if (reliefMm > maximumMm)
-      return { text: t("workshop.status.tooMuch", { length }), color: "outOfTune" };
-    if (reliefMm < minimumMm)
-      return { text: t("workshop.status.tooLittle", { length }), color: "outOfTune" };
-    return { text: t("workshop.status.onTarget", { length }), color: "inTune" };
+
+    const verdict = getReliefVerdict(
+      { method: reliefMethod, reliefMm },
+      getSetupTargets(guitar).relief,
+    );
+    return {
+      text: t(`workshop.status.${verdict}`, { length: formatLength(reliefMm) }),
+      color: RELIEF_COLORS[verdict],
+    };
   }
 
   function getMapStatus(): MeasurementSummary | undefined {

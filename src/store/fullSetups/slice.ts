@@ -28,6 +28,12 @@ interface StepRecord extends StepReference {
   initialResult?: ToolResult;
 }
 
+/** A later result wins, except for a measurement that it left out. */
+function mergeResults(...results: ToolResult[]): ToolResult {
+  const entries = results.flatMap((result) => Object.entries(result));
+  return Object.fromEntries(entries.filter(([, value]) => value !== null && value !== undefined));
+}
+
 /** The Full setups in progress, by profile id. */
 const INITIAL_STATE: Partial<Record<string, FullSetup>> = {};
 
@@ -36,12 +42,12 @@ export const fullSetupsSlice = createSlice({
   initialState: INITIAL_STATE,
   reducers: {
     recordSetupStep(setups, action: PayloadAction<StepRecord>) {
-      const { profileId, step, result, initialResult } = action.payload;
+      const { profileId, step, result, initialResult = {} } = action.payload;
       const { steps, before, after } = setups[profileId] ?? EMPTY_FULL_SETUP;
       setups[profileId] = {
         steps: { ...steps, [step]: "done" },
-        before: { ...result, ...initialResult, ...before },
-        after: { ...after, ...result },
+        before: mergeResults(result, initialResult, before),
+        after: mergeResults(after, result),
       };
     },
     skipSetupStep(setups, { payload: { profileId, step } }: PayloadAction<StepReference>) {

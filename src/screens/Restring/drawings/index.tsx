@@ -2,6 +2,7 @@ import type { ComponentType, ReactElement } from "react";
 import { View } from "react-native";
 import Svg from "react-native-svg";
 
+import type { GuitarKind } from "@/lib/setup/guitar";
 import type { RestringStep } from "@/lib/setup/restringSteps";
 import { CORNERS, createStylesHook } from "@/themes";
 
@@ -39,10 +40,10 @@ const DRAWINGS: Record<RestringStep, ComponentType<DrawingProps>> = {
 
 export function StepDrawing({
   step,
-  isBass,
+  guitar,
 }: {
   step: RestringStep;
-  isBass: boolean;
+  guitar: GuitarKind;
 }): ReactElement {
   const styles = useStyles();
   const Drawing = DRAWINGS[step];
@@ -50,7 +51,10 @@ export function StepDrawing({
   return (
     <View aria-hidden style={styles.frame}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${DRAWING_SIZE.width} ${DRAWING_SIZE.height}`}>
-        <Drawing stringCount={isBass ? 4 : 6} />
+        <Drawing
+          stringCount={guitar.type === "bass" ? 4 : 6}
+          hasSoundHole={guitar.style !== "electric"}
+        />
       </Svg>
     </View>
   );

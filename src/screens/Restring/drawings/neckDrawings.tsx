@@ -52,6 +52,7 @@ export function PrepareDrawing(): ReactElement {
 /** A body from above, with every string from `firstStringIndex` on. */
 function Body({
   stringCount,
+  hasSoundHole,
   firstStringIndex,
 }: DrawingProps & { firstStringIndex: number }): ReactElement {
   const rows = getStringRows(stringCount, 70);
@@ -61,12 +62,19 @@ function Body({
       <Shape d="M-4 -4H290C290 20 232 16 236 46V134C232 164 270 160 270 184H-4Z" material="wood" />
       <Box bounds={[212, 46, 112, 88]} material="darkWood" />
       <Stroke d="M228 47V133M247 47V133M267 47V133M288 47V133M310 47V133" width={2} />
-      <Box bounds={[92, 42, 24, 96]} radius={12} material="darkWood" />
-      <Box bounds={[172, 42, 24, 96]} radius={12} material="darkWood" />
-      <Box bounds={[16, 40, 52, 100]} radius={6} material="metal" />
+      {hasSoundHole ? (
+        <Disc center={[154, 90]} radius={54} material="hole" />
+      ) : (
+        <>
+          <Box bounds={[92, 42, 24, 96]} radius={12} material="darkWood" />
+          <Box bounds={[172, 42, 24, 96]} radius={12} material="darkWood" />
+        </>
+      )}
+      <Box bounds={[16, 40, 52, 100]} radius={6} material={hasSoundHole ? "darkWood" : "metal"} />
+      {hasSoundHole && <Box bounds={[52, 46, 6, 88]} material="bone" />}
       {rows.map((y, index) => (
         <Fragment key={y}>
-          <Box bounds={[34, y - 5, 24, 10]} material="metal" />
+          {!hasSoundHole && <Box bounds={[34, y - 5, 24, 10]} material="metal" />}
           {index >= firstStringIndex && <Stroke d={`M42 ${y}H320`} color="metalHighlight" />}
         </Fragment>
       ))}
@@ -74,22 +82,22 @@ function Body({
   );
 }
 
-export function CutOutDrawing({ stringCount }: DrawingProps): ReactElement {
+export function CutOutDrawing(props: DrawingProps): ReactElement {
   return (
     <>
-      <Body stringCount={stringCount} firstStringIndex={1} />
+      <Body {...props} firstStringIndex={1} />
       <ActiveString isOld d="M42 55C84 56 96 24 136 26M152 28C190 34 204 62 244 52S296 44 320 54" />
       <Cutters transform="translate(144 50)" />
     </>
   );
 }
 
-export function RepeatDrawing({ stringCount }: DrawingProps): ReactElement {
-  const [firstY, secondY] = getStringRows(stringCount, 70);
+export function RepeatDrawing(props: DrawingProps): ReactElement {
+  const [firstY, secondY] = getStringRows(props.stringCount, 70);
 
   return (
     <>
-      <Body stringCount={stringCount} firstStringIndex={2} />
+      <Body {...props} firstStringIndex={2} />
       <ActiveString d={`M42 ${firstY}H320`} />
       <ActiveString isOld width={3} d={`M42 ${secondY}q35 -9 70 0t70 0t70 0t70 0`} />
       <Arrow from={[144, 16]} to={[144, 162]} />

@@ -9,6 +9,7 @@ export const DRAWING_SIZE = { width: 320, height: 180 };
 
 export interface DrawingProps {
   stringCount: number;
+  hasSoundHole: boolean;
 }
 
 type Coordinates = [x: number, y: number];
