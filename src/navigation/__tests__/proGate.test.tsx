@@ -9,6 +9,7 @@ import { ServicesContext } from "@/hooks/useServices";
 import { PaywallScreen } from "@/screens/Paywall";
 import { createFakeServices } from "@dev/fakeServices";
 import { launchStore } from "@test/launchStore";
+import { openWorkshop } from "@test/openWorkshop";
 import { createProServices } from "@test/proServices";
 import { advanceTime, pressControl } from "@test/renderApp";
 import { renderComponent } from "@test/renderComponent";
@@ -91,14 +92,15 @@ describe("withProGate", () => {
   });
 
   it("acceptance 11: opens a Pro tool offline with a cached entitlement", async () => {
-    const { storage } = await openRoute("Options", createProServices());
-    screen.unmount();
-    const offlineServices = { ...createFakeServices(), storage };
-    offlineServices.billing.state.mode = "unreachable";
+    const { relaunchApp } = await openWorkshop();
+    const { billing } = createFakeServices();
+    billing.state.mode = "unreachable";
+    await relaunchApp({ billing });
 
-    await openRoute("Tool", offlineServices);
+    await pressControl("Workshop", "tab");
+    await pressControl(/^String tension/);
 
-    expect(screen.getByText("Tool content")).toBeOnTheScreen();
+    expect(screen.getByText("47.0 kg")).toBeOnTheScreen();
   });
 });
 

@@ -1,0 +1,51 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { SAMPLE_GUITARS } from "@dev/sampleData/guitars";
+import { openWorkshop } from "@test/openWorkshop";
+import { pressControl } from "@test/renderApp";
+
+import { listSteps } from "../steps";
+
+it.each([
+  ["electric", "tune relief action pickups saddles map"],
+  ["steelString", "tune relief action map"],
+  ["classical", "tune action map"],
+])("lists the steps that a %s guitar has parts for", (name, expectedSteps) => {
+  expect(listSteps(SAMPLE_GUITARS[name]).join(" ")).toBe(expectedSteps);
+});
+
+it("resumes at the next step after a relaunch", async () => {
+  const { relaunchApp } = await openWorkshop();
+  for (const name of ["Full setup", "Tune the guitar", "Done"]) await pressControl(name);
+
+  await relaunchApp();
+  await pressControl("Workshop", "tab");
+  await pressControl("Resume setup");
+
+  expect(screen.getByRole("button", { name: "Measure relief" })).toBeOnTheScreen();
+});
+
+it("ends in one log entry with the first and the last reading", async () => {
+  const { store } = await openWorkshop();
+  await pressControl("Full setup");
+  for (const text of ["0.4", "0.2"]) {
+    for (const name of [/^Neck relief/, "Type a feeler-gauge value"]) await pressControl(name);
+    fireEvent.changeText(screen.getByLabelText("Gap at fret 7"), text);
+    for (const name of ["Show the result", "Save and continue"]) await pressControl(name);
+  }
+  while (screen.queryByText("Skip step")) await pressControl("Skip step");
+
+  await pressControl("Finish and save to log");
+
+  expect(Object.values(store.getState().setupLog)).toMatchObject([
+    { source: "fullSetup", reliefMm: 0.2, before: { reliefMm: 0.4 } },
+  ]);
+});
+
+it("returns to the first step after Start over", async () => {
+  await openWorkshop();
+
+  for (const name of ["Full setup", "Skip step", "Start over", "Discard"]) await pressControl(name);
+
+  expect(screen.getByText("0 of 6 steps")).toBeOnTheScreen();
+});

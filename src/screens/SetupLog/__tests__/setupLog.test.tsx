@@ -1,0 +1,74 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import { saveLogEntry } from "@/store/setupLog/slice";
+import { SAMPLE_GUITARS } from "@dev/sampleData/guitars";
+import { createSampleLog } from "@dev/sampleData/setupLog";
+import { openWorkshop } from "@test/openWorkshop";
+import { pressControl } from "@test/renderApp";
+
+const FULL_SETUP_ENTRY = {
+  ...createSampleLog(SAMPLE_GUITARS.electric.id, Date.now()).find(
+    ({ source }) => source === "fullSetup",
+  ),
+  reliefMm: 0.1524,
+};
+
+async function openLog(entry = null) {
+  const { store } = await openWorkshop();
+  if (entry) act(() => void store.dispatch(saveLogEntry(entry)));
+  await pressControl(/^Setup log/);
+  return { getEntries: () => Object.values(store.getState().setupLog) };
+}
+
+it("adds an entry with a typed reading", async () => {
+  await openLog();
+  await pressControl("Add an entry");
+  fireEvent.changeText(screen.getByLabelText("Neck relief"), " 0,25 ");
+
+  await pressControl("Save");
+
+  expect(screen.getByRole("button", { name: /^Your entry.*Relief 0.25 mm/s })).toBeOnTheScreen();
+});
+
+it.each([
+  ["Enter a reading or a note.", "Note", "  "],
+  ["1 character too long. A note holds 500.", "Note", "x".repeat(501)],
+  ["25.0 mm is too large. Enter at most 3.0 mm.", "Neck relief", "25"],
+])("refuses an entry with %j", async (expectedError, label, text) => {
+  const { getEntries } = await openLog();
+  await pressControl("Add an entry");
+  fireEvent.changeText(screen.getByLabelText(label), text);
+
+  await pressControl("Save");
+
+  expect(screen.getByText(expectedError)).toBeOnTheScreen();
+  expect(getEntries()).toEqual([]);
+});
+
+it("changes nothing but the edited field", async () => {
+  const { getEntries } = await openLog(FULL_SETUP_ENTRY);
+  for (const name of [/^Full setup/, "Edit"]) await pressControl(name);
+  fireEvent.changeText(screen.getByLabelText("Note"), "Still good");
+
+  await pressControl("Save");
+
+  expect(getEntries()).toEqual([{ ...FULL_SETUP_ENTRY, note: "Still good" }]);
+});
+
+it("restores a deleted entry on Undo", async () => {
+  const { getEntries } = await openLog(FULL_SETUP_ENTRY);
+
+  for (const name of [/^Full setup/, "Delete"]) await pressControl(name);
+  expect(getEntries()).toEqual([]);
+
+  await pressControl("Undo");
+  expect(getEntries()).toEqual([FULL_SETUP_ENTRY]);
+});
+
+it("opens a saved map", async () => {
+  await openLog(FULL_SETUP_ENTRY);
+
+  for (const name of [/^Full setup/, "Open the map"]) await pressControl(name);
+
+  expect(screen.getByRole("heading", { name: "Intonation map" })).toBeOnTheScreen();
+});
