@@ -9,7 +9,7 @@ import { createStylesHook, MAX_FONT_SCALE, SPACING } from "@/themes";
 
 /** Created once, so that a keystroke in the form does not render eleven drawings again. */
 const DRAWINGS = GUITAR_PRESET_IDS.map((id) => (
-  <GuitarDrawing key={id} guitar={GUITAR_PRESETS[id]} width={116} />
+  <GuitarDrawing key={id} guitar={GUITAR_PRESETS[id]} width={108} />
 ));
 
 interface PresetStripProps {
