@@ -6,8 +6,8 @@ export const PITCH_WINDOW = { startMs: 500, endMs: 1100 } as const;
 
 /** A note has ended when its power is 40 dB below its peak. */
 const SUSTAIN_POWER_RATIO = 1e-4;
-/** The detector reports a note for at least this long after its end. */
-const DETECTOR_RELEASE_MS = 150;
+/** The detector reports a note for about this long after its end. */
+const DETECTOR_RELEASE_MS = 200;
 /** A wider spread is speech or a rattle, and not a stable pitch. */
 const MAX_SPREAD_CENTS = 15;
 

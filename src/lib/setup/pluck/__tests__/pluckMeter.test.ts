@@ -52,6 +52,15 @@ it.each([
   expect(sustainMs).toBeCloseTo(300, -2);
 });
 
+it.each([380, 420])(
+  "measures a sustain of %d ms, beside the limit of a dead note",
+  (durationMs) => {
+    const [{ sustainMs }] = measureSignal(truncateSignal(createPluck(110), durationMs / 1000), 1.2);
+
+    expect(Math.abs(sustainMs - durationMs)).toBeLessThan(20);
+  },
+);
+
 it("measures half the amplitude as 6 dB less", () => {
   const [loud, quiet] = [0.2, 0.1].map(
     (amplitude) => measureSignal(createPluck(110, { amplitude }), 1.2)[0],
