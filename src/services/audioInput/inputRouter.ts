@@ -23,8 +23,8 @@ export interface InputRouting {
 interface InputRouter {
   routing: InputRouting;
   selectInput: (externalInputs: InputDevice[]) => InputDevice;
-  /** Falls back from a chosen input that failed to open. */
-  rejectChosenInput: () => void;
+  /** Falls back from a chosen input that failed to open, unless another was chosen meanwhile. */
+  rejectInput: (input: InputDevice) => void;
   /** Marks the active input as unused, so that its removal is not reported. */
   releaseInput: () => void;
 }
@@ -94,10 +94,10 @@ export function createInputRouter(onReroute: () => void): InputRouter {
       isInputInUse = true;
       return activeInput.getValue();
     },
-    rejectChosenInput() {
-      const rejectedInput = activeInput.getValue();
+    rejectInput(input) {
+      if (input.id !== chosenInputId) return;
       setChosenInputId(null);
-      emitRemoval(rejectedInput);
+      emitRemoval(input);
     },
     releaseInput() {
       isInputInUse = false;

@@ -4,6 +4,7 @@ import { calculateMeterLevel } from "@/lib/tuner/meterLevel";
 import type { PermissionStatus } from "../permission";
 import type { AudioCapture, AudioInputService, PcmBuffer } from "./AudioInputService";
 import { createChannelSelector } from "./channelSelector";
+import { PHONE_MIC } from "./inputDevice";
 import { createInputRouter, type InputRouting } from "./inputRouter";
 
 /** A call or another app can end the stream without an error event. */
@@ -62,10 +63,6 @@ export function createMicrophone(
     return listeners.size > 0 && isInForeground.getValue();
   }
 
-  function isBluetoothActive(): boolean {
-    return router.routing.activeInput.getValue().kind === "bluetooth";
-  }
-
   /** Runs operations one at a time, so that a stop never overtakes the start that it cancels. */
   function enqueueOperation(runOperation: () => Promise<void>): void {
     operationQueue = operationQueue.then(runOperation).catch(() => {
@@ -109,18 +106,21 @@ export function createMicrophone(
     if (permission !== "granted" || !isCaptureNeeded()) return;
 
     const selectChannel = createChannelSelector();
-    const wasBluetoothActive = isBluetoothActive();
+    let selectedInput = PHONE_MIC;
     try {
       capture = await audioInput.startCapture({
-        selectInput: router.selectInput,
+        selectInput(externalInputs) {
+          selectedInput = router.selectInput(externalInputs);
+          return selectedInput;
+        },
         onBuffer: (buffer) => handleBuffer(selectChannel(buffer)),
         onDeviceChange: restartCapture,
       });
       setRestartTimer(handleBufferTimeout, BUFFER_TIMEOUT_MS);
     } catch (error) {
-      // A listed Bluetooth device may have no microphone, so it is not retried.
-      if (wasBluetoothActive && isBluetoothActive()) router.rejectChosenInput();
-      else throw error;
+      if (selectedInput.kind !== "bluetooth") throw error;
+      // A listed Bluetooth device may be out of range or have no microphone, so it is not retried.
+      router.rejectInput(selectedInput);
     }
   }
 

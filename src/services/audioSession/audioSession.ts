@@ -17,6 +17,8 @@ export interface PlaybackSession {
 /** The only owner of the system's audio session, which is active while it has any client. */
 export interface AudioSession extends PlaybackSession {
   beginCapture: () => Promise<void>;
+  /** Until `endCapture`. iOS then switches to a connected headset, and plays at call quality. */
+  allowBluetoothInput: () => Promise<void>;
   endCapture: () => Promise<void>;
 }
 
@@ -27,16 +29,27 @@ const EXPO_AUDIO_MODE: Partial<AudioMode> = {
   shouldPlayInBackground: true,
 };
 
-function createSessionOptions(isCapturing: boolean, isExclusive: boolean): SessionOptions {
+interface SessionRequirements {
+  isCapturing: boolean;
+  isExclusive: boolean;
+  isBluetoothInputAllowed: boolean;
+}
+
+function createSessionOptions({
+  isCapturing,
+  isExclusive,
+  isBluetoothInputAllowed,
+}: SessionRequirements): SessionOptions {
   const mixingOptions = isExclusive ? [] : (["mixWithOthers"] as const);
   if (!isCapturing)
     return { iosCategory: "playback", iosMode: "default", iosOptions: [...mixingOptions] };
 
+  const bluetoothOption = isBluetoothInputAllowed ? "allowBluetoothHFP" : "allowBluetoothA2DP";
   return {
     iosCategory: "playAndRecord",
     // Measurement mode turns off iOS's gain control and high-pass filter, which distort low notes.
     iosMode: "measurement",
-    iosOptions: ["defaultToSpeaker", "allowBluetoothA2DP", ...mixingOptions],
+    iosOptions: ["defaultToSpeaker", bluetoothOption, ...mixingOptions],
     iosAllowHaptics: true,
   };
 }
@@ -45,6 +58,7 @@ export function createAudioSession(): AudioSession {
   const clients = new Set<Client>();
   const enqueueOperation = createOperationQueue();
   let hasAudioFocus = false;
+  let isBluetoothInputAllowed = false;
 
   // This call overwrites iOS's category, so it runs once, before any client's options apply.
   void enqueueOperation(() => setAudioModeAsync(EXPO_AUDIO_MODE));
@@ -62,7 +76,11 @@ export function createAudioSession(): AudioSession {
     const isActive = clients.size > 0;
     if (isActive)
       AudioManager.setAudioSessionOptions(
-        createSessionOptions(clients.has("capture"), isExclusive),
+        createSessionOptions({
+          isCapturing: clients.has("capture"),
+          isExclusive,
+          isBluetoothInputAllowed,
+        }),
       );
     await AudioManager.setAudioSessionActivity(isActive);
   }
@@ -81,9 +99,20 @@ export function createAudioSession(): AudioSession {
     if (clients.delete(client)) await configureSession();
   }
 
+  async function allowBluetoothInput(): Promise<void> {
+    isBluetoothInputAllowed = true;
+    await configureSession();
+  }
+
+  async function endCapture(): Promise<void> {
+    isBluetoothInputAllowed = false;
+    await removeClient("capture");
+  }
+
   return {
     beginCapture: () => enqueueOperation(() => addClient("capture")),
-    endCapture: () => enqueueOperation(() => removeClient("capture")),
+    allowBluetoothInput: () => enqueueOperation(allowBluetoothInput),
+    endCapture: () => enqueueOperation(endCapture),
     beginPlayback: (client) => enqueueOperation(() => addClient(client)),
     endPlayback: (client) => enqueueOperation(() => removeClient(client)),
   };

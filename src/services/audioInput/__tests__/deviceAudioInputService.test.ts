@@ -1,34 +1,33 @@
-import { AudioManager } from "react-native-audio-api";
+import { AudioManager, emitDeviceAudio, iosSystem, recorder } from "@test/audioApiMock";
 
 import { createAudioSession } from "../../audioSession/audioSession";
 import { createDeviceAudioInputService } from "../deviceAudioInputService";
+import { PHONE_MIC } from "../inputDevice";
 
-const mockRecorder = {
-  onAudioReady: jest.fn().mockReturnValue({ status: "success" }),
-  clearOnAudioReady: jest.fn(),
-  start: jest.fn(async () => ({ status: "success" })),
-  stop: jest.fn(async () => ({ status: "success" })),
-};
+jest.mock("react-native-audio-api", () => jest.requireActual("@test/audioApiMock"));
 
-jest.mock("react-native-audio-api", () => ({
-  AudioRecorder: jest.fn(() => mockRecorder),
-  AudioManager: {
-    checkRecordingPermissions: jest.fn(async () => "Undetermined"),
-    setAudioSessionOptions: jest.fn(),
-    setAudioSessionActivity: jest.fn(async () => {}),
-  },
-}));
+beforeEach(iosSystem.reset);
 
 function createService() {
   return createDeviceAudioInputService(createAudioSession());
 }
 
+function startCapture(onBuffer = jest.fn()) {
+  return createService().startCapture({
+    selectInput: () => PHONE_MIC,
+    onBuffer,
+    onDeviceChange: jest.fn(),
+  });
+}
+
 it("translates the library's permission status", async () => {
+  AudioManager.checkRecordingPermissions.mockResolvedValueOnce("Undetermined");
+
   await expect(createService().getPermission()).resolves.toBe("undetermined");
 });
 
 it("captures unprocessed input with haptics allowed", async () => {
-  await createService().startCapture(jest.fn());
+  await startCapture();
 
   expect(AudioManager.setAudioSessionOptions).toHaveBeenCalledWith(
     expect.objectContaining({ iosMode: "measurement", iosAllowHaptics: true }),
@@ -37,23 +36,22 @@ it("captures unprocessed input with haptics allowed", async () => {
 
 it("forwards each buffer with its sample rate", async () => {
   const onBuffer = jest.fn();
-  const samples = Float32Array.of(0.5);
-  await createService().startCapture({ onBuffer });
+  const channels = [Float32Array.of(0.5)];
+  await startCapture(onBuffer);
 
-  const [, emitAudio] = mockRecorder.onAudioReady.mock.lastCall;
-  emitAudio({ buffer: { sampleRate: 48_000, getChannelData: () => samples } });
+  emitDeviceAudio(channels);
 
-  expect(onBuffer).toHaveBeenCalledWith({ channels: [samples], sampleRate: 48_000 });
+  expect(onBuffer).toHaveBeenCalledWith({ channels, sampleRate: 48_000 });
 });
 
 it("rejects when the recorder resolves with an error result", async () => {
-  mockRecorder.start.mockResolvedValueOnce({ status: "error", message: "Failed to start stream" });
+  recorder.start.mockResolvedValueOnce({ status: "error", message: "Failed to start stream" });
 
-  await expect(createService().startCapture(jest.fn())).rejects.toThrow("Failed to start stream");
+  await expect(startCapture()).rejects.toThrow("Failed to start stream");
 });
 
 it("deactivates the audio session when capture stops", async () => {
-  const capture = await createService().startCapture(jest.fn());
+  const capture = await startCapture();
 
   await capture.stop();
 
@@ -61,15 +59,15 @@ it("deactivates the audio session when capture stops", async () => {
 });
 
 it("rejects when the recorder refuses the buffer callback", async () => {
-  mockRecorder.onAudioReady.mockReturnValueOnce({ status: "error", message: "Invalid format" });
+  recorder.onAudioReady.mockReturnValueOnce({ status: "error", message: "Invalid format" });
 
-  await expect(createService().startCapture(jest.fn())).rejects.toThrow("Invalid format");
+  await expect(startCapture()).rejects.toThrow("Invalid format");
 });
 
 it("deactivates the audio session when the recorder's start rejects", async () => {
-  mockRecorder.start.mockRejectedValueOnce(new Error("No input"));
+  recorder.start.mockRejectedValueOnce(new Error("No input"));
 
-  await expect(createService().startCapture(jest.fn())).rejects.toThrow("No input");
+  await expect(startCapture()).rejects.toThrow("No input");
 
   expect(AudioManager.setAudioSessionActivity).toHaveBeenLastCalledWith(false);
 });
