@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider as StoreProvider } from "react-redux";
 
+import { InputRemovalToast } from "@/components/input/InputRemovalToast";
 import { LanguageProvider } from "@/components/providers/LanguageProvider";
 import { LaunchGate } from "@/components/providers/LaunchGate";
 import { ThemeProvider } from "@/components/providers/ThemeProvider";
@@ -28,6 +29,7 @@ export function App({ services, store }: AppProps): ReactElement {
                 <ThemeProvider>
                   <ToastProvider>
                     <Navigation />
+                    <InputRemovalToast />
                   </ToastProvider>
                 </ThemeProvider>
               </LanguageProvider>

@@ -5,6 +5,7 @@ import { watchMetronome } from "./metronome/watchMetronome";
 import { startPersistence } from "./persistence/startPersistence";
 import { watchPracticeTime } from "./practiceDays/watchPracticeTime";
 import { watchReminders } from "./reminders/operations";
+import { watchInputPreference } from "./settings/watchInputPreference";
 import { watchTones } from "./tones/operations";
 import type { AppStore, AppThunk } from "./types";
 import { watchWidget } from "./widget/watchWidget";
@@ -12,6 +13,7 @@ import { watchWidget } from "./widget/watchWidget";
 /** Each connects a slice to its services for as long as the app runs. */
 const WATCHERS: AppThunk[] = [
   watchEntitlement,
+  watchInputPreference,
   watchMetronome,
   watchPracticeTime,
   watchReminders,

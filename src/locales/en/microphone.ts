@@ -1,6 +1,28 @@
 export const microphone = {
-  phoneMic: "Phone mic",
   inputLabel: "Input: {{name}}",
+  inputs: {
+    phoneMic: { name: "Phone mic", description: "Built in" },
+    cable: { name: "Cable", description: "Wired mic or instrument" },
+    usb: { name: "USB input", description: "Interface or receiver" },
+    bluetooth: { name: "Bluetooth mic", description: "Lowers sound to call quality" },
+  },
+  picker: {
+    title: "Input",
+    levelHint: "Play a note to check the level",
+    connectHint:
+      "Cables, USB interfaces, wireless receivers and Bluetooth headsets show here once connected.",
+  },
+  preference: {
+    title: "Switch automatically",
+    auto: "A cable or interface takes over",
+    mic: "Keeps the phone mic",
+  },
+  removal: {
+    unplugged: "{{name}} unplugged.",
+    unavailable: "{{name}} isn’t available.",
+    usingPhoneMic: "Using the phone mic.",
+    usingInput: "Using {{name}}.",
+  },
   permission: {
     title: "Let Truepeg hear you play",
     message: "It listens through the microphone, and no sound is saved or leaves your phone.",

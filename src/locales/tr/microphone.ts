@@ -1,8 +1,30 @@
 import type * as en from "../en";
 
 export const microphone: typeof en.microphone = {
-  phoneMic: "Mikrofon",
   inputLabel: "Giriş: {{name}}",
+  inputs: {
+    phoneMic: { name: "Mikrofon", description: "Telefonun kendi mikrofonu" },
+    cable: { name: "Kablo", description: "Kablolu mikrofon ya da çalgı" },
+    usb: { name: "USB girişi", description: "Ses kartı ya da alıcı" },
+    bluetooth: { name: "Bluetooth mikrofon", description: "Sesi arama kalitesine düşürür" },
+  },
+  picker: {
+    title: "Ses girişi",
+    levelHint: "Seviyeyi görmek için bir nota çal",
+    connectHint:
+      "Kablolar, USB ses kartları, kablosuz alıcılar ve Bluetooth kulaklıklar bağlanınca burada görünür.",
+  },
+  preference: {
+    title: "Otomatik geçiş",
+    auto: "Takılan kabloya ya da ses kartına geçer",
+    mic: "Telefonun mikrofonunda kalır",
+  },
+  removal: {
+    unplugged: "{{name}} çıkarıldı.",
+    unavailable: "{{name}} kullanılamıyor.",
+    usingPhoneMic: "Telefonun mikrofonuna geçildi.",
+    usingInput: "{{name}} kullanılıyor.",
+  },
   permission: {
     title: "Truepeg çaldığını duysun",
     message: "Mikrofonla dinler; hiçbir ses kaydedilmez ve telefonundan çıkmaz.",

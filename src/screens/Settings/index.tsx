@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AppVersion } from "@/components/AppVersion";
+import { InputPreferenceRow } from "@/components/input/InputPreferenceRow";
 import { AppearanceRow, ChoiceSettingRow, SwitchSettingRow } from "@/components/menu/settingRows";
 import { StackScreen } from "@/components/StackScreen";
 import { TourTarget } from "@/components/tour";
@@ -35,6 +36,11 @@ export function SettingsScreen(): ReactElement {
             <SwitchSettingRow name="isLeftHanded" />
           </RowGroup>
         </TourTarget>
+      </Section>
+      <Section title={t("microphone.picker.title")}>
+        <RowGroup>
+          <InputPreferenceRow />
+        </RowGroup>
       </Section>
       <Section title={t("settings.sections.region")}>
         <RowGroup>

@@ -1,0 +1,22 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useAppDispatch, useSetting } from "@/hooks/useAppStore";
+import { updateSettings } from "@/store/settings/slice";
+
+import { SwitchRow } from "../ui";
+
+export function InputPreferenceRow(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const inputPref = useSetting("inputPref");
+
+  return (
+    <SwitchRow
+      title={t("microphone.preference.title")}
+      subtitle={t(`microphone.preference.${inputPref}`)}
+      isOn={inputPref === "auto"}
+      onChange={(isOn) => dispatch(updateSettings({ inputPref: isOn ? "auto" : "mic" }))}
+    />
+  );
+}

@@ -1,0 +1,18 @@
+import { addAppListener } from "../listeners";
+import type { AppThunk } from "../types";
+
+/** Passes `inputPref`, and every change of it, to the microphone. */
+export const watchInputPreference: AppThunk = (dispatch, getState, { microphone }) => {
+  function applyPreference(): void {
+    microphone.setAutoSwitch(getState().settings.inputPref === "auto");
+  }
+
+  applyPreference();
+  dispatch(
+    addAppListener({
+      predicate: (_, state, previousState) =>
+        state.settings.inputPref !== previousState.settings.inputPref,
+      effect: applyPreference,
+    }),
+  );
+};
