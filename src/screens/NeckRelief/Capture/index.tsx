@@ -1,3 +1,4 @@
+import { StatusBar } from "expo-status-bar";
 import { type ReactElement, useState } from "react";
 
 import { KeepAwake } from "@/components/KeepAwake";
@@ -10,6 +11,7 @@ import { calculateReading } from "@/lib/neck/fretGeometry";
 import { combineMeasurements } from "@/lib/neck/relief";
 import type { PictureStrip } from "@/services/camera/CameraService";
 import type { Guitar } from "@/store/profiles/selectors";
+import { DARK_PALETTE, PaletteContext, usePalette } from "@/themes";
 
 import type { NewReading } from "../useReliefSession";
 import { MarkerEditor } from "./MarkerEditor";
@@ -48,13 +50,16 @@ function measurePicture(
 
 /** Takes and measures pictures in landscape, until two consecutive ones agree. */
 export function Capture(props: CaptureProps): ReactElement {
+  const palette = usePalette();
   useOrientation("landscape");
 
+  // The light palette's marks are too dark to show on a silhouette.
   return (
-    <>
+    <PaletteContext value={palette.colorScheme === "light" ? DARK_PALETTE : palette}>
+      <StatusBar hidden />
       <KeepAwake />
       <CaptureStep {...props} />
-    </>
+    </PaletteContext>
   );
 }
 

@@ -36,8 +36,21 @@ export function TopViewDrawing({ distance }: { distance: string }): ReactElement
         { text: t("neck.guide.topView"), x: 298, y: 168 },
       ]}
     >
-      <Rect x={44} y={22} width={156} height={5} rx={2.5} fill={palette.label} />
-      <Path d={raysPath} stroke={palette.track} strokeWidth={1.5} strokeLinecap="round" />
+      <Rect
+        x={44}
+        y={22}
+        width={156}
+        height={5}
+        rx={2.5}
+        fill={palette.thumb}
+        stroke={palette.metal}
+      />
+      <Path
+        d={raysPath}
+        stroke={applyOpacity(palette.warning, 0.6)}
+        strokeWidth={1.5}
+        strokeLinecap="round"
+      />
       <Path d="M 122 146 L 50 76 H 194 Z" fill={applyOpacity(palette.inTune, 0.14)} />
       <Path
         d="M 50 76 L 122 146 L 194 76"
@@ -80,12 +93,25 @@ export function SideViewDrawing(): ReactElement {
     <HandedCanvas
       height={106}
       labels={[
-        { text: t("neck.guide.lean"), x: 142, y: 30, color: "inTune" },
+        { text: t("neck.guide.lean"), x: 142, y: 23, color: "inTune" },
         { text: t("neck.guide.sideView"), x: 298, y: 99 },
       ]}
     >
-      <Rect x={330} y={4} width={5} height={80} rx={2.5} fill={palette.label} />
-      <Path d={raysPath} stroke={palette.track} strokeWidth={1.5} strokeLinecap="round" />
+      <Rect
+        x={330}
+        y={4}
+        width={5}
+        height={80}
+        rx={2.5}
+        fill={palette.thumb}
+        stroke={palette.metal}
+      />
+      <Path
+        d={raysPath}
+        stroke={applyOpacity(palette.warning, 0.6)}
+        strokeWidth={1.5}
+        strokeLinecap="round"
+      />
 
       <Rect
         x={180}

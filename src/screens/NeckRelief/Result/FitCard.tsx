@@ -21,7 +21,7 @@ export function FitCard({ fit, reliefMm, onChange }: FitCardProps): ReactElement
 
   return (
     <Card>
-      <HStack justify="space-between">
+      <HStack justify="space-between" isWrapping>
         <SectionLabel>{t("neck.fit.title")}</SectionLabel>
         <Text variant="calloutStrong" isTabular>
           {formatLength(reliefMm)}
