@@ -37,7 +37,7 @@ const FIRST_FRET_GAP_MM = 0.5;
 const FRET = { heightMm: 1.2, halfWidthMm: 1.15, tangHalfWidthMm: 0.25, tangDepthMm: 1.6 };
 const SIDE_DOT = { radiusMm: 1, depthMm: 3.4, frets: [2.5, 4.5, 6.5, 8.5, 11.4, 11.6, 14.5] };
 const FRETBOARD_DEPTH_MM = 6;
-const NECK_DEPTH_MM = 22;
+const NECK_DEPTH_MM = 25;
 /** The other strings, by their distance below the nearest string's top. */
 const FAR_STRINGS = [
   { topMm: 0.8, gaugeMm: 0.8 },

@@ -18,8 +18,8 @@ const MIN_INLIER_CROWN_COUNT = 6;
 const MIN_INLIER_CROWN_FRACTION = 0.7;
 const MAX_MEDIAN_EDGE_ERROR_MM = 0.07;
 const FRET_HEIGHT_RANGE_MM = { minimum: 0.5, maximum: 1.8 };
-/** A third of the value for an edge that is visible along the whole neck. */
-const MIN_CURVATURE_INFORMATION = 6;
+/** A quarter of the value for an edge that is visible along the whole neck. */
+const MIN_CURVATURE_INFORMATION = 5;
 
 /** The distance from the string's underside to a crown or to the fretboard edge. */
 export interface GapSample {

@@ -25,13 +25,13 @@ export const neck = {
     denied: {
       title: "The camera is off",
       message:
-        "Allow it in your phone's settings to measure from a picture. No picture is ever saved.",
+        "Allow it in your phone’s settings to measure from a picture. No picture is ever saved.",
     },
     openCamera: "Open the camera",
     typeValue: "Type a feeler-gauge value",
     tour: {
       setup: {
-        title: "Relief is the neck's slight bow",
+        title: "Relief is the neck’s slight bow",
         message: "Too much makes the strings hard to press. Too little makes them buzz.",
       },
       camera: {
@@ -66,7 +66,7 @@ export const neck = {
       },
       band: {
         title: "Strings in the band",
-        message: "Set the height with a book under the phone or the guitar's body.",
+        message: "Set the height with a book under the phone or the guitar’s body.",
       },
       shutter: {
         title: "A two-second timer",
@@ -96,7 +96,7 @@ export const neck = {
   },
   problems: {
     elevationOutOfRange: {
-      title: "Change the phone's height",
+      title: "Change the phone’s height",
       message:
         "The lens must be about two fingers below the fretboard, with the strings in the band.",
     },
@@ -131,15 +131,15 @@ export const neck = {
     picturesDisagree: {
       title: "One more picture",
       message:
-        "The last two gave different results. Change the phone's height a little, and take another.",
+        "The last two gave different results. Change the phone’s height a little, and take another.",
     },
     cameraFailed: {
-      title: "The camera isn't answering",
+      title: "The camera isn’t answering",
       message: "Close any other app that is using it, and try again.",
     },
   },
   takeAnother: "Take another picture",
-  discard: { title: "Discard this measurement?", message: "It hasn't been saved." },
+  discard: { title: "Discard this measurement?", message: "It hasn’t been saved." },
   moveMarkers: "Move the markers",
   feelerGauge: {
     title: "Feeler gauge",
@@ -178,7 +178,7 @@ export const neck = {
     measureAgain: "Measure again",
     tour: {
       relief: {
-        title: "Your neck's relief",
+        title: "Your neck’s relief",
         message:
           "The gap at fret 7 with frets 1 and 14 held, against the range that suits this guitar.",
       },
@@ -227,7 +227,7 @@ export const neck = {
     },
     unresponsive: {
       title: "Stop and see a technician",
-      message: "Turning the rod isn't moving the neck the way it should. More force can damage it.",
+      message: "Turning the rod isn’t moving the neck the way it should. More force can damage it.",
     },
     turnLimit: {
       title: "Stop for today",
@@ -238,10 +238,10 @@ export const neck = {
     total_other: "About {{count}} quarter turns in all. Make only one, retune and measure again.",
     smallTotal: "Half of that may be enough. Then retune and measure again.",
     unknownTotal:
-      "A feeler gauge can't show how far there is to go. Make one quarter turn, retune and measure again.",
+      "A feeler gauge can’t show how far there is to go. Make one quarter turn, retune and measure again.",
     rate: "A quarter turn moves this neck by about {{length}}.",
     slackenStrings: "On a bass, slacken the strings first.",
     technician: "See a technician if it takes force, or if the neck keeps needing adjustment.",
-    confirmTurn: "I've turned it",
+    confirmTurn: "I’ve turned it",
   },
 };

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Image, View } from "react-native";
 
 import { Text } from "@/components/ui";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import type { Point } from "@/lib/geometry";
 import type { PictureStrip } from "@/services/camera/CameraService";
 import { CORNERS, createStylesHook, MAX_FONT_SCALE, SPACING } from "@/themes";
@@ -10,7 +11,7 @@ import { CORNERS, createStylesHook, MAX_FONT_SCALE, SPACING } from "@/themes";
 import type { MarkedFret } from "./markers";
 
 /** The width of the whole magnified picture, which makes a fret about 17 points wide. */
-const MAGNIFIED_WIDTH = 3000;
+const MIN_MAGNIFIED_WIDTH = 3000;
 
 interface MagnifierProps {
   fret: MarkedFret;
@@ -22,16 +23,21 @@ interface MagnifierProps {
 export function Magnifier({ fret, strip, centerPx }: MagnifierProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const scale = MAGNIFIED_WIDTH / strip.image.width;
+  const [viewport, handleLayout] = useLayoutSize();
+  // A tablet's taller viewport is magnified further, so that it shows half of the strip's height.
+  const scale = Math.max(
+    MIN_MAGNIFIED_WIDTH / strip.image.width,
+    (2 * viewport.height) / strip.image.height,
+  );
   const layout = {
-    width: MAGNIFIED_WIDTH,
+    width: strip.image.width * scale,
     height: strip.image.height * scale,
     transform: [{ translateX: -centerPx.x * scale }, { translateY: -centerPx.y * scale }],
   };
 
   return (
     <View style={styles.magnifier}>
-      <View style={styles.viewport}>
+      <View onLayout={handleLayout} style={styles.viewport}>
         <Image source={{ uri: strip.dataUri }} style={[styles.picture, layout]} />
         <View style={styles.centerLine} />
       </View>

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Circle, Path, Rect } from "react-native-svg";
 
+import type { Rect as Bounds } from "@/lib/geometry";
 import { createRange } from "@/lib/math";
 import { getFretPosition } from "@/lib/neck/fretGeometry";
 import { applyOpacity, usePalette } from "@/themes";
@@ -20,6 +21,22 @@ const STRINGS_PATH = [-1, -0.6, -0.2, 0.2, 0.6, 1]
   .map((offset) => `M 46 ${68 + 5 * offset} L 298 ${68 + 8 * offset}`)
   .join(" ");
 
+function Backdrop({ raysPath, ...bounds }: Bounds & { raysPath: string }): ReactElement {
+  const palette = usePalette();
+
+  return (
+    <>
+      <Rect {...bounds} rx={2.5} fill={palette.thumb} stroke={palette.metal} />
+      <Path
+        d={raysPath}
+        stroke={applyOpacity(palette.warning, 0.6)}
+        strokeWidth={1.5}
+        strokeLinecap="round"
+      />
+    </>
+  );
+}
+
 export function TopViewDrawing({ distance }: { distance: string }): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
@@ -36,21 +53,7 @@ export function TopViewDrawing({ distance }: { distance: string }): ReactElement
         { text: t("neck.guide.topView"), x: 298, y: 168 },
       ]}
     >
-      <Rect
-        x={44}
-        y={22}
-        width={156}
-        height={5}
-        rx={2.5}
-        fill={palette.thumb}
-        stroke={palette.metal}
-      />
-      <Path
-        d={raysPath}
-        stroke={applyOpacity(palette.warning, 0.6)}
-        strokeWidth={1.5}
-        strokeLinecap="round"
-      />
+      <Backdrop x={44} y={22} width={156} height={5} raysPath={raysPath} />
       <Path d="M 122 146 L 50 76 H 194 Z" fill={applyOpacity(palette.inTune, 0.14)} />
       <Path
         d="M 50 76 L 122 146 L 194 76"
@@ -97,21 +100,7 @@ export function SideViewDrawing(): ReactElement {
         { text: t("neck.guide.sideView"), x: 298, y: 99 },
       ]}
     >
-      <Rect
-        x={330}
-        y={4}
-        width={5}
-        height={80}
-        rx={2.5}
-        fill={palette.thumb}
-        stroke={palette.metal}
-      />
-      <Path
-        d={raysPath}
-        stroke={applyOpacity(palette.warning, 0.6)}
-        strokeWidth={1.5}
-        strokeLinecap="round"
-      />
+      <Backdrop x={330} y={4} width={5} height={80} raysPath={raysPath} />
 
       <Rect
         x={180}

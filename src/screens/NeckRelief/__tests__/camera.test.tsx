@@ -68,7 +68,7 @@ describe("measurement", () => {
 
     await measurePicture();
 
-    expect(screen.getByText("Change the phone's height")).toBeOnTheScreen();
+    expect(screen.getByText("Change the phone’s height")).toBeOnTheScreen();
   });
 
   it("rejects a marker on the wrong fret", async () => {
@@ -125,7 +125,7 @@ describe("viewfinder", () => {
 
     act(() => services.camera.isBusy.setValue(true));
 
-    expect(screen.getByText("The camera isn't answering")).toBeOnTheScreen();
+    expect(screen.getByText("The camera isn’t answering")).toBeOnTheScreen();
   });
 });
 

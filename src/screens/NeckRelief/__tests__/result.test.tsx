@@ -44,7 +44,7 @@ describe("truss rod advice", () => {
   async function measureAroundQuarterTurn() {
     await openNeckRelief();
     await typeReading("0.45");
-    await pressControl("I've turned it");
+    await pressControl("I’ve turned it");
     await typeReading("0.40");
   }
 
@@ -98,7 +98,7 @@ describe("truss rod advice", () => {
 describe("string height", () => {
   it.each([
     ["is kept when a later reading has none", "Measure again", 2.2],
-    ["is dropped after a turn of the rod", "I've turned it", null],
+    ["is dropped after a turn of the rod", "I’ve turned it", null],
   ])("%s", async (_, buttonLabel, expectedHeightMm) => {
     const { getLogEntries } = await openNeckRelief();
     await typeReading("0.4", "2.2");
