@@ -9,8 +9,13 @@ import { useServices } from "@/hooks/useServices";
 
 import { Button, StateIcon, StateView } from "./ui";
 
+interface MicrophoneGateProps extends PropsWithChildren {
+  /** False where the gate has only a part of the screen. */
+  hasPicture?: boolean;
+}
+
 /** Shows `children` when the microphone can be used, and otherwise what to do about it. */
-export function MicrophoneGate({ children }: PropsWithChildren): ReactNode {
+export function MicrophoneGate({ hasPicture = true, children }: MicrophoneGateProps): ReactNode {
   const { t } = useTranslation();
   const { microphone, system } = useServices();
   const status = useObservable(microphone.status);
@@ -23,7 +28,7 @@ export function MicrophoneGate({ children }: PropsWithChildren): ReactNode {
     case "requestingPermission":
       return (
         <StateView
-          picture={<StateIcon icon={MicIcon} color="inTune" />}
+          picture={hasPicture && <StateIcon icon={MicIcon} color="inTune" />}
           title={t("microphone.permission.title")}
           message={t("microphone.permission.message")}
         >
@@ -37,7 +42,7 @@ export function MicrophoneGate({ children }: PropsWithChildren): ReactNode {
     case "denied":
       return (
         <StateView
-          picture={<StateIcon icon={MicOffIcon} color="outOfTune" />}
+          picture={hasPicture && <StateIcon icon={MicOffIcon} color="outOfTune" />}
           title={t("microphone.denied.title")}
           message={t("microphone.denied.message")}
         >
@@ -47,7 +52,7 @@ export function MicrophoneGate({ children }: PropsWithChildren): ReactNode {
     case "failed":
       return (
         <StateView
-          picture={<StateIcon icon={PhoneCallIcon} color="warning" />}
+          picture={hasPicture && <StateIcon icon={PhoneCallIcon} color="warning" />}
           title={t("microphone.failed.title")}
           message={t("microphone.failed.message")}
         >

@@ -1,7 +1,8 @@
 import { type ReactElement, useEffect, useRef, useState } from "react";
-import { BackHandler, Keyboard, Platform, View } from "react-native";
+import { Keyboard, View } from "react-native";
 import useLatestCallback from "use-latest-callback";
 
+import { useAndroidBackButton } from "@/hooks/useAndroidBackButton";
 import { createStylesHook } from "@/themes";
 
 import { CalloutContent } from "./CalloutContent";
@@ -25,14 +26,7 @@ export function TourOverlay({ steps, onEnd }: ActiveTour): ReactElement {
 
   useEffect(() => Keyboard.dismiss(), []);
 
-  useEffect(() => {
-    if (Platform.OS !== "android") return undefined;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      handleEnd();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [handleEnd]);
+  useAndroidBackButton(handleEnd);
 
   return (
     <View

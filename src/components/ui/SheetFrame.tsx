@@ -11,6 +11,7 @@ import { CONTENT_COLUMN, CORNERS, createStylesHook, DURATION_MS, SPACING } from 
 
 import { useOpenSheetRegistration } from "./openSheets";
 import { Overlay } from "./Overlay";
+import { InlineOverlay } from "./Overlay/InlineOverlay";
 import { SheetHeader } from "./SheetHeader";
 import { ToastOutlet } from "./Toast";
 
@@ -29,6 +30,8 @@ export interface SheetProps {
   headerAction?: ReactNode;
   /** For a list or a search, whose height must not follow its content. */
   isFullHeight?: boolean;
+  /** Covers only its parent view. An Android modal is another window, which takes a pedal's keys. */
+  isInline?: boolean;
 }
 
 interface SheetFrameProps extends SheetProps {
@@ -58,6 +61,7 @@ function AnimatedSheet({
   children,
   headerAction,
   isFullHeight,
+  isInline,
   onExited,
 }: SheetProps & { onExited: () => void }): ReactElement {
   const styles = useStyles();
@@ -102,9 +106,10 @@ function AnimatedSheet({
 
   const slideOffset = openRatio.interpolate({ inputRange: [0, 1], outputRange: [frameHeight, 0] });
   const transform = [{ translateY: slideOffset }, { translateY: dragOffset }];
+  const Container = isInline ? InlineOverlay : Overlay;
 
   return (
-    <Overlay onRequestClose={requestClose}>
+    <Container onRequestClose={requestClose}>
       <Animated.View style={[styles.backdrop, { opacity: openRatio }]}>
         <Pressable
           accessible={false}
@@ -131,7 +136,7 @@ function AnimatedSheet({
         </Animated.View>
       </KeyboardAvoidingView>
       {isOpen && <ToastOutlet />}
-    </Overlay>
+    </Container>
   );
 }
 

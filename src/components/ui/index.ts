@@ -29,5 +29,5 @@ export * from "./Stepper";
 export * from "./Text";
 export * from "./TextField";
 export * from "./Tile";
-export { type Toast, ToastProvider, useShowToast } from "./Toast";
+export { type Toast, ToastProvider, useShowToast, useToastSuppression } from "./Toast";
 export * from "./Touchable";

@@ -7,6 +7,7 @@ import {
   useEffect,
   useId,
   useMemo,
+  useRef,
   useState,
 } from "react";
 import { AccessibilityInfo } from "react-native";
@@ -19,6 +20,10 @@ const VISIBLE_DURATION_MS = { plain: 3500, withAction: 7000 };
 
 const ShowToastContext = createContext<(toast: Toast) => void>(() => {
   throw new Error("showToast was called outside ToastProvider");
+});
+
+const SetIsSuppressedContext = createContext<(isSuppressed: boolean) => void>(() => {
+  throw new Error("useToastSuppression was called outside ToastProvider");
 });
 
 interface OutletState {
@@ -36,11 +41,28 @@ export function useShowToast(): (toast: Toast) => void {
   return use(ShowToastContext);
 }
 
+/** Dismisses the current toast, and drops new ones while the caller is mounted. */
+export function useToastSuppression(): void {
+  const setIsSuppressed = use(SetIsSuppressedContext);
+
+  useEffect(() => {
+    setIsSuppressed(true);
+    return () => setIsSuppressed(false);
+  }, [setIsSuppressed]);
+}
+
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
   const [outletIds, setOutletIds] = useState<string[]>([]);
+  const isSuppressedRef = useRef(false);
+
+  const setIsSuppressed = useCallback((isSuppressed: boolean) => {
+    isSuppressedRef.current = isSuppressed;
+    if (isSuppressed) setToast(null);
+  }, []);
 
   const showToast = useCallback((nextToast: Toast) => {
+    if (isSuppressedRef.current) return;
     AccessibilityInfo.announceForAccessibility(nextToast.message);
     setToast(nextToast);
   }, []);
@@ -73,7 +95,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
     <ShowToastContext value={showToast}>
       <OutletContext value={outletState}>
         <ToastOutlet />
-        {children}
+        <SetIsSuppressedContext value={setIsSuppressed}>{children}</SetIsSuppressedContext>
       </OutletContext>
     </ShowToastContext>
   );
