@@ -10,6 +10,7 @@ import {
 } from "./media-controls-fake";
 import { createFakeMotionSensorService, type FakeMotionSensorService } from "./motion-sensor-fake";
 import { createFakeNotificationService, type FakeNotificationService } from "./notification-fake";
+import { createFakePedalService, type FakePedalService } from "./pedal-fake";
 import { createFakeStorageService, type FakeStorageService } from "./storage-fake";
 import { createFakeSystemService, type FakeSystemService } from "./system-fake";
 import {
@@ -27,6 +28,7 @@ export interface FakeServices extends Services {
   mediaControls: FakeMediaControlsService;
   motionSensor: FakeMotionSensorService;
   notifications: FakeNotificationService;
+  pedal: FakePedalService;
   storage: FakeStorageService;
   system: FakeSystemService;
   tickScheduler: FakeTickSchedulerService;
@@ -46,6 +48,7 @@ export function createFakeServices(): FakeServices {
     mediaControls: createFakeMediaControlsService(),
     motionSensor: createFakeMotionSensorService(),
     notifications: createFakeNotificationService(),
+    pedal: createFakePedalService(),
     storage: createFakeStorageService(),
     system: createFakeSystemService(),
     tickScheduler: createFakeTickSchedulerService(),

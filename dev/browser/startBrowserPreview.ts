@@ -8,6 +8,7 @@ import { createStorageControls } from "../controls/storageControls";
 import { createFakeServices } from "../fakeServices";
 import { createFakeStorageService } from "../storage-fake";
 import { createBrowserSystemService } from "./browserSystemService";
+import { createBrowserPedalService } from "./computerKeyboard";
 import {
   createBrowserTickSchedulerService,
   createBrowserTonePlayerService,
@@ -18,6 +19,7 @@ import { renderMetronomeOnsets } from "./offlineMetronome";
 export function startBrowserPreview(): void {
   const services = {
     ...createFakeServices(),
+    pedal: createBrowserPedalService(),
     storage: createFakeStorageService(createDeviceStorageService()),
     system: createBrowserSystemService(),
     tickScheduler: createBrowserTickSchedulerService(),

@@ -7,6 +7,7 @@ import { createGuitarControls } from "./guitarControls";
 import { createMetronomeControls } from "./metronomeControls";
 import { createPlayerControls } from "./playerControls";
 import { createPracticeControls } from "./practiceControls";
+import { createSetlistControls } from "./setlistControls";
 import { createStrumControls } from "./strumControls";
 import { createToneControls } from "./toneControls";
 import { createTuningControls } from "./tuningControls";
@@ -24,5 +25,6 @@ export function createDevControls(context: DevContext): DevControl[] {
     ...createMetronomeControls(context),
     ...createToneControls(context),
     ...createCameraControls(context),
+    ...createSetlistControls(context),
   ];
 }

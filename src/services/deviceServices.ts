@@ -6,6 +6,7 @@ import { createDeviceClock } from "./clock/Clock";
 import { createDeviceMediaControlsService } from "./mediaControls/deviceMediaControlsService";
 import { createDeviceMotionSensorService } from "./motionSensor/deviceMotionSensorService";
 import { createDeviceNotificationService } from "./notifications/deviceNotificationService";
+import { createDevicePedalService } from "./pedal/devicePedalService";
 import type { Services } from "./services";
 import { createDeviceStorageService } from "./storage/deviceStorageService";
 import { createDeviceSystemService } from "./system/deviceSystemService";
@@ -24,6 +25,7 @@ export function createDeviceServices(): Services {
     mediaControls: createDeviceMediaControlsService(),
     motionSensor: createDeviceMotionSensorService(),
     notifications: createDeviceNotificationService(),
+    pedal: createDevicePedalService(),
     storage: createDeviceStorageService(),
     system: createDeviceSystemService(),
     tickScheduler: createDeviceTickSchedulerService(audioSession),

@@ -8,6 +8,7 @@ import type { Clock } from "./clock/Clock";
 import type { MediaControlsService } from "./mediaControls/MediaControlsService";
 import type { MotionSensorService } from "./motionSensor/MotionSensorService";
 import type { NotificationService } from "./notifications/NotificationService";
+import type { PedalService } from "./pedal/PedalService";
 import type { StorageService } from "./storage/StorageService";
 import type { SystemService } from "./system/SystemService";
 import { createMetronome, type Metronome } from "./tickScheduler/metronome";
@@ -26,6 +27,7 @@ export interface Services {
   mediaControls: MediaControlsService;
   motionSensor: MotionSensorService;
   notifications: NotificationService;
+  pedal: PedalService;
   storage: StorageService;
   system: SystemService;
   tickScheduler: TickSchedulerService;

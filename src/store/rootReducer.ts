@@ -6,6 +6,7 @@ import { ENTITLEMENT_FORMAT, entitlementSlice } from "./entitlement/slice";
 import { FULL_SETUPS_FORMAT, fullSetupsSlice } from "./fullSetups/slice";
 import { METRONOME_PRESETS_FORMAT, metronomePresetsSlice } from "./metronome/presetsSlice";
 import { METRONOME_FORMAT, metronomeSlice } from "./metronome/slice";
+import { PEDAL_FORMAT, pedalSlice } from "./pedal/slice";
 import type { Entries, StorageFormat } from "./persistence/format";
 import { persistenceSlice } from "./persistence/slice";
 import { PRACTICE_DAYS_FORMAT, practiceDaysSlice } from "./practiceDays/slice";
@@ -16,6 +17,8 @@ import { notificationsSlice } from "./reminders/notificationsSlice";
 import { REMINDERS_FORMAT, remindersSlice } from "./reminders/slice";
 import { RESTRING_PROGRESS_FORMAT, restringProgressSlice } from "./restringProgress/slice";
 import { SCALE_FORMAT, scaleSlice } from "./scale/slice";
+import { SETLISTS_FORMAT, setlistsSlice } from "./setlists/slice";
+import { SONGS_FORMAT, songsSlice } from "./setlists/songsSlice";
 import { SETTINGS_FORMAT, settingsSlice } from "./settings/slice";
 import { SETUP_LOG_FORMAT, setupLogSlice } from "./setupLog/slice";
 import { tuningSuggestionSlice } from "./strum/suggestionSlice";
@@ -31,6 +34,7 @@ const reduceSlices = combineSlices(
   notificationsSlice,
   metronomePresetsSlice,
   metronomeSlice,
+  pedalSlice,
   persistenceSlice,
   practiceDaysSlice,
   profileSelectionSlice,
@@ -39,8 +43,10 @@ const reduceSlices = combineSlices(
   remindersSlice,
   restringProgressSlice,
   scaleSlice,
+  setlistsSlice,
   settingsSlice,
   setupLogSlice,
+  songsSlice,
   toolDraftsSlice,
   tonesSlice,
   tuningSlice,
@@ -55,6 +61,7 @@ export const STORAGE_FORMATS: StorageFormat<keyof RootState>[] = [
   FULL_SETUPS_FORMAT,
   METRONOME_FORMAT,
   METRONOME_PRESETS_FORMAT,
+  PEDAL_FORMAT,
   PRACTICE_DAYS_FORMAT,
   PROFILES_FORMAT,
   PROFILE_SELECTION_FORMAT,
@@ -62,8 +69,10 @@ export const STORAGE_FORMATS: StorageFormat<keyof RootState>[] = [
   REMINDERS_FORMAT,
   RESTRING_PROGRESS_FORMAT,
   SCALE_FORMAT,
+  SETLISTS_FORMAT,
   SETTINGS_FORMAT,
   SETUP_LOG_FORMAT,
+  SONGS_FORMAT,
   TOOL_DRAFTS_FORMAT,
   TONES_FORMAT,
   TUNING_FORMAT,

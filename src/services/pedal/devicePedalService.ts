@@ -1,0 +1,36 @@
+import { useKeyEventListener } from "expo-key-event";
+import { useEffect, useState } from "react";
+import { Platform } from "react-native";
+
+import type { KeyListenerProps, PedalService } from "./PedalService";
+
+/** `KeyEvent.KEYCODE_BACK`. Android delivers its back button as a key. */
+const ANDROID_BACK_KEY = "4";
+
+function KeyListener({ onKeyDown }: KeyListenerProps): null {
+  const [focusRequestCount, setFocusRequestCount] = useState(0);
+  const { startListening, stopListening } = useKeyEventListener(
+    ({ key, repeat = false }) => {
+      if (Platform.OS === "android") {
+        if (key === ANDROID_BACK_KEY) return;
+        // The library passes each key on, so an arrow can move the focus to a button for good.
+        setFocusRequestCount((count) => count + 1);
+      }
+      onKeyDown({ key, isRepeat: repeat });
+    },
+    // `repeat` is reported only with `captureModifiers`.
+    { listenOnMount: false, captureModifiers: true, preventReload: true },
+  );
+
+  // The library's view takes the focus only when listening starts.
+  useEffect(() => {
+    startListening();
+    return () => stopListening();
+  }, [startListening, stopListening, focusRequestCount]);
+
+  return null;
+}
+
+export function createDevicePedalService(): PedalService {
+  return { KeyListener };
+}

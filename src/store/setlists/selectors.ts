@@ -1,0 +1,64 @@
+import { createSelector } from "@reduxjs/toolkit";
+
+import { CHROMATIC, type Tuning } from "@/data/instruments";
+
+import type { RootState } from "../rootReducer";
+import { selectTuningsById } from "../tuning/selectors";
+import type { Setlist, Song } from "./schema";
+
+/** One occurrence of a song in a setlist. */
+export interface SetlistEntry {
+  /** Unique in the setlist, also for a song that occurs twice. */
+  id: string;
+  /** The index in `songIds`. */
+  storedIndex: number;
+  song: Song;
+  tuning: Tuning;
+  capo: number;
+}
+
+/** Newest first. */
+export const selectSetlists = createSelector([(state: RootState) => state.setlists], (setlists) =>
+  Object.values(setlists).sort((first, second) => second.createdAtMs - first.createdAtMs),
+);
+
+export function selectSetlist(state: RootState, setlistId: string): Setlist | undefined {
+  return selectSetlists(state).find(({ id }) => id === setlistId);
+}
+
+export function selectLastPlayedSetlist(state: RootState): Setlist | undefined {
+  const setlists = selectSetlists(state);
+  const latestMs = Math.max(...setlists.map(({ playedAtMs }) => playedAtMs ?? 0));
+  return setlists.find(({ playedAtMs }) => playedAtMs === latestMs);
+}
+
+/**
+ * Leaves out a song whose stored record is unreadable. A song whose tuning is unreadable gets the
+ * chromatic tuner, because any other tuning would give wrong targets.
+ */
+export const selectEntries = createSelector(
+  [
+    (_state: RootState, setlist: Setlist) => setlist.songIds,
+    (state: RootState) => state.songs,
+    selectTuningsById,
+  ],
+  (songIds, songs, tuningsById): SetlistEntry[] => {
+    const occurrenceCounts = new Map<string, number>();
+    return songIds.flatMap((songId, storedIndex) => {
+      const song = songs[songId];
+      if (!song) return [];
+      const occurrence = (occurrenceCounts.get(songId) ?? 0) + 1;
+      occurrenceCounts.set(songId, occurrence);
+      const tuning = tuningsById.get(song.tuningId) ?? CHROMATIC.tunings[0];
+      return { id: `${songId}/${occurrence}`, storedIndex, song, tuning, capo: song.capo };
+    });
+  },
+);
+
+/** Returns Stage Mode's position as an index in `selectEntries`. */
+export function selectCurrentEntryIndex(state: RootState, setlist: Setlist): number {
+  const index = selectEntries(state, setlist).findIndex(
+    ({ storedIndex }) => storedIndex >= setlist.currentIndex,
+  );
+  return Math.max(0, index);
+}
