@@ -16,8 +16,10 @@ import { PrivacyScreen } from "@/screens/Privacy";
 import { RemindersScreen } from "@/screens/Reminders";
 import { RestringScreen } from "@/screens/Restring";
 import { SaddlesScreen } from "@/screens/Saddles";
+import { SetlistScreen } from "@/screens/Setlist";
 import { SettingsScreen } from "@/screens/Settings";
 import { SetupLogScreen } from "@/screens/SetupLog";
+import { StageModeScreen } from "@/screens/StageMode";
 import { StringTensionScreen } from "@/screens/StringTension";
 import { SubscriptionScreen } from "@/screens/Subscription";
 import { TermsScreen } from "@/screens/Terms";
@@ -39,6 +41,11 @@ const GatedNeckReliefScreen = withProGate(NeckReliefScreen, "neckRelief");
 const ProFullSetupScreen = withProGate(FullSetupScreen, "fullSetup");
 const ProStringTensionScreen = withProGate(StringTensionScreen, "stringTension");
 const ProSetupLogScreen = withProGate(SetupLogScreen, "setupLog");
+
+const ProSetlistScreen = withProGate(SetlistScreen, "setlists");
+const ProStageModeScreen = withProGate(StageModeScreen, "stageMode", {
+  staysUnlockedWhileOpen: true,
+});
 
 export function RootStack(): ReactElement {
   return (
@@ -77,6 +84,17 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="FullSetup" component={ProFullSetupScreen} />
       <Stack.Screen name="StringTension" component={ProStringTensionScreen} />
       <Stack.Screen name="SetupLog" component={ProSetupLogScreen} />
+      <Stack.Screen
+        name="Setlist"
+        component={ProSetlistScreen}
+        // On iOS 26, a swipe from anywhere goes back, which would take over the swipe that closes a row.
+        options={{ fullScreenGestureEnabled: false }}
+      />
+      <Stack.Screen
+        name="StageMode"
+        component={ProStageModeScreen}
+        options={{ animation: "fade", gestureEnabled: false, autoHideHomeIndicator: true }}
+      />
     </Stack.Navigator>
   );
 }

@@ -27,6 +27,8 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
       Subscription: "subscription",
       Paywall: { path: "pro/:feature?", parse: { feature: parseProFeature } },
       Licenses: "licenses",
+      Setlist: "setlists/:setlistId",
+      StageMode: "setlists/:setlistId/stage",
       Guitars: "guitars",
       GuitarForm: "guitars/edit",
       GuitarTuner: "guitars/tune",

@@ -40,6 +40,8 @@ export type RootStackParamList = {
   IntonationMap: (SetupToolParams & { logEntryId?: string }) | undefined;
   PickupBalance: SetupToolParams | undefined;
   StringTension: undefined;
+  Setlist: { setlistId: string };
+  StageMode: { setlistId: string };
   SetupLog: undefined;
 };
 

@@ -1,9 +1,73 @@
-import type { ReactElement } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { FlashList } from "@shopify/flash-list";
+import ListMusicIcon from "lucide-react-native/icons/list-music";
+import PlusIcon from "lucide-react-native/icons/plus";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ResumeNotice } from "@/components/setlists/ResumeNotice";
+import { SetlistNameSheet } from "@/components/setlists/SetlistNameSheet";
 import { TabScreen } from "@/components/TabScreen";
+import { TourTarget } from "@/components/tour";
+import { Button, StateIcon, StateView } from "@/components/ui";
+import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
+import { createSetlist } from "@/store/setlists/operations";
+import { selectLastPlayedSetlist, selectSetlists } from "@/store/setlists/selectors";
+
+import { SetlistRow } from "./SetlistRow";
 
 export function SetlistsScreen(): ReactElement {
   const { t } = useTranslation();
-  return <TabScreen title={t("tabs.Setlists")}>{null}</TabScreen>;
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const setlists = useAppSelector(selectSetlists);
+  const lastPlayedSetlist = useAppSelector(selectLastPlayedSetlist);
+  const [isCreating, setIsCreating] = useState(false);
+  const isEmpty = setlists.length === 0;
+
+  function openNewSetlist(name: string): void {
+    navigation.navigate("Setlist", { setlistId: dispatch(createSetlist(name)) });
+  }
+
+  const createButton = (
+    <TourTarget name="create">
+      <Button label={t("setlists.create")} icon={PlusIcon} onPress={() => setIsCreating(true)} />
+    </TourTarget>
+  );
+
+  return (
+    <>
+      <TabScreen
+        title={t("tabs.Setlists")}
+        tour={{ id: "Setlists", steps: t("setlists.tour", { returnObjects: true }) }}
+        footer={createButton}
+        hasOwnScrollView={!isEmpty}
+      >
+        {lastPlayedSetlist && <ResumeNotice setlist={lastPlayedSetlist} />}
+        {isEmpty ? (
+          <StateView
+            picture={<StateIcon icon={ListMusicIcon} />}
+            title={t("setlists.empty.title")}
+            message={t("setlists.empty.message")}
+          />
+        ) : (
+          <FlashList
+            data={setlists}
+            keyExtractor={(setlist) => setlist.id}
+            renderItem={({ item }) => <SetlistRow key={item.id} setlist={item} />}
+            maintainVisibleContentPosition={{ disabled: true }}
+            // A row's name sheet is a React descendant of this list, which sees its taps first.
+            keyboardShouldPersistTaps="handled"
+          />
+        )}
+      </TabScreen>
+      <SetlistNameSheet
+        isOpen={isCreating}
+        title={t("setlists.new")}
+        initialName=""
+        onSubmit={openNewSetlist}
+        onClose={() => setIsCreating(false)}
+      />
+    </>
+  );
 }

@@ -1,0 +1,35 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { MAX_TITLE_LENGTH, TITLE_SCHEMA } from "@/store/setlists/schema";
+
+interface TitleField {
+  fieldProps: { value: string; onChangeText: (text: string) => void; error?: string };
+  isChanged: boolean;
+  /** Returns the normalized title. If it is invalid, shows the error and returns undefined. */
+  submitTitle: () => string | undefined;
+}
+
+/** The state of a field for a song's title or a setlist's name. */
+export function useTitleField(initialText: string, emptyError: string): TitleField {
+  const { t } = useTranslation();
+  const [text, setText] = useState(initialText);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const title = text.normalize().trim().replace(/\s+/g, " ");
+  const result = TITLE_SCHEMA.safeParse(title);
+
+  function getError(): string | undefined {
+    if (result.success) return undefined;
+    if (title !== "") return t("setlists.errors.tooLong", { maximum: MAX_TITLE_LENGTH });
+    return wasSubmitted ? emptyError : undefined;
+  }
+
+  return {
+    fieldProps: { value: text, onChangeText: setText, error: getError() },
+    isChanged: text !== initialText,
+    submitTitle() {
+      setWasSubmitted(true);
+      return result.data;
+    },
+  };
+}

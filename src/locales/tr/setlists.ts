@@ -1,0 +1,93 @@
+import type * as en from "../en";
+
+export const setlists: typeof en.setlists = {
+  create: "Set oluştur",
+  new: "Yeni set",
+  name: "Ad",
+  namePlaceholder: "Cuma seti",
+  rename: "Yeniden adlandır",
+  copyName: "{{name}} kopyası",
+  deleted: "{{name}} silindi",
+  noSongs: "Henüz şarkı yok",
+  songCount_one: "{{count}} şarkı",
+  songCount_other: "{{count}} şarkı",
+  play: "Seti çal",
+  playLabel: "Çal: {{name}}",
+  empty: {
+    title: "Sıradaki sahneni planla",
+    message: "Şarkılarını akort ve kapolarıyla sırala. Sahnede akort cihazı seni izlesin.",
+  },
+  missing: {
+    title: "Burada çalacak bir şey yok",
+    message: "Bu set boş ya da silinmiş.",
+    action: "Setlerimi göster",
+  },
+  resume: {
+    action: "Devam et",
+    title: "Kaldığın şarkı: {{title}}",
+    label: "Devam et: {{name}}",
+    position: "Kaldığın yer: {{number}} / {{total}}",
+  },
+  errors: {
+    emptyName: "Sete bir ad ver.",
+    emptyTitle: "Şarkının adını yaz.",
+    tooLong: "En fazla {{maximum}} karakter kullan.",
+  },
+  song: {
+    add: "Şarkı ekle",
+    new: "Yeni şarkı",
+    edit: "Şarkıyı düzenle",
+    title: "Şarkı adı",
+    capo: "Kapo",
+    noCapo: "Yok",
+    capoFret: "kapo {{fret}}",
+    shared: "Şu setlerde de var: {{names}}. Değişiklikler oraya da yansır.",
+    moveUp: "Yukarı taşı",
+    moveDown: "Aşağı taşı",
+    moved: "{{title}} artık {{number}}. sırada",
+    encore: "Biste yeniden çal",
+    encoreAdded: "{{title}} setin sonuna da eklendi",
+    removed: "{{title}} çıkarıldı",
+    emptyMessage: "Çalacağın sırayla ekle. Her akort ve kapo değişimi senin için işaretlenir.",
+  },
+  library: {
+    title: "Başka bir setten",
+    search: "Şarkı ara",
+    added_one: "Bu sette",
+    added_other: "Bu sette ×{{count}}",
+    noResultsTitle: "Böyle bir şarkı yok",
+    noResultsMessage: "Yazımı kontrol et ya da yeni şarkı olarak ekle.",
+  },
+  changeover: {
+    instrument: "çalgını değiştir: {{name}}",
+    stringUp: "{{string}} telini {{note}} sesine çek",
+    stringDown: "{{string}} telini {{note}} sesine indir",
+    allUp_one: "bütün telleri yarım ses çek",
+    allUp_other: "bütün telleri {{count}} yarım ses çek",
+    allDown_one: "bütün telleri yarım ses indir",
+    allDown_other: "bütün telleri {{count}} yarım ses indir",
+    full: "yeni akort: {{notes}}",
+    capoOn: "kapo {{fret}}. perdeye",
+    capoOff: "kapoyu çıkar",
+  },
+  tour: {
+    create: {
+      title: "Her sahneye bir liste",
+      message: "Adını değiştirmek ya da çoğaltmak için sete basılı tut. Silmek için sola kaydır.",
+    },
+    menu: {
+      title: "Göstergeni seç",
+      message: "Sahne Modu, Ayarlar’daki göstergeyi kullanır. Yerden en iyi LED’ler okunur.",
+    },
+  },
+  songsTour: {
+    songs: {
+      title: "Sıraya koy",
+      message: "Şarkıyı tutamacından sürükle. Bis için basılı tut, çıkarmak için sola kaydır.",
+    },
+    play: {
+      title: "Sahneye çık",
+      message: "Sahne Modu akort cihazını her şarkıya göre ayarlar. Pedalla ellerin serbest kalır.",
+    },
+  },
+};

@@ -1,0 +1,90 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, type ReactNode, useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+
+import type { Move } from "@/lib/setlists/reorder";
+
+import { DraggedCell, ShiftingCell } from "./cells";
+import { createDragController } from "./dragController";
+
+/** The strip at the right of the list in which the rows draw their handles. */
+const HANDLE_COLUMN_WIDTH = 52;
+/** Less than a scroll view's own threshold, so that the drag activates first. */
+const DRAG_THRESHOLD = 3;
+/** A horizontal movement of this length is a row's swipe. */
+const SWIPE_THRESHOLD = 8;
+
+interface ReorderableListProps<Item> {
+  items: Item[];
+  renderRow: (item: Item, index: number) => ReactNode;
+  /** Drawn above the row, and not dragged with it. */
+  renderSeparator: (item: Item, index: number) => ReactNode;
+  onMove: (move: Move) => void;
+}
+
+/** The gesture belongs to the list, because a row's own would end when the row is recycled. */
+export function ReorderableList<Item extends { id: string }>({
+  items,
+  renderRow,
+  renderSeparator,
+  onMove,
+}: ReorderableListProps<Item>): ReactElement {
+  const [list, setList] = useState<FlashListRef<Item> | null>(null);
+  const [{ drag, cellTop, startDrag, movePointer, endDrag }] = useState(createDragController);
+  useEffect(() => () => void endDrag(), [endDrag]);
+
+  const gesture = Gesture.Pan()
+    .runOnJS(true)
+    .hitSlop({ right: 0, width: HANDLE_COLUMN_WIDTH })
+    .activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .failOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD])
+    .maxPointers(1)
+    .onBegin(({ y }) => movePointer(y))
+    .onStart(() => {
+      if (list === null) return;
+      startDrag({
+        cellCount: items.length,
+        viewportHeight: list.getWindowSize().height,
+        scrollOffset: list.getAbsoluteLastScrollOffset(),
+        getCellLayout: list.getLayout,
+        scrollTo: (offset) => list.scrollToOffset({ offset, animated: false }),
+      });
+    })
+    .onUpdate(({ y }) => movePointer(y))
+    .onEnd((_event, isCompleted) => {
+      const move = endDrag();
+      if (isCompleted && move && move.fromIndex !== move.toIndex) onMove(move);
+    });
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={styles.viewport}>
+        <FlashList
+          ref={setList}
+          data={items}
+          keyExtractor={(item) => item.id}
+          // By default the list would scroll after its first visible row when that row moves.
+          maintainVisibleContentPosition={{ disabled: true }}
+          // iOS lets a finger drag the indicator, which lies over the handles.
+          showsVerticalScrollIndicator={false}
+          renderItem={({ item, index }) => (
+            <ShiftingCell drag={drag} index={index}>
+              {renderSeparator(item, index)}
+              {renderRow(item, index)}
+            </ShiftingCell>
+          )}
+        />
+        <DraggedCell
+          drag={drag}
+          top={cellTop}
+          renderRow={(index) => renderRow(items[index], index)}
+        />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1 },
+});

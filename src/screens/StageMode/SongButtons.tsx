@@ -1,0 +1,99 @@
+import ChevronLeftIcon from "lucide-react-native/icons/chevron-left";
+import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
+import { type ReactElement, use } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useSongFormat } from "@/components/setlists/useSongFormat";
+import { TourTarget } from "@/components/tour";
+import { SectionLabel, Touchable, VStack } from "@/components/ui";
+import type { PedalAction } from "@/store/pedal/slice";
+import type { SetlistEntry } from "@/store/setlists/selectors";
+import { CORNERS, createStylesHook, MAX_FONT_SCALE, SPACING, usePalette } from "@/themes";
+
+import { StageScaleContext, StageText } from "./StageText";
+
+const BUTTON_SIZE = { preferred: 104, minimum: 76 };
+
+interface SongButtonsProps {
+  entries: SetlistEntry[];
+  index: number;
+  onStep: (direction: PedalAction) => void;
+}
+
+export function SongButtons({ entries, index, onStep }: SongButtonsProps): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const styles = useStyles();
+  const scale = use(StageScaleContext);
+  const { formatSetup } = useSongFormat();
+  const nextEntry = entries.at(index + 1);
+  const nextSetup = nextEntry && formatSetup(nextEntry, entries[index]);
+  const size = BUTTON_SIZE.preferred * scale;
+  const iconProps = { size: 40 * scale, strokeWidth: 2.4, color: palette.label };
+
+  return (
+    <TourTarget
+      name="navigation"
+      style={[styles.row, { height: size, minHeight: BUTTON_SIZE.minimum * scale }]}
+    >
+      <Touchable
+        accessibilityLabel={t("stage.previous")}
+        disabled={index === 0}
+        hasHaptic
+        onPress={() => onStep("previous")}
+        style={[styles.button, { width: size }]}
+      >
+        <ChevronLeftIcon {...iconProps} />
+      </Touchable>
+      {nextEntry ? (
+        <Touchable
+          accessibilityLabel={`${t("stage.next")}, ${nextEntry.song.title}, ${nextSetup}`}
+          hasHaptic
+          onPress={() => onStep("next")}
+          style={[styles.button, styles.next]}
+        >
+          <VStack gap="xxs" isFlexible>
+            <SectionLabel maxFontSizeMultiplier={MAX_FONT_SCALE.fixedControl}>
+              {t("stage.nextCaption")}
+            </SectionLabel>
+            <StageText fontSize={21} numberOfLines={1}>
+              {nextEntry.song.title}
+            </StageText>
+            <StageText
+              variant="calloutStrong"
+              fontSize={15}
+              color="secondaryLabel"
+              numberOfLines={1}
+            >
+              {nextSetup}
+            </StageText>
+          </VStack>
+          <ChevronRightIcon {...iconProps} />
+        </Touchable>
+      ) : (
+        <View style={[styles.button, styles.end]}>
+          <StageText fontSize={21} color="secondaryLabel">
+            {t("stage.end")}
+          </StageText>
+        </View>
+      )}
+    </TourTarget>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  // In landscape the buttons give up height before the song does.
+  row: { flexShrink: 100, flexDirection: "row", gap: SPACING.md },
+  button: {
+    ...CORNERS.xl,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 1,
+    borderColor: palette.separator,
+    backgroundColor: palette.fill,
+  },
+  next: { flex: 1, paddingLeft: SPACING.lg + SPACING.xs, paddingRight: SPACING.xs },
+  end: { flex: 1, borderColor: palette.track, backgroundColor: palette.background },
+}));
