@@ -16,13 +16,3 @@ export const selectLogEntries = createSelector(
       .filter((entry) => entry.profileId === profileId)
       .sort(compareNewestFirst),
 );
-
-/** The newest value of `field`, from a Full setup in progress or else from the log. */
-export function selectLatestLengthMm(
-  state: RootState,
-  profileId: string,
-  field: "reliefMm" | "actionMm12",
-): number | null {
-  const entry = selectLogEntries(state, profileId).find((candidate) => candidate[field] !== null);
-  return state.fullSetups[profileId]?.after[field] ?? entry?.[field] ?? null;
-}
