@@ -3,6 +3,7 @@ import { encodeMap } from "@/lib/setup/intonation/encoding";
 import { setCell } from "@/lib/setup/intonation/map";
 import { listScanPositions } from "@/lib/setup/intonation/scanOrder";
 import { OCTAVE_FRET } from "@/lib/setup/saddles";
+import { PHONE_MIC } from "@/services/audioInput/inputDevice";
 import type { Guitar } from "@/store/profiles/selectors";
 import type { ToolDrafts } from "@/store/toolDrafts/slice";
 
@@ -46,6 +47,7 @@ export function createSampleDrafts(
     pickupBalance: {
       levelsDb: { neck: createLevelsDb(-16, 7), bridge: createLevelsDb(-22, 0) },
       firstLevelsDb: {},
+      inputId: PHONE_MIC.id,
       updatedAtMs: nowMs,
     },
   };

@@ -27,6 +27,18 @@ scene("intonation map", async ({ page, preview, captureScreen, captureTour, pres
   await captureScreen("map-complete");
   await page.getByText(t("pluck.summary.map.faults", { count: 3 })).click();
   await captureScreen("map-fixes");
+
+  await pressButton(t("common.close"));
+  await pressButton(t("workshop.saveToLog"));
+  await page.getByText(t("workshop.savedToLog")).click();
+  await page.getByRole("tab", { name: t("tabs.Workshop") }).click();
+  for (const name of [
+    t("workshop.tools.SetupLog"),
+    t("workshop.tools.IntonationMap"),
+    t("setupLog.openMap"),
+  ])
+    await page.getByRole("button", { name }).first().click();
+  await captureScreen("map-saved");
 });
 
 scene("saddles", async ({ page, preview, captureScreen, captureTour, pressButton, t }) => {
@@ -53,6 +65,14 @@ scene("saddles", async ({ page, preview, captureScreen, captureTour, pressButton
   await preview.setControls({ guitar: "bass", drafts: "complete" });
   await pressButton(t("tuner.string.label", { number: 3, note: "A1" }));
   await captureScreen("saddles-bass");
+});
+
+scene("string heights", async ({ page, preview, captureScreen, pressButton, t }) => {
+  await preview.open("/saddles", { ...CONTROLS, setupStep: "action" });
+  await page.getByText(t("saddles.height.add"), { exact: true }).first().click();
+  await page.getByRole("textbox").fill("2.6");
+  await pressButton(t("common.save"));
+  await captureScreen("saddles-heights-step");
 });
 
 scene("pickup balance", async ({ page, preview, captureScreen, captureTour, t }) => {

@@ -27,7 +27,7 @@ export const intonation = {
     title: "Fret {{fret}}, {{string}} string",
     empty: "Not measured",
     skipped: "Skipped",
-    sustain: "rang for {{seconds}} s",
+    sustain: "rang for {{seconds}}\u00a0s",
     measure: "Measure this note",
     fine: { title: "Nothing to do", message: "This note rings well and is within 5 cents." },
     unexplained: {

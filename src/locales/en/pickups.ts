@@ -34,6 +34,11 @@ export const pickups = {
     message:
       "Plug in through an audio interface. The phone’s mic hears pickups only through a clean amp, and the room colours the result.",
   },
+  wired: {
+    title: "Listening through a wired input",
+    message:
+      "Turn effects off, and leave the gain and the guitar’s volume alone until you are done.",
+  },
   none: {
     title: "No pickups on this guitar",
     message: "If it has magnetic pickups, add their positions to its profile.",

@@ -22,7 +22,7 @@ export const pluck = {
   rejection: {
     noPitch: "No clear note. Play it again.",
     tooShort: "That ended early. Play it again and let it ring.",
-    clipped: "Too loud for the input. Turn the gain down and start over, or pluck again.",
+    clipped: "Too loud for the input. Turn the gain down, then start over.",
     wrongNote: "That was {{heard}}, not {{expected}}. Play it again.",
   },
   tuner: "Tuner",

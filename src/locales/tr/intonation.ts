@@ -29,7 +29,7 @@ export const intonation: typeof en.intonation = {
     title: "{{fret}}. perde, {{string}} teli",
     empty: "Ölçülmedi",
     skipped: "Atlandı",
-    sustain: "{{seconds}} sn çınladı",
+    sustain: "{{seconds}}\u00a0sn çınladı",
     measure: "Bu notayı ölç",
     fine: {
       title: "Yapılacak bir şey yok",

@@ -33,6 +33,10 @@ export const pickups: typeof en.pickups = {
     message:
       "Bir ses kartıyla bağlan. Telefonun mikrofonu manyetikleri ancak temiz bir amfiden duyar, oda da sonucu etkiler.",
   },
+  wired: {
+    title: "Kablolu girişten dinleniyor",
+    message: "Efektleri kapat; bitirene kadar kazanca ve gitarın ses düğmesine dokunma.",
+  },
   none: {
     title: "Bu gitarda manyetik yok",
     message: "Manyetikleri varsa konumlarını gitarın profiline ekle.",

@@ -24,7 +24,7 @@ export const pluck: typeof en.pluck = {
   rejection: {
     noPitch: "Net bir nota duyulmadı. Yeniden çal.",
     tooShort: "Ses erken kesildi. Yeniden çal, bırak çınlasın.",
-    clipped: "Ses girişe fazla geldi. Kazancı kısıp baştan başla ya da yeniden çal.",
+    clipped: "Ses girişe fazla geldi. Kazancı kısıp baştan başla.",
     wrongNote: "{{expected}} yerine {{heard}} duyuldu. Yeniden çal.",
   },
   tuner: "Akort",

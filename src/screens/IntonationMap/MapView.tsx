@@ -12,7 +12,7 @@ import { MapGrid } from "./MapGrid";
 import { MapLegend } from "./MapLegend";
 import { listOpenNotes, type MapProps } from "./mapProps";
 
-/** With less height, the summary scrolls with the grid instead of taking rows from it. */
+/** With less height, the summary scrolls with the grid during a scan, and takes no rows from it. */
 const MIN_HEIGHT_FOR_FIXED_SUMMARY = 340;
 
 interface MapViewProps extends MapProps {
@@ -25,7 +25,7 @@ interface MapViewProps extends MapProps {
 export function MapView({ requestedPosition, onMeasure, ...mapProps }: MapViewProps): ReactElement {
   const [openPosition, setOpenPosition] = useState<CellPosition | null>(null);
   const [{ height }, handleLayout] = useLayoutSize({ width: 0, height: Infinity });
-  const isSummaryFixed = height >= MIN_HEIGHT_FOR_FIXED_SUMMARY;
+  const isSummaryFixed = requestedPosition === null || height >= MIN_HEIGHT_FOR_FIXED_SUMMARY;
   const summary = hasFrettedReading(mapProps.map) && <FixSummary {...mapProps} />;
 
   return (

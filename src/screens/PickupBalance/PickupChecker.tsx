@@ -1,11 +1,10 @@
-import CableIcon from "lucide-react-native/icons/cable";
 import NotebookPenIcon from "lucide-react-native/icons/notebook-pen";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { TourTarget } from "@/components/tour";
-import { Button, HStack, Notice, SegmentedControl } from "@/components/ui";
+import { Button, HStack, SegmentedControl } from "@/components/ui";
 import { ListeningScreen } from "@/components/workshop/ListeningScreen";
 import { ToolMenu } from "@/components/workshop/ToolMenu";
 import { usePluckListener } from "@/components/workshop/usePluckListener";
@@ -13,6 +12,7 @@ import { useSaveToolResult } from "@/components/workshop/useSaveToolResult";
 import { isPickupMeasured, normalizePickupLevels } from "@/lib/setup/pickupBalance";
 import type { Guitar } from "@/store/profiles/selectors";
 
+import { CableNotice } from "./CableNotice";
 import { LevelCard } from "./LevelCard";
 import { PickupAdvice } from "./PickupAdvice";
 import { usePickupLevels } from "./usePickupLevels";
@@ -95,12 +95,7 @@ export function PickupChecker({ guitar }: { guitar: Guitar }): ReactElement {
       {isPickupMeasured(levelsDb) ? (
         <PickupAdvice levelsDb={levelsDb} pickups={pickups} />
       ) : (
-        <Notice
-          icon={CableIcon}
-          iconColor="secondaryLabel"
-          title={t("pickups.cable.title")}
-          message={t("pickups.cable.message")}
-        />
+        <CableNotice />
       )}
     </ListeningScreen>
   );

@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import { useToolDrafts } from "@/components/workshop/useToolDrafts";
 import { useSetting } from "@/hooks/useAppStore";
+import { useObservable, useObservableListener } from "@/hooks/useObservable";
 import { useServices } from "@/hooks/useServices";
 import { calculateNoteHz } from "@/lib/music/note";
 import type { PickupPosition } from "@/lib/setup/guitar";
@@ -39,17 +40,21 @@ export interface PickupLevelsState {
   clearLevels: () => void;
 }
 
+/** Levels compare only within one input, so a change of input starts the measurement again. */
 export function usePickupLevels(guitar: Guitar): PickupLevelsState {
-  const { clock } = useServices();
+  const { clock, microphone } = useServices();
+  const inputId = useObservable(microphone.activeInput).id;
   const referenceHz = useSetting("refHz");
   const [{ pickupBalance }, updateDrafts] = useToolDrafts(guitar);
   const [openedAtMs] = useState(clock.getNowMs);
   const [position, setPosition] = useState(guitar.pickupPositions[0]);
   const [check, setCheck] = useState(INITIAL_LEVEL_CHECK);
   const isExpired = openedAtMs - (pickupBalance?.updatedAtMs ?? 0) > DRAFT_TIMEOUT_MS;
-  const draft = isExpired ? undefined : pickupBalance;
+  const draft = isExpired || pickupBalance?.inputId !== inputId ? undefined : pickupBalance;
   const levelsDb = draft?.levelsDb[position] ?? guitar.notes.map(() => null);
   const stringIndex = levelsDb.indexOf(null);
+
+  useObservableListener(microphone.activeInput, () => setCheck(INITIAL_LEVEL_CHECK));
 
   function listPickups(levelsByPosition: LevelsByPosition = {}): PickupLevels<PickupPosition>[] {
     return guitar.pickupPositions.flatMap((pickupPosition) => {
@@ -68,6 +73,7 @@ export function usePickupLevels(guitar: Guitar): PickupLevelsState {
       pickupBalance: {
         levelsDb: { ...draft?.levelsDb, [position]: nextLevelsDb },
         firstLevelsDb,
+        inputId,
         updatedAtMs: clock.getNowMs(),
       },
     });

@@ -43,7 +43,7 @@ export function SaddleChecker({ guitar }: { guitar: Guitar }): ReactElement {
 
   function clearMeasurements(): void {
     checks.clearChecks();
-    heights.clearHeights();
+    if (hasHeights) heights.clearHeights();
   }
 
   function saveMeasurements(): void {
@@ -88,6 +88,7 @@ export function SaddleChecker({ guitar }: { guitar: Guitar }): ReactElement {
       <TourTarget name="bridge" style={styles.bridge}>
         <SaddleCard guitar={guitar} checks={checks} moveMm={moveMm} status={status} />
       </TourTarget>
+      <MoveAdvice bridgeType={guitar.bridgeType} moveMm={moveMm} />
       <RowGroup>
         <PitchRows check={check} isSaddleFine={moveMm === 0} />
         {hasHeights && (
@@ -100,7 +101,6 @@ export function SaddleChecker({ guitar }: { guitar: Guitar }): ReactElement {
           </TourTarget>
         )}
       </RowGroup>
-      <MoveAdvice bridgeType={guitar.bridgeType} moveMm={moveMm} />
       {hasHeights && (
         <HeightAdvice bridgeType={guitar.bridgeType} heights={[heights.strings[stringIndex]]} />
       )}

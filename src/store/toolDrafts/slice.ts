@@ -9,19 +9,19 @@ import { defineRecordsFormat } from "../persistence/format";
 import type { Guitar } from "../profiles/selectors";
 import { removeProfile } from "../profiles/slice";
 
-/** The first value is the "before" of a Full setup. */
-function createHistorySchema<Value>(
-  valueSchema: z.ZodType<Value>,
-): z.ZodType<History<Value> | null> {
-  return z.object({ first: valueSchema, latest: valueSchema }).nullable();
-}
-
+/** `first` is the "before" of a Full setup. */
 export interface History<Value> {
   first: Value;
   latest: Value;
 }
 
 export type HistoryPoint = keyof History<unknown>;
+
+function createHistorySchema<Value>(
+  valueSchema: z.ZodType<Value>,
+): z.ZodType<History<Value> | null> {
+  return z.object({ first: valueSchema, latest: valueSchema }).nullable();
+}
 
 /** Arrays are by `stringIndex`, with null for a string that has not been measured. */
 const DRAFTS_SCHEMA = z
@@ -39,6 +39,7 @@ const DRAFTS_SCHEMA = z
       levelsDb: z.partialRecord(z.enum(PICKUP_POSITIONS), z.array(z.number().nullable())),
       /** The first complete measurement of each pickup. */
       firstLevelsDb: z.partialRecord(z.enum(PICKUP_POSITIONS), z.array(z.number())),
+      inputId: z.string(),
       updatedAtMs: z.number(),
     }),
   })

@@ -60,6 +60,7 @@ function getFrequenciesHz(frames: PluckFrame[], startMs: number, endMs: number):
 }
 
 function measurePitch(frames: PluckFrame[], sustainMs: number): PluckPitch | null {
+  // A choked note can end before its first reading.
   const endMs = Math.max(sustainMs, DETECTOR_RELEASE_MS);
   const settledHz = getFrequenciesHz(frames, PITCH_WINDOW.startMs, endMs);
   const frequenciesHz =

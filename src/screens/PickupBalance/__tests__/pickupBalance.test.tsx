@@ -1,10 +1,12 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { PHONE_MIC } from "@/services/audioInput/inputDevice";
 import { selectCurrentGuitar } from "@/store/profiles/selectors";
 import { updateToolDrafts } from "@/store/toolDrafts/slice";
+import { FAKE_INPUTS } from "@dev/audio-input-fake";
 import { SAMPLE_GUITARS } from "@dev/sampleData/guitars";
 import { openPluckTool } from "@test/openPluckTool";
-import { pressControl } from "@test/renderApp";
+import { advanceTime, pressControl } from "@test/renderApp";
 
 async function openWithNeckLevels(levelsDb) {
   const tool = await openPluckTool("Pickup balance", SAMPLE_GUITARS.bass);
@@ -12,6 +14,7 @@ async function openWithNeckLevels(levelsDb) {
   const pickupBalance = {
     levelsDb: { neck: levelsDb },
     firstLevelsDb: {},
+    inputId: PHONE_MIC.id,
     updatedAtMs: tool.services.clock.getNowMs(),
   };
   act(() => void tool.store.dispatch(updateToolDrafts({ guitar, changes: { pickupBalance } })));
@@ -68,6 +71,15 @@ it.each([
   await tool.reopenAfterRestart();
 
   expect(screen.getByText(expectedPrompt)).toBeOnTheScreen();
+});
+
+it("does not mix the levels of two inputs", async () => {
+  const { services } = await openWithNeckLevels([-20, -20, null, null]);
+
+  act(() => services.audioInput.connectInput(FAKE_INPUTS.usb));
+  await advanceTime(1000);
+
+  expect(screen.getByText("Play the E string open")).toBeOnTheScreen();
 });
 
 it("does not open the microphone for a guitar without pickups", async () => {

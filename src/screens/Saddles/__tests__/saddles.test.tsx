@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { addLogEntry } from "@/store/setupLog/addLogEntry";
 import { SAMPLE_GUITARS } from "@dev/sampleData/guitars";
 import { openPluckTool } from "@test/openPluckTool";
+import { openWorkshop } from "@test/openWorkshop";
 import { pressControl } from "@test/renderApp";
 
 async function checkLowString(harmonicCents, frettedCents, profile = SAMPLE_GUITARS.electric) {
@@ -61,6 +62,26 @@ describe("the string height", () => {
     await enterHeight(" 2,5 ");
 
     expect(screen.getByText("Lower the saddle 1.0 mm to reach 2.0 mm")).toBeOnTheScreen();
+  });
+
+  it("keeps its first value as the before of a Full setup", async () => {
+    const { store } = await openWorkshop();
+    for (const name of [/^Full setup/, /String height/]) await pressControl(name);
+
+    for (const [previousText, text] of [
+      ["", "2.6"],
+      ["2.6", "2"],
+    ]) {
+      await pressControl(/^String 6/);
+      fireEvent.changeText(screen.getByDisplayValue(previousText), text);
+      await pressControl("Save");
+    }
+    await pressControl("Save and continue");
+
+    expect(store.getState().fullSetups[SAMPLE_GUITARS.electric.id]).toMatchObject({
+      before: { actionMm12: 2.6 },
+      after: { actionMm12: 2 },
+    });
   });
 
   it("stays in its field, with the limit, when it is out of range", async () => {
