@@ -48,7 +48,7 @@ scene("strum toggle", async ({ page, preview, captureScreen, pressButton, t }) =
   await preview.open();
   await pressButton(t("advanced.modes.advanced"));
   const toggleName = `${t("strum.toggle.title")}, ${t("strum.toggle.off")}`;
-  await page.getByLabel(toggleName).scrollIntoViewIfNeeded();
+  await page.getByLabel(toggleName).evaluate((cell) => cell.scrollIntoView({ block: "center" }));
   await captureScreen("strum-locked");
 
   await preview.setControls({ tuningId: "guitar-12-standard" });

@@ -104,6 +104,7 @@ function OffsetLabel({ direction, text, isNarrow }: OffsetLabelProps): ReactElem
           color={color}
           isTabular
           maxFontSizeMultiplier={1}
+          style={styles.offsetText}
         >
           {text}
         </Text>
@@ -113,6 +114,7 @@ function OffsetLabel({ direction, text, isNarrow }: OffsetLabelProps): ReactElem
 }
 
 const styles = StyleSheet.create({
+  offsetText: { flexShrink: 0 },
   // Fixed heights keep the meters of all columns equally long.
   note: { height: 25 },
   offset: { height: 21 },

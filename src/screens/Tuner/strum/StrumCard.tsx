@@ -77,11 +77,15 @@ function StrumHint({ readings, strings }: StrumProps): ReactElement {
     if (countTunedStrings(state, strings) === strings.length) return t("strum.hint.complete");
     return t(state.hasStrum ? "strum.hint.adjust" : "strum.hint.start");
   });
+  const needsPluck = useObservableSelector(
+    readings,
+    (state) => listUnclearStrings(state, strings).length > 0,
+  );
 
   return (
     <Text
-      variant="callout"
-      color="secondaryLabel"
+      variant={needsPluck ? "calloutStrong" : "callout"}
+      color={needsPluck ? "label" : "secondaryLabel"}
       isCentered
       maxFontSizeMultiplier={MAX_FONT_SCALE.control}
     >

@@ -19,6 +19,11 @@ export function SuggestionBanner(): ReactNode {
   return tuning && <Banner tuning={tuning} />;
 }
 
+/** Inserts a no-break space, so that the D of "Drop D" does not wrap alone. */
+function joinLastWord(name: string): string {
+  return name.replace(/ (?=\S+$)/, "\u00a0");
+}
+
 function Banner({ tuning }: { tuning: Tuning }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -40,7 +45,7 @@ function Banner({ tuning }: { tuning: Tuning }): ReactElement {
           <Text maxFontSizeMultiplier={MAX_FONT_SCALE.fixedControl}>
             {prefix}
             <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE.fixedControl}>
-              {name}
+              {joinLastWord(name)}
             </Text>
             {suffix}
           </Text>
