@@ -12,7 +12,7 @@ const RANGE_CENTS = 50;
 const COMPRESSION_CENTS = 45;
 const TICKS_CENTS = [-30, -20, -10, 10, 20, 30];
 const MARKER = { height: 9, glowHeight: 34, widthRatio: 0.74 };
-const STEM_WIDTH = 4;
+const STEM = { width: 4, opacity: 0.45 };
 
 /** Returns the marker's position, from −1 at the bottom to 1 at the top. */
 export function calculateMeterPosition(offsetCents: number): number {
@@ -112,12 +112,26 @@ function Marker({ width, height, position, color }: MarkerProps): ReactElement {
     { translateY: Animated.multiply(position, -travel / 2) },
     { scaleY: position },
   ];
+  const bandEdge = calculateMeterPosition(IN_TUNE_TOLERANCE_CENTS);
+  const stemOpacity = position.interpolate({
+    inputRange: [-2 * bandEdge, -bandEdge, bandEdge, 2 * bandEdge],
+    outputRange: [STEM.opacity, 0, 0, STEM.opacity],
+    extrapolate: "clamp",
+  });
   const markerTransform = [{ translateY: Animated.multiply(position, -travel) }];
 
   return (
     <>
       <Animated.View
-        style={[styles.stem, { height: travel, backgroundColor: color, transform: stemTransform }]}
+        style={[
+          styles.stem,
+          {
+            height: travel,
+            backgroundColor: color,
+            opacity: stemOpacity,
+            transform: stemTransform,
+          },
+        ]}
       />
       <Animated.View style={[styles.layer, { transform: markerTransform }]}>
         <Svg width={width} height={MARKER.glowHeight}>
@@ -158,5 +172,5 @@ const styles = StyleSheet.create({
     justifyContent: "center",
   },
   layer: { position: "absolute" },
-  stem: { position: "absolute", width: STEM_WIDTH, opacity: 0.45 },
+  stem: { position: "absolute", width: STEM.width },
 });
