@@ -19,6 +19,8 @@ export interface FakeInput extends InputDevice {
   sampleRate: number;
   /** The signal's gain on each channel. */
   channelGains: number[];
+  /** Listed, but fails to open. */
+  isFailing?: boolean;
 }
 
 const MONO_FORMAT = { sampleRate: DEFAULT_SAMPLE_RATE, channelGains: [1] };
@@ -61,8 +63,6 @@ export interface FakeAudioInputService extends AudioInputService, FakePermission
     openStreamCount: number;
     /** The input of the latest stream. */
     capturedInputId: string | null;
-    /** An input that is listed but fails to open. */
-    failingInputId: string | null;
   };
   /** Makes `signal` the sound at every input, from its first sample. */
   playSignal: (signal: Signal) => void;
@@ -80,7 +80,6 @@ export function createFakeAudioInputService(): FakeAudioInputService {
     startDelayMs: 0,
     openStreamCount: 0,
     capturedInputId: null,
-    failingInputId: null,
   };
   const externalInputs = new Map<string, FakeInput>();
   const deviceListeners = new Set<() => void>();
@@ -140,9 +139,9 @@ export function createFakeAudioInputService(): FakeAudioInputService {
       if (state.isBusy) throw new Error("startCapture failed: state.isBusy is true");
 
       const { id } = selectInput([...externalInputs.values()]);
-      if (id === state.failingInputId)
-        throw new Error(`startCapture failed: state.failingInputId is "${id}"`);
       const input = externalInputs.get(id) ?? FAKE_PHONE_MIC;
+      if (input.isFailing)
+        throw new Error(`startCapture failed: isFailing is true for input "${id}"`);
 
       const initialInterruptionCount = interruptionCount;
       const capture = await startSource(({ samples, sampleRate }) => {

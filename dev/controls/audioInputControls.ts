@@ -14,6 +14,7 @@ import { createChoiceControl, type DevContext, type DevControl } from "./DevCont
 
 const SOUNDS = ["guitar", "tone", "silence", "microphone"] as const;
 const DEFAULT_TONE_HZ = 440;
+const SLOW_START_DELAY_MS = 4000;
 
 const INPUT_CONTROLS = [
   { label: "Cable", input: FAKE_INPUTS.cable },
@@ -85,14 +86,22 @@ export function createAudioInputControls({
         audioInput.interruptStreams();
       },
     }),
+    createChoiceControl({
+      name: "inputStart",
+      label: "Input start",
+      options: ["instant", "slow"],
+      applyValue(value) {
+        audioInput.state.startDelayMs = value === "slow" ? SLOW_START_DELAY_MS : 0;
+      },
+    }),
     ...INPUT_CONTROLS.map(({ label, input }) =>
       createChoiceControl({
         name: input.id,
         label,
-        options: ["disconnected", "connected"],
+        options: ["disconnected", "connected", "failing"],
         applyValue(value) {
-          if (value === "connected") audioInput.connectInput(input);
-          else audioInput.disconnectInput(input);
+          if (value === "disconnected") audioInput.disconnectInput(input);
+          else audioInput.connectInput({ ...input, isFailing: value === "failing" });
         },
       }),
     ),

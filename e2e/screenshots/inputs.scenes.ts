@@ -28,6 +28,20 @@ scene("inputs", async ({ page, preview, captureScreen, t }) => {
   await preview.setControls({ usb: "disconnected" });
   await page.getByText(t("microphone.removal.usingPhoneMic")).waitFor();
   await captureScreen("input-removed");
+
+  await preview.setControls({ bluetooth: "failing" });
+  await getBadge(t("microphone.inputs.phoneMic.name")).click();
+  await preview.setControls({ inputStart: "slow" });
+  await page.getByRole("radio", { name: FAKE_INPUTS.bluetooth.name }).click();
+  await captureScreen("input-connecting");
+
+  await preview.setControls({ inputStart: "instant" });
+  await page.getByText(t("microphone.removal.usingPhoneMic")).waitFor();
+  await captureScreen("input-bluetooth-unavailable");
+
+  await page.getByText(t("microphone.removal.usingPhoneMic")).waitFor({ state: "hidden" });
+  await preview.setControls({ usb: "failing" });
+  await captureScreen("input-failed");
 });
 
 scene("input preference", async ({ page, preview, captureScreen, t }) => {

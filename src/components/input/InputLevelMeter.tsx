@@ -3,7 +3,9 @@ import { useTranslation } from "react-i18next";
 import { Animated, View } from "react-native";
 
 import { useLiveAnimatedValue } from "@/hooks/useLiveAnimatedValue";
+import { useObservable } from "@/hooks/useObservable";
 import { useServices } from "@/hooks/useServices";
+import type { MicrophoneStatus } from "@/services/audioInput/microphone";
 import { CORNERS, createStylesHook, SPACING } from "@/themes";
 
 import { Card, Text } from "../ui";
@@ -11,11 +13,18 @@ import { Card, Text } from "../ui";
 const SEGMENT_COUNT = 28;
 const SEGMENT_LEVELS = Array.from({ length: SEGMENT_COUNT }, (_, index) => index / SEGMENT_COUNT);
 
+function getCaptionKey(status: MicrophoneStatus): "levelHint" | "connecting" | "failed" {
+  if (status === "listening") return "levelHint";
+  return status === "idle" ? "connecting" : "failed";
+}
+
 /** Lets the player see that the active input carries the instrument. */
 export function InputLevelMeter(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const level = useLiveAnimatedValue(useServices().microphone.level, (value) => value);
+  const { microphone } = useServices();
+  const captionKey = getCaptionKey(useObservable(microphone.status));
+  const level = useLiveAnimatedValue(microphone.level, (value) => value);
 
   return (
     <Card style={styles.card}>
@@ -33,8 +42,12 @@ export function InputLevelMeter(): ReactElement {
           );
         })}
       </View>
-      <Text variant="callout" color="secondaryLabel" isCentered>
-        {t("microphone.picker.levelHint")}
+      <Text
+        variant="callout"
+        color={captionKey === "failed" ? "warning" : "secondaryLabel"}
+        isCentered
+      >
+        {t(`microphone.picker.${captionKey}`)}
       </Text>
     </Card>
   );

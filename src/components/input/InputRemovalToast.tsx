@@ -28,7 +28,7 @@ export function InputRemovalToast(): null {
         : t("microphone.removal.usingInput", { name: getInputName(fallbackInput) });
     showToast({
       icon: isBluetooth ? BluetoothOffIcon : UnplugIcon,
-      message: `${cause} ${fallback}`,
+      message: `${cause}\n${fallback}`,
     });
   });
 

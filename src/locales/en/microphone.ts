@@ -8,6 +8,8 @@ export const microphone = {
   },
   picker: {
     title: "Input",
+    connecting: "Connecting…",
+    failed: "Can’t use this input right now",
     levelHint: "Play a note to check the level",
     connectHint:
       "Cables, USB interfaces, wireless receivers and Bluetooth headsets show here once connected.",
@@ -15,7 +17,7 @@ export const microphone = {
   preference: {
     title: "Switch automatically",
     auto: "A cable or interface takes over",
-    mic: "Keeps the phone mic",
+    mic: "Off: stays on the phone mic",
   },
   removal: {
     unplugged: "{{name}} unplugged.",

@@ -3,13 +3,15 @@ import type * as en from "../en";
 export const microphone: typeof en.microphone = {
   inputLabel: "Giriş: {{name}}",
   inputs: {
-    phoneMic: { name: "Mikrofon", description: "Telefonun kendi mikrofonu" },
+    phoneMic: { name: "Mikrofon", description: "Dahili" },
     cable: { name: "Kablo", description: "Kablolu mikrofon ya da çalgı" },
     usb: { name: "USB girişi", description: "Ses kartı ya da alıcı" },
     bluetooth: { name: "Bluetooth mikrofon", description: "Sesi arama kalitesine düşürür" },
   },
   picker: {
     title: "Ses girişi",
+    connecting: "Bağlanıyor…",
+    failed: "Bu giriş şu an kullanılamıyor",
     levelHint: "Seviyeyi görmek için bir nota çal",
     connectHint:
       "Kablolar, USB ses kartları, kablosuz alıcılar ve Bluetooth kulaklıklar bağlanınca burada görünür.",
@@ -17,7 +19,7 @@ export const microphone: typeof en.microphone = {
   preference: {
     title: "Otomatik geçiş",
     auto: "Takılan kabloya ya da ses kartına geçer",
-    mic: "Telefonun mikrofonunda kalır",
+    mic: "Kapalı: telefonun mikrofonunda kalır",
   },
   removal: {
     unplugged: "{{name}} çıkarıldı.",

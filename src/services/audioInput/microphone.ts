@@ -51,7 +51,7 @@ export function createMicrophone(
   const status = createObservable<MicrophoneStatus>("idle");
   const level = createObservable(0);
   const listeners = new Set<MicrophoneListener>();
-  const router = createInputRouter(restartCapture);
+  const router = createInputRouter(handleReroute);
   let capture: AudioCapture | null = null;
   let operationQueue = Promise.resolve();
   let restartTimer: ReturnType<typeof setTimeout> | undefined;
@@ -148,6 +148,12 @@ export function createMicrophone(
   function restartCapture(): void {
     enqueueOperation(closeCapture);
     enqueueOperation(reconcileCapture);
+  }
+
+  /** The status is idle until the new input's first buffer, which can take seconds over Bluetooth. */
+  function handleReroute(): void {
+    if (isCaptureStatus(status.getValue())) status.setValue("idle");
+    restartCapture();
   }
 
   isInForeground.subscribe((isForeground) => {

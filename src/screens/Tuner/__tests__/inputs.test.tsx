@@ -109,6 +109,35 @@ it("captures a Bluetooth headset chosen in the picker", async () => {
   expect(inputState.capturedInputId).toBe(bluetooth.id);
 });
 
+it("shows that a chosen input is connecting until it delivers sound", async () => {
+  const { inputState } = await renderWithInputs(bluetooth);
+  inputState.startDelayMs = 2000;
+  await pressControl(/^Input: /);
+
+  await pressControl(/^AirPods Pro/, "radio");
+  expect(screen.getByText("Connecting…")).toBeOnTheScreen();
+
+  await advanceTime(2000);
+  expect(screen.queryByText("Connecting…")).toBeNull();
+});
+
+it("says so when a chosen headset fails to open", async () => {
+  await renderWithInputs({ ...bluetooth, isFailing: true });
+
+  await chooseInput(/^AirPods Pro/);
+
+  expect(screen.getByText("AirPods Pro isn’t available. Using the phone mic.")).toBeOnTheScreen();
+});
+
+it("recovers from a failing interface when the phone mic is chosen", async () => {
+  await renderWithInputs({ ...usb, isFailing: true });
+  expect(screen.getByText("Can’t use the microphone")).toBeOnTheScreen();
+
+  await chooseInput(/^Phone mic/);
+
+  expect(screen.getByTestId("tuner-note")).toBeOnTheScreen();
+});
+
 it("still switches automatically after a return from Bluetooth to the phone mic", async () => {
   const { connectInput } = await renderWithInputs(bluetooth);
   await chooseInput(/^AirPods Pro/);

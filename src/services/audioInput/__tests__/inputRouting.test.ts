@@ -91,12 +91,14 @@ describe("the removal event", () => {
   });
 
   it("fires for a chosen headset that fails to open", async () => {
-    const { onRemoval, chooseInput } = await startWithInputs([bluetooth]);
-    audioInput.state.failingInputId = bluetooth.id;
+    const failingHeadset = { ...bluetooth, isFailing: true };
+    const { onRemoval, chooseInput } = await startWithInputs([failingHeadset]);
 
     await chooseInput("bluetooth");
 
-    expect(onRemoval.mock.calls).toEqual([[{ removedInput: bluetooth, fallbackInput: PHONE_MIC }]]);
+    expect(onRemoval.mock.calls).toEqual([
+      [{ removedInput: failingHeadset, fallbackInput: PHONE_MIC }],
+    ]);
   });
 
   it("does not fire for an inactive input", async () => {
