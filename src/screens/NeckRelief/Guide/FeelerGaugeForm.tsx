@@ -2,12 +2,12 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Circle, Rect } from "react-native-svg";
 
+import { HandedCanvas } from "@/components/HandedCanvas";
 import { Button, SheetBody, Text, TextField, useDiscardGuard } from "@/components/ui";
 import { useUnits } from "@/hooks/useUnits";
 import { TYPED_RELIEF_RANGE } from "@/lib/neck/relief";
 import { usePalette } from "@/themes";
 
-import { HandedCanvas } from "../HandedCanvas";
 import { getFretX, NeckProfile, STRING_Y } from "../NeckProfile";
 import type { NewReading } from "../useReliefSession";
 

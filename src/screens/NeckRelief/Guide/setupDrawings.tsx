@@ -2,12 +2,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Circle, Path, Rect } from "react-native-svg";
 
+import { HandedCanvas } from "@/components/HandedCanvas";
 import type { Rect as Bounds } from "@/lib/geometry";
 import { createRange } from "@/lib/math";
 import { getFretPosition } from "@/lib/neck/fretGeometry";
 import { applyOpacity, usePalette } from "@/themes";
-
-import { HandedCanvas } from "../HandedCanvas";
 
 const BODY_PATH =
   "M 206 68 C 206 44 216 32 234 32 C 250 32 254 41 264 41 C 274 41 280 22 302 22 C 326 22 336 44 336 68 " +

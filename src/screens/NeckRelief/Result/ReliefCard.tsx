@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Path } from "react-native-svg";
 
+import { HandedCanvas } from "@/components/HandedCanvas";
 import { Card, HStack, SectionLabel, Text, VStack } from "@/components/ui";
 import { useUnits } from "@/hooks/useUnits";
 import { clamp } from "@/lib/math";
@@ -16,7 +17,6 @@ import {
 import type { LengthRange } from "@/lib/units/parseLength";
 import { type ColorName, usePalette } from "@/themes";
 
-import { HandedCanvas } from "../HandedCanvas";
 import { getFretX, NeckProfile, STRING_Y } from "../NeckProfile";
 import { TargetBar } from "./TargetBar";
 
