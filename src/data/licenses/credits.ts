@@ -14,6 +14,15 @@ export interface Credit {
 export const ASSET_CREDITS: Credit[] = [
   RECORDINGS_CREDIT,
   {
+    name: "Chord voicings (chords-db)",
+    license: "MIT",
+    source: "https://github.com/tombatossals/chords-db",
+    paragraphs: [
+      "Copyright (c) 2016 David Rubert.",
+      "The guitar and ukulele chords come from this collection, with some voicings left out and some added. Its licence is listed in full under @tombatossals/chords-db.",
+    ],
+  },
+  {
     name: "Bravura",
     license: "OFL-1.1",
     source: "https://github.com/steinbergmedia/bravura",
