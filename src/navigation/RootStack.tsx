@@ -3,7 +3,9 @@ import type { ReactElement } from "react";
 
 import { TourHost } from "@/components/tour";
 import { AboutScreen } from "@/screens/About";
+import { ChordsScreen } from "@/screens/Chords";
 import { FullSetupScreen } from "@/screens/FullSetup";
+import { GlossaryScreen } from "@/screens/Glossary";
 import { GuitarFormScreen } from "@/screens/GuitarForm";
 import { GuitarsScreen } from "@/screens/Guitars";
 import { GuitarTunerScreen } from "@/screens/GuitarTuner";
@@ -58,6 +60,8 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Reminders" component={RemindersScreen} />
       <Stack.Screen name="ToneGenerator" component={GatedToneGeneratorScreen} />
       <Stack.Screen name="Drone" component={GatedDroneScreen} />
+      <Stack.Screen name="Chords" component={ChordsScreen} />
+      <Stack.Screen name="Glossary" component={GlossaryScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="Terms" component={TermsScreen} />

@@ -21,6 +21,8 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
       Reminders: "reminders",
       ToneGenerator: "tone-generator",
       Drone: "drone",
+      Chords: "chords",
+      Glossary: "glossary",
       About: "about",
       Privacy: "privacy",
       Terms: "terms",

@@ -1,5 +1,6 @@
 import { combineSlices, createAction, type UnknownAction } from "@reduxjs/toolkit";
 
+import { CHORDS_FORMAT, chordsSlice } from "./chords/slice";
 import { CUSTOM_TUNINGS_FORMAT, customTuningsSlice } from "./customTunings/slice";
 import { billingSlice } from "./entitlement/billingSlice";
 import { ENTITLEMENT_FORMAT, entitlementSlice } from "./entitlement/slice";
@@ -28,6 +29,7 @@ import { TUNING_FORMAT, tuningSlice } from "./tuning/slice";
 
 const reduceSlices = combineSlices(
   billingSlice,
+  chordsSlice,
   customTuningsSlice,
   entitlementSlice,
   fullSetupsSlice,
@@ -56,6 +58,7 @@ const reduceSlices = combineSlices(
 export type RootState = ReturnType<typeof reduceSlices>;
 
 export const STORAGE_FORMATS: StorageFormat<keyof RootState>[] = [
+  CHORDS_FORMAT,
   CUSTOM_TUNINGS_FORMAT,
   ENTITLEMENT_FORMAT,
   FULL_SETUPS_FORMAT,

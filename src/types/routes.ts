@@ -26,6 +26,8 @@ export type RootStackParamList = {
   Reminders: undefined;
   ToneGenerator: undefined;
   Drone: undefined;
+  Chords: undefined;
+  Glossary: undefined;
   Paywall: { feature?: ProFeature } | undefined;
   Subscription: undefined;
   Guitars: undefined;

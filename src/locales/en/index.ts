@@ -1,10 +1,12 @@
 export { about } from "./about";
 export { advanced } from "./advanced";
 export { billing } from "./billing";
+export { chords } from "./chords";
 export { common } from "./common";
 export { dates } from "./dates";
 export { error } from "./error";
 export { fullSetup } from "./fullSetup";
+export { glossary } from "./glossary";
 export { guitars } from "./guitars";
 export { instruments } from "./instruments";
 export { intonation } from "./intonation";

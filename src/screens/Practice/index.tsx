@@ -5,6 +5,8 @@ import { TabScreen } from "@/components/TabScreen";
 import { TourTarget } from "@/components/tour";
 import { TileGrid } from "@/components/ui";
 
+import { RecentChords } from "./RecentChords";
+import { ReferenceTiles } from "./ReferenceTiles";
 import { RemindersButton } from "./RemindersButton";
 import { StreakCard } from "./StreakCard";
 import { ToneTile } from "./ToneTile";
@@ -29,8 +31,10 @@ export function PracticeScreen(): ReactElement {
         <TileGrid>
           <ToneTile tool="toneGenerator" />
           <ToneTile tool="drone" />
+          <ReferenceTiles />
         </TileGrid>
       </TourTarget>
+      <RecentChords />
     </TabScreen>
   );
 }

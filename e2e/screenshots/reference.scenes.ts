@@ -1,0 +1,85 @@
+import { scene } from "./scene";
+
+scene("chords", async ({ page, preview, captureScreen, captureTour, pressButton, t }) => {
+  const openChord = (typeName: string) =>
+    page
+      .getByRole("button", { name: new RegExp(` ${typeName}$`) })
+      .last()
+      .click();
+
+  await preview.open("/practice");
+  await captureScreen("chords-first");
+  await pressButton(`${t("chords.title")}, ${t("chords.summary")}`);
+  await captureScreen("chords-by-root");
+  await captureTour("chords", 3);
+
+  await pressButton(t("chords.type"));
+  await captureScreen("chords-types");
+  await pressButton("m7");
+  await captureScreen("chords-by-type");
+
+  await page.getByRole("searchbox").fill("Bbm");
+  await captureScreen("chords-search");
+  await openChord(t("chords.types.m7"));
+  await captureScreen("chords-sheet");
+  await pressButton(t("common.close"));
+  await page.getByRole("searchbox").fill("C13");
+  await openChord(t("chords.types.13"));
+  await page.getByRole("radio").last().click();
+  await captureScreen("chords-sheet-extended");
+  await pressButton(t("common.close"));
+  await page.getByRole("searchbox").fill("G7");
+  await openChord(t("chords.types.7"));
+  await pressButton(t("common.close"));
+  await page.getByRole("searchbox").fill("xyz");
+  await captureScreen("chords-no-results");
+
+  await pressButton(t("common.back"));
+  await page.getByRole("button", { name: t("chords.types.13") }).scrollIntoViewIfNeeded();
+  await captureScreen("chords-recent");
+});
+
+scene("left-handed ukulele chords", async ({ page, preview, captureScreen, pressButton, t }) => {
+  await preview.open("/settings");
+  await page.getByRole("switch", { name: t("settings.switches.isLeftHanded.title") }).click();
+  await page.getByText(t("settings.choices.noteNames.solfege")).click();
+  await pressButton(t("common.back"));
+  await page.getByRole("tab", { name: t("tabs.Practice") }).click();
+  await pressButton(`${t("chords.title")}, ${t("chords.summary")}`);
+  await page.getByText(t("chords.instruments.ukulele"), { exact: true }).click();
+  await captureScreen("chords-ukulele");
+  await pressButton(`Do ${t("chords.types.minor")}`);
+  await captureScreen("chords-ukulele-sheet");
+});
+
+scene("glossary", async ({ page, preview, captureScreen, captureTour, pressButton, t }) => {
+  await preview.open("/glossary");
+  await captureScreen("glossary");
+  await captureTour("glossary", 2);
+  await page.getByRole("searchbox").fill("xyz");
+  await captureScreen("glossary-no-results");
+  await page.getByRole("searchbox").fill("fret");
+  await captureScreen("glossary-search");
+
+  const termIds = [
+    "relief",
+    "action",
+    "saddle",
+    "peg",
+    "cent",
+    "minor",
+    "harmonic",
+    "frequency",
+    "additiveMeter",
+    "woundString",
+    "barre",
+    "makam",
+  ] as const;
+  for (const termId of termIds) {
+    const { name, summary } = t(`glossary.terms.${termId}`, { returnObjects: true });
+    await page.getByRole("searchbox").fill(name);
+    await pressButton(`${name}, ${summary}`);
+    await captureScreen(`glossary-term-${termId}`);
+    await pressButton(t("common.close"));
+  }
+});

@@ -1,0 +1,53 @@
+import { harmony } from "./harmony";
+import { parts } from "./parts";
+import { pitch } from "./pitch";
+import { playing } from "./playing";
+import { rhythm } from "./rhythm";
+import { setup } from "./setup";
+import { strings } from "./strings";
+import { temperaments } from "./temperaments";
+
+export const glossary = {
+  title: "Glossary",
+  summary: "Terms explained",
+  search: {
+    placeholder: "Search terms",
+    results: "Results",
+    empty: { title: "No term by that name", message: "Try a shorter word, or browse by topic." },
+  },
+  allTopics: "All",
+  topics: {
+    pitch: "Tuning",
+    harmony: "Chords and scales",
+    parts: "Guitar parts",
+    strings: "Strings",
+    setup: "Setup",
+    rhythm: "Rhythm",
+    temperaments: "Temperaments and makams",
+    playing: "Playing and gear",
+  },
+  terms: {
+    ...pitch,
+    ...harmony,
+    ...parts,
+    ...strings,
+    ...setup,
+    ...rhythm,
+    ...temperaments,
+    ...playing,
+  },
+  related: "See also",
+  backTo: "Back to {{name}}",
+  linkLabel: "Explain: {{name}}",
+  drawings: { low: "Low", high: "High" },
+  tour: {
+    search: {
+      title: "Look up a word",
+      message: "Type it in English or Turkish. The explanations are searched too.",
+    },
+    topics: {
+      title: "Or read by topic",
+      message: "Each topic starts with the basics. Tap a term for more.",
+    },
+  },
+};

@@ -1,0 +1,46 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { glossary } from "@/locales/en";
+import { pressLabel } from "@test/pressLabel";
+import { advanceTime, pressControl, renderApp } from "@test/renderApp";
+
+async function openGlossary() {
+  await renderApp();
+  await pressControl("Practice", "tab");
+  await pressLabel(/^Glossary/);
+}
+
+async function typeQuery(query) {
+  fireEvent.changeText(screen.getByPlaceholderText(/^Search/), query);
+  await advanceTime(100);
+}
+
+it("lists only the terms of the chosen topic", async () => {
+  await openGlossary();
+  await pressLabel("Rhythm");
+  expect(screen.getByText(glossary.terms.beat.summary)).toBeOnTheScreen();
+  expect(screen.queryByText(glossary.terms.pitch.summary)).toBeNull();
+});
+
+it("searches outside the chosen topic", async () => {
+  await openGlossary();
+  await pressLabel("Rhythm");
+  await typeQuery("truss");
+  await pressLabel(/^Truss rod,/);
+  expect(screen.getByText(glossary.terms.trussRod.detail)).toBeOnTheScreen();
+});
+
+it("says when no term matches", async () => {
+  await openGlossary();
+  await typeQuery("xyz");
+  expect(screen.getByText("No term by that name")).toBeOnTheScreen();
+});
+
+it("follows a related term and returns from it", async () => {
+  await openGlossary();
+  await pressLabel(/^Cent,/);
+  await pressLabel("Semitone");
+  expect(screen.getByText(glossary.terms.semitone.detail)).toBeOnTheScreen();
+  await pressLabel("Back to Cent");
+  expect(screen.getByText(glossary.terms.cent.detail)).toBeOnTheScreen();
+});
