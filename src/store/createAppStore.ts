@@ -2,7 +2,7 @@ import { configureStore, createListenerMiddleware } from "@reduxjs/toolkit";
 
 import type { AppServices } from "@/services/services";
 
-import { rootReducer } from "./rootReducer";
+import { mergeStoredEntries, rootReducer } from "./rootReducer";
 import type { AppStore } from "./types";
 
 export function createAppStore(services: AppServices): AppStore {
@@ -15,7 +15,7 @@ export function createAppStore(services: AppServices): AppStore {
         thunk: { extraArgument: services },
         // These development checks would walk years of records on every action.
         immutableCheck: false,
-        serializableCheck: { ignoreState: true },
+        serializableCheck: { ignoreState: true, ignoredActions: [mergeStoredEntries.type] },
       }).prepend(listeners.middleware),
   });
 }

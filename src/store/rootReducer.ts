@@ -1,4 +1,4 @@
-import { combineSlices, createAction, type UnknownAction } from "@reduxjs/toolkit";
+import { combineSlices, createAction, freeze, type UnknownAction } from "@reduxjs/toolkit";
 
 import { CHORDS_FORMAT, chordsSlice } from "./chords/slice";
 import { CUSTOM_TUNINGS_FORMAT, customTuningsSlice } from "./customTunings/slice";
@@ -81,9 +81,9 @@ export const STORAGE_FORMATS: StorageFormat<keyof RootState>[] = [
   TUNING_FORMAT,
 ];
 
-export const mergeStoredEntries = createAction<{ sliceName: keyof RootState; entries: Entries }>(
-  "mergeStoredEntries",
-);
+/** Each entry of the payload replaces the entry with the same key in its slice. */
+export const mergeStoredEntries =
+  createAction<Partial<Record<keyof RootState, Entries>>>("mergeStoredEntries");
 
 export function rootReducer(
   previousState: RootState | undefined,
@@ -92,6 +92,10 @@ export function rootReducer(
   const state = reduceSlices(previousState, action);
   if (!mergeStoredEntries.match(action)) return state;
 
-  const { sliceName, entries } = action.payload;
-  return { ...state, [sliceName]: { ...state[sliceName], ...entries } };
+  const mergedSlices = STORAGE_FORMATS.map(({ sliceName }) => [
+    sliceName,
+    // Immer would otherwise freeze every record during the slice's first edit.
+    freeze({ ...state[sliceName], ...action.payload[sliceName] }, true),
+  ]);
+  return { ...state, ...Object.fromEntries(mergedSlices) };
 }

@@ -3,6 +3,7 @@ import type { AppServices } from "@/services/services";
 import { watchEntitlement } from "./entitlement/refresh";
 import { watchMetronome } from "./metronome/watchMetronome";
 import { startPersistence } from "./persistence/startPersistence";
+import { watchLateLoad } from "./practiceDays/watchLateLoad";
 import { watchPracticeTime } from "./practiceDays/watchPracticeTime";
 import { watchReminders } from "./reminders/operations";
 import { watchInputPreference } from "./settings/watchInputPreference";
@@ -14,6 +15,7 @@ import { watchWidget } from "./widget/watchWidget";
 const WATCHERS: AppThunk[] = [
   watchEntitlement,
   watchInputPreference,
+  watchLateLoad,
   watchMetronome,
   watchPracticeTime,
   watchReminders,

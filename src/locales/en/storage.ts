@@ -7,6 +7,10 @@ export const storage = {
     title: "Your latest changes aren’t saved yet",
     message: "Your phone may be full. Truepeg keeps trying.",
   },
+  validation: {
+    title: "A change couldn’t be saved",
+    message: "What was saved before is safe. Undo or correct your last edit.",
+  },
   invalid: {
     title: "Some saved items couldn’t be opened",
     message: "They are kept as they are, and everything else is here.",

@@ -9,6 +9,10 @@ export const storage: typeof en.storage = {
     title: "Son değişikliklerin henüz kaydedilmedi",
     message: "Telefonun dolu olabilir. Truepeg denemeyi sürdürüyor.",
   },
+  validation: {
+    title: "Bir değişiklik kaydedilemedi",
+    message: "Önceki kayıtların güvende. Son değişikliğini geri al ya da düzelt.",
+  },
   invalid: {
     title: "Bazı kayıtlar açılamadı",
     message: "Oldukları gibi saklanıyorlar; geri kalan her şey burada.",

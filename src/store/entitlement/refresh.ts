@@ -5,7 +5,7 @@ import { mergeStoredEntries } from "../rootReducer";
 import type { AppThunk } from "../types";
 import { clearOutcome, startRefresh } from "./billingSlice";
 import { selectOwnedPlan } from "./selectors";
-import { confirmEntitlement, entitlementSlice, failRefresh } from "./slice";
+import { confirmEntitlement, failRefresh } from "./slice";
 
 /** While the store is unreachable. Each failed retry ages the cache, so Pro locks in an open app. */
 const RETRY_INTERVAL_MS = 60_000;
@@ -43,12 +43,5 @@ export const watchEntitlement: AppThunk = (dispatch, getState, { billing, system
   }, RETRY_INTERVAL_MS);
 
   // A storage read that succeeds on a retry replaces the store's answer with the older cache.
-  dispatch(
-    addAppListener({
-      actionCreator: mergeStoredEntries,
-      effect({ payload }) {
-        if (payload.sliceName === entitlementSlice.name) requestRefresh();
-      },
-    }),
-  );
+  dispatch(addAppListener({ actionCreator: mergeStoredEntries, effect: requestRefresh }));
 };

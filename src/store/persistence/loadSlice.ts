@@ -1,5 +1,7 @@
+import { calculateSum } from "@/lib/statistics";
 import type { StorageService } from "@/services/storage/StorageService";
 
+import { findSliceChanges } from "./changes";
 import { type Entries, getCurrentVersion, getRowKeyPrefix, type StorageFormat } from "./format";
 import { readEntries, writeChanges } from "./rows";
 
@@ -23,7 +25,7 @@ async function migrateRows(storage: StorageService, format: StorageFormat): Prom
     const migratedEntries = format.migrations
       .slice(version - 1)
       .reduce((result, migrate) => migrate(result), entries);
-    await writeChanges(storage, format, migratedEntries);
+    await writeChanges(storage, findSliceChanges(format, {}, migratedEntries));
     await storage.removeRows(parsedRowKeys);
   }
 }
@@ -48,4 +50,18 @@ export async function loadSlice(
     else invalidCount += 1;
   }
   return { entries, invalidCount };
+}
+
+/** Rejects unless every slice loads: slices refer to each other, so a partial state is unsafe. */
+export async function loadSlices(
+  storage: StorageService,
+  formats: StorageFormat[],
+): Promise<{ entriesBySlice: Record<string, Entries>; invalidCount: number }> {
+  const slices = await Promise.all(formats.map((format) => loadSlice(storage, format)));
+  return {
+    entriesBySlice: Object.fromEntries(
+      formats.map(({ sliceName }, index) => [sliceName, slices[index].entries]),
+    ),
+    invalidCount: calculateSum(slices.map((slice) => slice.invalidCount)),
+  };
 }

@@ -2,7 +2,8 @@ import { isPlainObject, nanoid } from "@reduxjs/toolkit";
 
 import type { StorageService } from "@/services/storage/StorageService";
 
-import { type Entries, getRowKey, type StorageFormat } from "./format";
+import type { Change } from "./changes";
+import { type Entries, getRowKey } from "./format";
 
 /** Returns null when `text` is not a JSON object. */
 function parseRow(text: string): Entries | null {
@@ -30,34 +31,25 @@ export async function readEntries(storage: StorageService, rowKeys: string[]): P
 }
 
 /**
- * Writes `changes` into their rows, where an undefined value deletes its entry. Every other entry
- * stays as it is stored, valid or not. A row that cannot be parsed is first copied to `corrupt/`.
+ * Writes `changes` into their rows with one `writeRows` call. Every other entry stays as it is
+ * stored, valid or not. A row that cannot be parsed is first copied to `corrupt/`.
  */
-export async function writeChanges(
-  storage: StorageService,
-  format: StorageFormat,
-  changes: Entries,
-): Promise<void> {
+export async function writeChanges(storage: StorageService, changes: Change[]): Promise<void> {
   const changesByRowKey: Record<string, Entries> = {};
-  for (const [entryKey, value] of Object.entries(changes)) {
+  for (const { format, entryKey, value } of changes) {
     const rowKey = getRowKey(format, entryKey);
     changesByRowKey[rowKey] ??= {};
     changesByRowKey[rowKey][entryKey] = value;
   }
 
+  const rows: [key: string, text: string][] = [];
+  // Reading one row at a time lets frames render between the rows of a large change.
   for (const [rowKey, rowChanges] of Object.entries(changesByRowKey)) {
     const [storedText] = await storage.readRows([rowKey]);
     const text = storedText ?? "{}";
     const storedEntries = parseRow(text);
     if (storedEntries === null) await storage.writeRows([[`corrupt/${rowKey}/${nanoid()}`, text]]);
-    await storage.writeRows([[rowKey, JSON.stringify({ ...storedEntries, ...rowChanges })]]);
+    rows.push([rowKey, JSON.stringify({ ...storedEntries, ...rowChanges })]);
   }
-}
-
-/** Returns the entries that differ, with undefined for each one that was deleted. */
-export function findChanges(previous: Entries, current: Entries): Entries {
-  const changes: Entries = {};
-  for (const key in previous) if (!(key in current)) changes[key] = undefined;
-  for (const key in current) if (current[key] !== previous[key]) changes[key] = current[key];
-  return changes;
+  if (rows.length > 0) await storage.writeRows(rows);
 }

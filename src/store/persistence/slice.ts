@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-export type StorageFailure = "read" | "write";
+/** "validation" is a change that was not written, because its schema rejects it. */
+export type StorageFailure = "read" | "write" | "validation";
 
 interface PersistenceState {
   /** Whether the first attempt to load has ended, successfully or not. */
@@ -21,10 +22,10 @@ export const persistenceSlice = createSlice({
     setStorageFailure(state, action: PayloadAction<StorageFailure | null>) {
       state.failure = action.payload;
     },
-    addInvalidCount(state, action: PayloadAction<number>) {
-      state.invalidCount += action.payload;
+    setInvalidCount(state, action: PayloadAction<number>) {
+      state.invalidCount = action.payload;
     },
   },
 });
 
-export const { addInvalidCount, finishLaunch, setStorageFailure } = persistenceSlice.actions;
+export const { finishLaunch, setInvalidCount, setStorageFailure } = persistenceSlice.actions;

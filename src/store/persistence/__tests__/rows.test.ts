@@ -3,9 +3,10 @@ import { z } from "zod";
 
 import { createFakeStorageService } from "@dev/storage-fake";
 
+import { findSliceChanges } from "../changes";
 import { defineRecordsFormat, getRowKey } from "../format";
 import { loadSlice } from "../loadSlice";
-import { findChanges, writeChanges } from "../rows";
+import { writeChanges } from "../rows";
 
 const FORMAT = defineRecordsFormat("counts", z.int());
 const ROW_KEY = getRowKey(FORMAT, "a");
@@ -32,7 +33,7 @@ it("loads the last of any sequence of saved states", async () => {
     fc.asyncProperty(states, async (sequence) => {
       const storage = createFakeStorageService();
       for (const [index, state] of sequence.entries()) {
-        await writeChanges(storage, FORMAT, findChanges(sequence[index - 1] ?? {}, state));
+        await writeChanges(storage, findSliceChanges(FORMAT, sequence[index - 1] ?? {}, state));
       }
 
       expect(await loadSlice(storage, FORMAT)).toEqual({
@@ -53,7 +54,7 @@ it("loads the valid entries of a row and counts the invalid ones", async () => {
 it("keeps an invalid entry when its row is written", async () => {
   const storage = await createStorage({ [ROW_KEY]: '{"a":1,"b":"text"}' });
 
-  await writeChanges(storage, FORMAT, { a: 2 });
+  await writeChanges(storage, [{ format: FORMAT, entryKey: "a", value: 2 }]);
 
   expect(await storage.readRows([ROW_KEY])).toEqual(['{"a":2,"b":"text"}']);
 });
@@ -63,7 +64,7 @@ it.each(['{"a":', "[1]", "null"])(
   async (text) => {
     const storage = await createStorage({ [ROW_KEY]: text });
 
-    await writeChanges(storage, FORMAT, { a: 2 });
+    await writeChanges(storage, [{ format: FORMAT, entryKey: "a", value: 2 }]);
 
     expect(await storage.readRows(await storage.listKeys())).toContain(text);
   },
