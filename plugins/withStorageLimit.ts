@@ -3,7 +3,7 @@ import { type ConfigPlugin, withGradleProperties } from "expo/config-plugins";
 const PROPERTY_NAME = "AsyncStorage_db_size_in_MB";
 
 /** Android's backup skips an app with over 25 MB of data. */
-const LIMIT_MB = 20;
+export const STORAGE_LIMIT_MB = 20;
 
 /** Raises AsyncStorage's limit on Android from its default of 6 MB. */
 const withStorageLimit: ConfigPlugin = (config) =>
@@ -12,7 +12,7 @@ const withStorageLimit: ConfigPlugin = (config) =>
       ...modConfig.modResults.filter(
         (item) => item.type !== "property" || item.key !== PROPERTY_NAME,
       ),
-      { type: "property", key: PROPERTY_NAME, value: String(LIMIT_MB) },
+      { type: "property", key: PROPERTY_NAME, value: String(STORAGE_LIMIT_MB) },
     ];
     return modConfig;
   });

@@ -4,6 +4,7 @@ import { createBillingControls } from "./billingControls";
 import { createCameraControls } from "./cameraControls";
 import type { DevContext, DevControl } from "./DevControl";
 import { createGuitarControls } from "./guitarControls";
+import { createLargeStateControls } from "./largeStateControls";
 import { createMetronomeControls } from "./metronomeControls";
 import { createPlayerControls } from "./playerControls";
 import { createPracticeControls } from "./practiceControls";
@@ -16,6 +17,7 @@ export function createDevControls(context: DevContext): DevControl[] {
   return [
     ...createAudioInputControls(context),
     ...createAppControls(context),
+    ...createLargeStateControls(context),
     ...createTuningControls(context),
     ...createStrumControls(context),
     ...createBillingControls(context.services.billing),

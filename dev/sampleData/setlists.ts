@@ -53,9 +53,10 @@ export const SAMPLE_LIBRARY: SetlistLibrary = {
   ],
 };
 
-/** Returns 1,000 songs in five setlists of 200. */
-export function createLargeLibrary(): SetlistLibrary {
-  const songs = createRange(0, 1000).map((index) => ({
+/** Returns `songCount` songs in five setlists of equal length. */
+export function createLargeLibrary(songCount = 1000): SetlistLibrary {
+  const setlistLength = songCount / 5;
+  const songs = createRange(0, songCount).map((index) => ({
     ...SAMPLE_SONGS[index % SAMPLE_SONGS.length],
     id: `large-song-${index}`,
     title: `Song ${index + 1}`,
@@ -64,7 +65,7 @@ export function createLargeLibrary(): SetlistLibrary {
     createSampleSetlist(
       `marathon-${number}`,
       `Marathon ${number}`,
-      songs.slice((number - 1) * 200, number * 200),
+      songs.slice((number - 1) * setlistLength, number * setlistLength),
       10 - number,
     ),
   );
