@@ -6,10 +6,6 @@ export const stage = {
   next: "Next song",
   nextCaption: "Next",
   end: "End of the set",
-  inputRemoved: {
-    title: "{{name}} unplugged",
-    message: "The tuner now listens through: {{name}}",
-  },
   pedal: {
     title: "Pedal",
     prompt: "Pair your pedal in the phone’s Bluetooth settings, then press it.",

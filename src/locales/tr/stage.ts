@@ -8,10 +8,6 @@ export const stage: typeof en.stage = {
   next: "Sonraki şarkı",
   nextCaption: "Sıradaki",
   end: "Setin sonu",
-  inputRemoved: {
-    title: "{{name}} çıkarıldı",
-    message: "Akort cihazı artık şuradan dinliyor: {{name}}",
-  },
   pedal: {
     title: "Pedal",
     prompt: "Pedalını telefonun Bluetooth ayarlarından eşleştir, sonra pedala bas.",

@@ -13,7 +13,8 @@ import { CORNERS, createStylesHook, MAX_FONT_SCALE, SPACING, usePalette } from "
 
 import { StageScaleContext, StageText } from "./StageText";
 
-const BUTTON_SIZE = { preferred: 104, minimum: 76 };
+const BUTTON_HEIGHT = { preferred: 108, minimum: 76 };
+const PREVIOUS_BUTTON_WIDTH = 88;
 
 interface SongButtonsProps {
   entries: SetlistEntry[];
@@ -29,20 +30,22 @@ export function SongButtons({ entries, index, onStep }: SongButtonsProps): React
   const { formatSetup } = useSongFormat();
   const nextEntry = entries.at(index + 1);
   const nextSetup = nextEntry && formatSetup(nextEntry, entries[index]);
-  const size = BUTTON_SIZE.preferred * scale;
-  const iconProps = { size: 40 * scale, strokeWidth: 2.4, color: palette.label };
+  const iconProps = { size: 36 * scale, strokeWidth: 2.4, color: palette.label };
 
   return (
     <TourTarget
       name="navigation"
-      style={[styles.row, { height: size, minHeight: BUTTON_SIZE.minimum * scale }]}
+      style={[
+        styles.row,
+        { height: BUTTON_HEIGHT.preferred * scale, minHeight: BUTTON_HEIGHT.minimum * scale },
+      ]}
     >
       <Touchable
         accessibilityLabel={t("stage.previous")}
         disabled={index === 0}
         hasHaptic
         onPress={() => onStep("previous")}
-        style={[styles.button, { width: size }]}
+        style={[styles.button, { width: PREVIOUS_BUTTON_WIDTH * scale }]}
       >
         <ChevronLeftIcon {...iconProps} />
       </Touchable>
@@ -57,12 +60,12 @@ export function SongButtons({ entries, index, onStep }: SongButtonsProps): React
             <SectionLabel maxFontSizeMultiplier={MAX_FONT_SCALE.fixedControl}>
               {t("stage.nextCaption")}
             </SectionLabel>
-            <StageText fontSize={21} numberOfLines={1}>
+            <StageText fontSize={20} numberOfLines={1}>
               {nextEntry.song.title}
             </StageText>
             <StageText
               variant="calloutStrong"
-              fontSize={15}
+              fontSize={16}
               color="secondaryLabel"
               numberOfLines={1}
             >

@@ -18,6 +18,7 @@ interface StageLayoutProps {
   isCovered: boolean;
   header: ReactNode;
   song: ReactNode;
+  warning: ReactNode;
   tuner: ReactNode;
   buttons: ReactNode;
 }
@@ -27,6 +28,7 @@ export function StageLayout({
   isCovered,
   header,
   song,
+  warning,
   tuner,
   buttons,
 }: StageLayoutProps): ReactElement {
@@ -62,7 +64,10 @@ export function StageLayout({
             {song}
             {isLandscape && buttons}
           </View>
-          <View style={styles.tuner}>{tuner}</View>
+          <View style={styles.tuner}>
+            {warning}
+            {tuner}
+          </View>
           {!isLandscape && buttons}
         </View>
       </View>

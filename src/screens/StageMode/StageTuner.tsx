@@ -11,16 +11,23 @@ import { useAppSelector } from "@/hooks/useAppStore";
 import { useNoteNames } from "@/hooks/useNoteNames";
 import { usePitchReading } from "@/hooks/usePitchReading";
 import { createTargetSet } from "@/lib/tuner/targets";
-import { selectPitchSystem, selectToleranceCents } from "@/store/scale/selectors";
+import {
+  selectPitchSystem,
+  selectTemperamentId,
+  selectToleranceCents,
+} from "@/store/scale/selectors";
 import type { SetlistEntry } from "@/store/setlists/selectors";
 import { SPACING } from "@/themes";
+
+import { PitchSystemCaption } from "./PitchSystemCaption";
 
 /** Takes its targets from `entry`, and never the Tuner tab's tuning, transposition, capo or makam. */
 export function StageTuner({ entry }: { entry: SetlistEntry }): ReactElement {
   const { t } = useTranslation();
   const { formatNote } = useNoteNames();
-  // Read once, because both selectors fall back to their free values when Pro lapses.
+  // Read once, because these selectors fall back to their free values when Pro lapses.
   const [pitchSystem] = useState(useAppSelector(selectPitchSystem));
+  const [temperamentId] = useState(useAppSelector(selectTemperamentId));
   const [toleranceCents] = useState(useAppSelector(selectToleranceCents));
   const targets = useMemo(
     () => createTargetSet(getSoundingNotes(entry.tuning, { capo: entry.capo }), pitchSystem),
@@ -46,6 +53,7 @@ export function StageTuner({ entry }: { entry: SetlistEntry }): ReactElement {
       contentContainerStyle={styles.content}
     >
       <MicrophoneGate hasPicture={false}>
+        <PitchSystemCaption referenceHz={pitchSystem.referenceHz} temperamentId={temperamentId} />
         <TunerDisplay tuner={tuner} lockedTarget={lockedTarget} prompt={prompt} />
         <StringRow
           tuner={tuner}

@@ -12,6 +12,7 @@ import { selectEntries, selectSetlist } from "@/store/setlists/selectors";
 import type { RootStackParamList } from "@/types/routes";
 
 import { DarkTheme } from "./DarkTheme";
+import { InputWarning } from "./InputWarning";
 import { InterruptionGuard } from "./InterruptionGuard";
 import { Pedal } from "./Pedal";
 import { SongButtons } from "./SongButtons";
@@ -64,6 +65,7 @@ function Stage({ setlist }: { setlist: Setlist }): ReactElement {
           />
         }
         song={<SongPanel entry={entries[index]} earlierEntries={earlierEntries} />}
+        warning={<InputWarning />}
         tuner={<StageTuner entry={entries[index]} />}
         buttons={<SongButtons entries={entries} index={index} onStep={stepSong} />}
       />
