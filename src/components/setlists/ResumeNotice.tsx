@@ -21,7 +21,7 @@ export function ResumeNotice({ setlist }: { setlist: Setlist }): ReactElement | 
     <Notice
       icon={CirclePauseIcon}
       iconColor="inTune"
-      title={t("setlists.resume.title", { title: entries[index].song.title })}
+      title={entries[index].song.title}
       message={`${setlist.name} · ${position}`}
       trailing={
         <Button

@@ -71,7 +71,8 @@ export function useSongFormat(): SongFormat {
       if (changeover.hasCapoChange)
         steps.push(t(`setlists.changeover.${capo === 0 ? "capoOff" : "capoOn"}`, { fret: capo }));
 
-      const text = steps.join(" · ");
+      // The no-break space keeps a wrapped line from starting with the dot.
+      const text = steps.join("\u00a0· ");
       return text.charAt(0).toLocaleUpperCase(i18n.language) + text.slice(1);
     },
   };

@@ -22,7 +22,6 @@ export const setlists = {
   },
   resume: {
     action: "Resume",
-    title: "Resume at {{title}}",
     label: "Resume {{name}}",
     position: "Stopped at {{number}} of {{total}}",
   },

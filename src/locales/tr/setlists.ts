@@ -24,7 +24,6 @@ export const setlists: typeof en.setlists = {
   },
   resume: {
     action: "Devam et",
-    title: "Kaldığın şarkı: {{title}}",
     label: "Devam et: {{name}}",
     position: "Kaldığın yer: {{number}} / {{total}}",
   },

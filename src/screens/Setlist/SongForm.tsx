@@ -26,7 +26,7 @@ import { selectInstrumentTunings, selectTuningById } from "@/store/tuning/select
 interface SongFormProps {
   initialValues: { title: string; tuning: Tuning; capo: number };
   hint?: string;
-  /** Offered until the player changes a field. */
+  /** Disabled once a field has changed, because it closes the form. */
   onOpenLibrary?: () => void;
   onSubmit: (fields: Omit<Song, "id">) => void;
 }

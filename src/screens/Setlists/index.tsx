@@ -1,15 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
-import ListMusicIcon from "lucide-react-native/icons/list-music";
 import PlusIcon from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
+import { FeaturePicture } from "@/components/pro/FeaturePicture";
 import { ResumeNotice } from "@/components/setlists/ResumeNotice";
 import { SetlistNameSheet } from "@/components/setlists/SetlistNameSheet";
 import { TabScreen } from "@/components/TabScreen";
 import { TourTarget } from "@/components/tour";
-import { Button, StateIcon, StateView } from "@/components/ui";
+import { Button, StateView } from "@/components/ui";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { createSetlist } from "@/store/setlists/operations";
 import { selectLastPlayedSetlist, selectSetlists } from "@/store/setlists/selectors";
@@ -46,7 +47,11 @@ export function SetlistsScreen(): ReactElement {
         {lastPlayedSetlist && <ResumeNotice setlist={lastPlayedSetlist} />}
         {isEmpty ? (
           <StateView
-            picture={<StateIcon icon={ListMusicIcon} />}
+            picture={
+              <View style={styles.picture}>
+                <FeaturePicture feature="setlists" />
+              </View>
+            }
             title={t("setlists.empty.title")}
             message={t("setlists.empty.message")}
           />
@@ -71,3 +76,7 @@ export function SetlistsScreen(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  picture: { alignSelf: "stretch" },
+});

@@ -52,7 +52,7 @@ function findCellIndex(surface: DragSurface, pointerY: number): number {
 
 export function createDragController(): DragController {
   const drag = createObservable<Drag | null>(null);
-  const cellTop = new Animated.Value(0, { useNativeDriver: true });
+  const cellTop = new Animated.Value(0);
   let session: DragSession | null = null;
   let lastPointerY = 0;
   let frameId = 0;

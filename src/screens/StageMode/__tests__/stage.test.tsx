@@ -84,6 +84,12 @@ describe("the tuner", () => {
     expect(screen.getByText("In tune · 0 cents")).toBeOnTheScreen();
   });
 
+  it("names a reference pitch other than 440 Hz", async () => {
+    await openStage(updateSettings({ refHz: 432 }));
+
+    expect(screen.getByText("432.0 Hz")).toBeOnTheScreen();
+  });
+
   it("uses the chosen display", async () => {
     await openStage(updateSettings({ display: "led" }));
 
