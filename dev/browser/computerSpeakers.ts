@@ -7,6 +7,7 @@ import {
   type FakeTickSchedulerService,
 } from "../tick-scheduler-fake";
 import { createFakeTonePlayerService, type FakeTonePlayerService } from "../tone-player-fake";
+import { addGaplessLoops } from "./gaplessLoops";
 
 /** A browser has no audio session to activate. */
 const BROWSER_SESSION: PlaybackSession = {
@@ -19,7 +20,9 @@ export function createBrowserTickSchedulerService(): FakeTickSchedulerService {
   return createFakeTickSchedulerService(createDeviceTickSchedulerService(BROWSER_SESSION));
 }
 
-/** Plays through the phone's own adapter, on expo-audio's web build. */
+/** Plays all but loops through the phone's own adapter, on expo-audio's web build. */
 export function createBrowserTonePlayerService(): FakeTonePlayerService {
-  return createFakeTonePlayerService(createDeviceTonePlayerService(BROWSER_SESSION));
+  return createFakeTonePlayerService(
+    addGaplessLoops(createDeviceTonePlayerService(BROWSER_SESSION)),
+  );
 }

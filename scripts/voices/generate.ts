@@ -9,7 +9,12 @@ import { getSampleName, VOICE_IDS, type VoiceId, VOICES } from "@/data/voices";
 import { calculateSampleHz } from "@/lib/tones/voice";
 
 import { renderGuitarNote } from "./guitarModel";
-import { renderOrganLoop, renderPianoNote, renderSteadyLoop } from "./recordedVoices";
+import {
+  renderOrganLoop,
+  renderPianoNote,
+  renderSteadyLoop,
+  renderViolinLoop,
+} from "./recordedVoices";
 import { normalizeLevel, SAMPLE_RATE } from "./signal";
 import { decodeRecording } from "./soundFont";
 
@@ -21,7 +26,7 @@ const INT16_MAX = 32_767;
 
 const RECORDED_VOICES = {
   piano: { namePattern: /^Piano MF .*\(L\)/, render: renderPianoNote },
-  violin: { namePattern: /^Violin /, render: renderSteadyLoop },
+  violin: { namePattern: /^Violin /, render: renderViolinLoop },
   flute: { namePattern: /^Flute /, render: renderSteadyLoop },
   // The trombone's samples up to middle C, which its names call C5, and the trumpet's above.
   brass: { namePattern: /^(Trombone (\w+[34]|C5)|Trumpet )/, render: renderSteadyLoop },

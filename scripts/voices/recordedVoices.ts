@@ -9,7 +9,7 @@ import {
   type Signal,
 } from "./signal";
 import type { Recording } from "./soundFont";
-import { countCycles, createPhaseMap } from "./vibrato";
+import { countCycles, createPhaseMap, lockHarmonicPhases } from "./vibrato";
 
 /** A short loop is repeated to about this length, so that a player seldom restarts its file. */
 const LOOP_DURATION_S = 2;
@@ -50,6 +50,11 @@ export function renderSteadyLoop(recording: Recording, frequencyHz: number): Flo
   return resampleSignal({ ...recording, samples: loop }, frameCount, (frameIndex) =>
     getFrameAtPhase((frameIndex * cycleCount) / frameCount),
   );
+}
+
+export function renderViolinLoop(recording: Recording, frequencyHz: number): Float32Array {
+  const loop = renderSteadyLoop(recording, frequencyHz);
+  return lockHarmonicPhases(loop, Math.round((loop.length * frequencyHz) / SAMPLE_RATE));
 }
 
 /** An organ's ranks beat against each other, so it has no cycles to count and the detector tunes it. */

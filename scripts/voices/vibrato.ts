@@ -3,7 +3,10 @@ import { calculateMean, calculateSum, calculateWeightedMean } from "@/lib/statis
 
 import { calculateHannWeight } from "./signal";
 
+/** The harmonics from which the pitch curve is measured. */
 const HARMONIC_NUMBERS = createRange(1, 7);
+const MAX_LOCKED_HARMONIC_COUNT = 16;
+const LOCK_HOP_FRAME_COUNT = 200;
 /** About 20 ms: a tenth of a vibrato's period. */
 const MIN_WINDOW_FRAME_COUNT = 900;
 /** A window of whole cycles separates the harmonics. */
@@ -14,7 +17,12 @@ interface Harmonic {
   phaseCycles: number;
 }
 
-function measureHarmonics(loop: Float32Array, period: number, center: number): Harmonic[] {
+function measureHarmonics(
+  loop: Float32Array,
+  period: number,
+  center: number,
+  harmonicNumbers = HARMONIC_NUMBERS,
+): Harmonic[] {
   const cycleCount = Math.max(MIN_WINDOW_CYCLE_COUNT, Math.ceil(MIN_WINDOW_FRAME_COUNT / period));
   const radius = (cycleCount * period) / 2;
   const start = Math.ceil(center - radius);
@@ -23,7 +31,7 @@ function measureHarmonics(loop: Float32Array, period: number, center: number): H
       calculateHannWeight((index - center) / radius) * loop[calculateModulo(index, loop.length)],
   );
 
-  return HARMONIC_NUMBERS.map((harmonicNumber) => {
+  return harmonicNumbers.map((harmonicNumber) => {
     // Goertzel's recurrence, whose result has the phase of the window's last frame.
     const stepRad = (2 * Math.PI * harmonicNumber) / period;
     const feedback = 2 * Math.cos(stepRad);
@@ -38,7 +46,7 @@ function measureHarmonics(loop: Float32Array, period: number, center: number): H
     const imaginary = previous * Math.sin(stepRad);
     const phaseRad = Math.atan2(imaginary, real) - stepRad * (start + windowed.length - 1);
     return {
-      amplitude: Math.hypot(real, imaginary),
+      amplitude: (2 * Math.hypot(real, imaginary)) / radius,
       phaseCycles: phaseRad / (2 * Math.PI),
     };
   });
@@ -91,4 +99,36 @@ export function createPhaseMap(
     const leadCycles = (1 - fraction) * leadsCycles[index] + fraction * leadsCycles[index + 1];
     return (phaseCycles - leadCycles) * period;
   };
+}
+
+/**
+ * Holds each harmonic at one phase, and keeps its level and the noise around it. A violin's body
+ * turns vibrato into a different phase swing per harmonic, which no resampling can undo.
+ */
+export function lockHarmonicPhases(loop: Float32Array, cycleCount: number): Float32Array {
+  const period = loop.length / cycleCount;
+  const harmonicNumbers = createRange(
+    1,
+    Math.min(MAX_LOCKED_HARMONIC_COUNT + 1, Math.floor(period / 2)),
+  );
+  const hopCount = Math.round(loop.length / LOCK_HOP_FRAME_COUNT);
+  const hopLength = loop.length / hopCount;
+  const targets = measureHarmonics(loop, period, 0, harmonicNumbers);
+  const output = loop.slice();
+
+  for (const hopIndex of createRange(1, hopCount)) {
+    const center = hopIndex * hopLength;
+    measureHarmonics(loop, period, center, harmonicNumbers).forEach(
+      ({ amplitude, phaseCycles }, index) => {
+        for (let frame = Math.ceil(center - hopLength); frame < center + hopLength; frame++) {
+          const carrierCycles = (harmonicNumbers[index] * frame) / period;
+          const locked = Math.cos(2 * Math.PI * (carrierCycles + targets[index].phaseCycles));
+          const measured = Math.cos(2 * Math.PI * (carrierCycles + phaseCycles));
+          output[frame] +=
+            (1 - Math.abs(frame - center) / hopLength) * amplitude * (locked - measured);
+        }
+      },
+    );
+  }
+  return output;
 }

@@ -9,8 +9,8 @@ export type VoiceId = (typeof VOICE_IDS)[number];
 export const VOICES: Record<VoiceId, Voice> = {
   piano: {
     isSustained: false,
-    range: { lowestMidi: 36, highestMidi: 88 },
-    sampleMidis: [38, 43, 47, 52, 57, 60, 64, 69, 72, 76, 80, 85],
+    range: { lowestMidi: 36, highestMidi: 83 },
+    sampleMidis: [38, 43, 47, 52, 57, 60, 64, 69, 72, 76, 80],
   },
   guitar: {
     isSustained: false,
@@ -19,7 +19,7 @@ export const VOICES: Record<VoiceId, Voice> = {
   },
   violin: {
     isSustained: true,
-    range: { lowestMidi: 55, highestMidi: 91 },
+    range: { lowestMidi: 55, highestMidi: 88 },
     sampleMidis: [56, 62, 68, 74, 77, 80, 89],
   },
   flute: {
@@ -35,7 +35,7 @@ export const VOICES: Record<VoiceId, Voice> = {
   organ: {
     isSustained: true,
     range: { lowestMidi: 36, highestMidi: 95 },
-    sampleMidis: [39, 45, 51, 57, 63, 66, 72, 75, 81, 84, 90, 93],
+    sampleMidis: [39, 45, 51, 57, 63, 66, 72, 75, 81, 84, 93],
   },
 };
 

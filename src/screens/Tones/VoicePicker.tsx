@@ -76,6 +76,7 @@ export function VoicePicker({ value, onChange }: VoicePickerProps): ReactElement
               color={color}
               numberOfLines={1}
               adjustsFontSizeToFit
+              style={styles.name}
               maxFontSizeMultiplier={MAX_FONT_SCALE.fixedControl}
             >
               {name}
@@ -98,5 +99,6 @@ const useStyles = createStylesHook((palette) => ({
     borderColor: palette.separator,
     backgroundColor: palette.card,
   },
+  name: { fontSize: 11 },
   selected: { borderColor: palette.label, backgroundColor: palette.label },
 }));

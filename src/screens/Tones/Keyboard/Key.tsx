@@ -1,11 +1,18 @@
 import { selectionAsync } from "expo-haptics";
-import type { ReactElement } from "react";
-import { View } from "react-native";
+import { type ReactElement, useRef } from "react";
+import { Pressable, View } from "react-native";
 
-import { Text, Touchable } from "@/components/ui";
+import { Text } from "@/components/ui";
 import { useNoteNames } from "@/hooks/useNoteNames";
 import { getPitchClass } from "@/lib/music/note";
-import { type ColorName, CORNERS, createStylesHook, SPACING, usePalette } from "@/themes";
+import {
+  type ColorName,
+  CORNERS,
+  createStylesHook,
+  type Palette,
+  SPACING,
+  usePalette,
+} from "@/themes";
 
 import { BLACK_PITCH_CLASSES, getKeyCenter, WHITE_PITCH_CLASSES } from "./layout";
 
@@ -15,19 +22,23 @@ export const KEY_INSET = 1.5;
 /** A black key's target is as wide as a white key's, although it is drawn narrower. */
 const TARGET_WIDTH_PERCENT = 100 / WHITE_PITCH_CLASSES.length;
 
-interface KeyColors {
-  face: ColorName;
-  text: ColorName;
-}
+type KeyColors = Record<"white" | "black", { face: ColorName; text: ColorName }>;
 
-const COLORS = {
+const SOUNDING_COLORS = { face: "inTune", text: "background" } as const;
+
+const RESTING_COLORS: Record<Palette["colorScheme"], KeyColors> = {
   light: { white: { face: "fill", text: "label" }, black: { face: "label", text: "background" } },
   dark: {
     white: { face: "metalHighlight", text: "background" },
     black: { face: "fill", text: "label" },
   },
-  sounding: { face: "inTune", text: "background" },
-} as const;
+};
+
+/** Opaque, since a translucent black key would show the white keys below it. */
+const DISABLED_COLORS: KeyColors = {
+  white: { face: "wood", text: "metal" },
+  black: { face: "woodShade", text: "metal" },
+};
 
 interface KeyProps {
   midi: number;
@@ -49,10 +60,11 @@ export function Key({
   const palette = usePalette();
   const styles = useStyles();
   const { formatNote, formatPitchClass } = useNoteNames();
+  const hasSoundedRef = useRef(false);
   const pitchClass = getPitchClass(midi);
   const kind = BLACK_PITCH_CLASSES.includes(pitchClass) ? "black" : "white";
-  const colors: KeyColors =
-    isPlaying && isInChord ? COLORS.sounding : COLORS[palette.colorScheme][kind];
+  const silentColors = isDisabled ? DISABLED_COLORS : RESTING_COLORS[palette.colorScheme];
+  const colors = isPlaying && isInChord ? SOUNDING_COLORS : silentColors[kind];
   const name = formatPitchClass({ midi });
 
   function pressKey(): void {
@@ -60,21 +72,31 @@ export function Key({
     onPress(midi);
   }
 
+  function handlePressIn(): void {
+    hasSoundedRef.current = true;
+    pressKey();
+  }
+
+  /** A screen reader's press has no press-in before it. */
+  function handlePress(): void {
+    if (!hasSoundedRef.current) pressKey();
+    hasSoundedRef.current = false;
+  }
+
   return (
-    <Touchable
+    <Pressable
+      role="button"
       accessibilityLabel={formatNote({ midi })}
       aria-selected={isSelected}
       disabled={isDisabled}
-      onPressIn={pressKey}
-      // A screen reader's activation is not a touch, so it has no press-in.
-      accessibilityActions={isDisabled ? [] : [{ name: "activate" }]}
-      onAccessibilityAction={pressKey}
-      style={[
+      onPressIn={handlePressIn}
+      onPress={handlePress}
+      style={({ pressed }) => [
         styles.target,
+        pressed && styles.pressed,
         styles[`${kind}Target`],
         { left: `${(getKeyCenter(pitchClass) - 0.5) * TARGET_WIDTH_PERCENT}%` },
       ]}
-      pressedStyle={styles.pressed}
     >
       <View style={[styles.face, styles[`${kind}Face`], { backgroundColor: palette[colors.face] }]}>
         <View
@@ -95,7 +117,7 @@ export function Key({
           </Text>
         </View>
       </View>
-    </Touchable>
+    </Pressable>
   );
 }
 

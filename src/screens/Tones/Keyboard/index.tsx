@@ -26,14 +26,15 @@ export function Keyboard({ tones, range, isPlaying, onKeyPress }: KeyboardProps)
       <View style={styles.keyboard}>
         {PITCH_CLASSES.map((pitchClass) => {
           const midi = firstMidi + pitchClass;
+          const isOffered = isInRange(midi, range);
           return (
             <Key
               key={pitchClass}
               midi={midi}
               isSelected={midi === selectedMidi}
-              isInChord={tones.some((tone) => getPitchClass(tone.midi) === pitchClass)}
+              isInChord={isOffered && tones.some((tone) => getPitchClass(tone.midi) === pitchClass)}
               isPlaying={isPlaying}
-              isDisabled={!isInRange(midi, range)}
+              isDisabled={!isOffered}
               onPress={onKeyPress}
             />
           );
