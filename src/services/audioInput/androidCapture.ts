@@ -3,7 +3,7 @@ import {
   type AudioRoutingModule,
   requireAudioRoutingModule,
 } from "../../../modules/audio-routing";
-import { findDevice, isSystemInput, listExternalInputs } from "./androidDevices";
+import { canLibraryCapture, findDevice, listExternalInputs } from "./androidDevices";
 import type { AudioCapture, CaptureCallbacks } from "./AudioInputService";
 import { startAudioRecord } from "./audioRecord";
 import { getCaptureFormat, startWithCleanup } from "./capture";
@@ -34,7 +34,8 @@ export function startAndroidCapture(
   const format = getCaptureFormat(input);
 
   async function startInput(): Promise<AudioCapture> {
-    if (isSystemInput(devices, input)) return recorder.startCapture(format, onBuffer);
+    if (canLibraryCapture(devices, input, format.sampleRate))
+      return recorder.startCapture(format, onBuffer);
 
     const device = findDevice(devices, input);
     if (device === undefined)

@@ -57,8 +57,26 @@ export function findDevice(
 }
 
 /** Whether Android is certain to capture `input` by default. With several wired devices it is not. */
-export function isSystemInput(devices: AndroidDevice[], input: InputDevice): boolean {
+function isSystemInput(devices: AndroidDevice[], input: InputDevice): boolean {
   const candidates = devices.filter(({ type }) => AUTO_ROUTED_TYPES.has(type));
   if (input.kind === "phoneMic") return candidates.length === 0;
   return candidates.length === 1 && findDevice(candidates, input) !== undefined;
+}
+
+function canExceedSampleRate({ sampleRates }: AndroidDevice, sampleRate: number): boolean {
+  return sampleRates.length === 0 || sampleRates.some((rate) => rate > sampleRate);
+}
+
+/**
+ * The library captures only the system's input. When it converts down to `sampleRate` it also drops
+ * frames, so an interface that runs at 88.2 or 96 kHz would read up to 10 cents sharp.
+ */
+export function canLibraryCapture(
+  devices: AndroidDevice[],
+  input: InputDevice,
+  sampleRate: number,
+): boolean {
+  const device = findDevice(devices, input);
+  if (input.kind === "usb" && device && canExceedSampleRate(device, sampleRate)) return false;
+  return isSystemInput(devices, input);
 }

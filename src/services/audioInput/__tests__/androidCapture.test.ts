@@ -12,7 +12,12 @@ import { PHONE_MIC } from "../inputDevice";
 
 const BUILT_IN_MIC = { id: 1, type: 15, productName: "Pixel 8" };
 const CABLE = { id: 2, type: 3, productName: "Pixel 8" };
-const INTERFACE = { id: 3, type: 11, productName: "USB-Audio - Scarlett Solo USB" };
+const INTERFACE = {
+  id: 3,
+  type: 11,
+  productName: "USB-Audio - Scarlett Solo USB",
+  sampleRates: [44_100, 48_000],
+};
 const HEADSET = { id: 4, type: 7, productName: "Galaxy Buds" };
 
 const events = new EventEmitter();
@@ -89,6 +94,15 @@ it.each([
   expect(recorder.start).toHaveBeenCalledTimes(1);
   expect(mockRouting.startRecording).not.toHaveBeenCalled();
 });
+
+it.each([[[48_000, 96_000]], [[]]])(
+  "captures an interface with sampleRates %j through AudioRecord",
+  async (sampleRates) => {
+    await startWithDevices([{ ...INTERFACE, sampleRates }]);
+
+    expect(mockRouting.startRecording.mock.lastCall[0].deviceId).toBe(INTERFACE.id);
+  },
+);
 
 // The library reopens a disconnected stream itself, but keeps the previous device's converter.
 it("restarts the library's recorder on each device change", async () => {
