@@ -44,7 +44,6 @@ scene("intonation map", async ({ page, preview, captureScreen, captureTour, pres
 scene("saddles", async ({ page, preview, captureScreen, captureTour, pressButton, t }) => {
   await preview.open("/saddles", CONTROLS);
   await captureScreen("saddles-start");
-  await captureTour("saddles", 3);
 
   await preview.setControls({ drafts: "partial" });
   await captureScreen("saddles-move");
@@ -65,6 +64,7 @@ scene("saddles", async ({ page, preview, captureScreen, captureTour, pressButton
   await preview.setControls({ guitar: "bass", drafts: "complete" });
   await pressButton(t("tuner.string.label", { number: 3, note: "A1" }));
   await captureScreen("saddles-bass");
+  await captureTour("saddles", 3);
 });
 
 scene("string heights", async ({ page, preview, captureScreen, pressButton, t }) => {

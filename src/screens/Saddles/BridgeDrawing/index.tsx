@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { G, Line, Path, Rect, Svg } from "react-native-svg";
 
 import { FittedDrawing } from "@/components/tuner/FittedDrawing";
-import { HStack, SectionLabel, VStack } from "@/components/ui";
+import { HStack, SectionLabel } from "@/components/ui";
 import { useSetting } from "@/hooks/useAppStore";
 import type { BridgeType } from "@/lib/setup/guitar";
 import type { Guitar } from "@/store/profiles/selectors";
@@ -12,6 +12,8 @@ import { MAX_FONT_SCALE, usePalette } from "@/themes";
 
 import { BarBridge, OnePieceBridge, PlateBridge } from "./bridges";
 import { BRIDGE_SIZE, layOutStrings, SADDLE_WIDTHS, type StringLayout } from "./geometry";
+
+const LABEL_ROW_HEIGHT = 22;
 
 const BRIDGES = { plate: PlateBridge, bar: BarBridge, onePiece: OnePieceBridge };
 
@@ -72,19 +74,25 @@ export function BridgeDrawing({ guitar, stringIndex, moveMm }: BridgeDrawingProp
   );
 
   return (
-    <VStack aria-hidden gap="sm" style={styles.frame}>
-      <HStack justify="space-between">
-        <SectionLabel
-          maxFontSizeMultiplier={MAX_FONT_SCALE.control}
-        >{`← ${leftSide}`}</SectionLabel>
-        <SectionLabel
-          maxFontSizeMultiplier={MAX_FONT_SCALE.control}
-        >{`${rightSide} →`}</SectionLabel>
-      </HStack>
-      <View style={[styles.drawing, isMirrored && styles.mirrored]}>
-        <FittedDrawing size={BRIDGE_SIZE}>{() => drawing}</FittedDrawing>
-      </View>
-    </VStack>
+    <View aria-hidden style={styles.frame}>
+      <FittedDrawing size={{ ...BRIDGE_SIZE, height: BRIDGE_SIZE.height + LABEL_ROW_HEIGHT }}>
+        {(scale) => (
+          <>
+            <HStack justify="space-between" align="flex-start" isFlexible>
+              <SectionLabel
+                maxFontSizeMultiplier={MAX_FONT_SCALE.fixedControl}
+              >{`← ${leftSide}`}</SectionLabel>
+              <SectionLabel
+                maxFontSizeMultiplier={MAX_FONT_SCALE.fixedControl}
+              >{`${rightSide} →`}</SectionLabel>
+            </HStack>
+            <View style={[{ height: scale * BRIDGE_SIZE.height }, isMirrored && styles.mirrored]}>
+              {drawing}
+            </View>
+          </>
+        )}
+      </FittedDrawing>
+    </View>
   );
 }
 
@@ -129,7 +137,6 @@ function MoveArrow({
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1 },
-  drawing: { flexGrow: 1, minHeight: 168 },
+  frame: { flexGrow: 1, minHeight: 190 },
   mirrored: { transform: [{ scaleX: -1 }] },
 });
