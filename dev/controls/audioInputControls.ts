@@ -6,7 +6,7 @@ import { selectPitchSystem } from "@/store/scale/selectors";
 import { selectSoundingNotes } from "@/store/tuning/selectors";
 
 import { FAKE_INPUTS } from "../audio-input-fake";
-import { createSilence, createTone, type Signal } from "../audio/synthesis";
+import { createSilence, createTone, delaySignal, type Signal } from "../audio/synthesis";
 import { createTuningDemo } from "../audio/tuningDemo";
 import { startComputerMicrophone } from "../browser/computerMicrophone";
 import { PERMISSION_STATUSES } from "../permission-fake";
@@ -14,6 +14,8 @@ import { createChoiceControl, type DevContext, type DevControl } from "./DevCont
 
 const SOUNDS = ["guitar", "tone", "silence", "microphone"] as const;
 const DEFAULT_TONE_HZ = 440;
+/** Gives each new tone an onset, which the setup tools wait for. */
+const TONE_GAP_S = 0.1;
 const SLOW_START_DELAY_MS = 4000;
 
 const INPUT_CONTROLS = [
@@ -34,7 +36,7 @@ export function createAudioInputControls({
   let toneHz = DEFAULT_TONE_HZ;
 
   function createSignal(): Signal {
-    if (sound === "tone") return createTone(toneHz);
+    if (sound === "tone") return delaySignal(createTone(toneHz), TONE_GAP_S);
     if (sound !== "guitar") return createSilence();
     const state = store.getState();
     const midiNumbers = new Set(selectSoundingNotes(state).map((note) => note.midi));
