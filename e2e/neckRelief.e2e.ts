@@ -16,13 +16,13 @@ async function dragMarker(page: Page, fret: number, distance: number) {
   await page.mouse.up();
 }
 
-for (const [shape, reliefMm, expectedRelief, expectedAdvice] of [
-  ["concave", "0.4", "0.40 mm", "Tighten ¼ turn"],
-  ["convex", "-0.2", "−0.20 mm", "Loosen ¼ turn"],
-  ["straight", "0", "0.00 mm", "Leave it as it is"],
+for (const [shape, guitar, reliefMm, expectedRelief, expectedAdvice] of [
+  ["concave", "electric", "0.4", "0.40 mm", "Tighten ¼ turn"],
+  ["convex", "bass", "-0.2", "−0.20 mm", "Loosen ¼ turn"],
+  ["straight", "steelString", "0", "0.00 mm", "Leave it as it is"],
 ]) {
   test(`the camera measures a ${shape} neck`, async ({ page, preview }) => {
-    await preview.open("/neck-relief", { reliefMm });
+    await preview.open("/neck-relief", { guitar, reliefMm });
     const camera = createNeckCamera(page, t);
 
     await camera.openCamera();

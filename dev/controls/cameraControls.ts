@@ -1,4 +1,6 @@
 import { parseDecimal } from "@/lib/text/decimal";
+import { addAppListener } from "@/store/listeners";
+import { selectCurrentGuitar } from "@/store/profiles/selectors";
 
 import { DEFAULT_NECK_SCENE } from "../camera/renderNeck";
 import { PHONE_TILTS } from "../motion-sensor-fake";
@@ -18,9 +20,31 @@ const VIEWS = {
   offCenter: { ...NORMAL_VIEW, stringOffsetMm: 30 },
 };
 
-export function createCameraControls({
-  services: { camera, motionSensor },
-}: DevContext): DevControl[] {
+/** Gives the rendered neck the current guitar's scale and gauge, which the measurement relies on. */
+function followCurrentGuitar({ services, store }: DevContext): void {
+  function updateScene(): void {
+    const guitar = selectCurrentGuitar(store.getState());
+    if (guitar)
+      services.camera.updateScene({
+        scaleLengthMm: guitar.scaleLengthMm,
+        gaugeInch: guitar.gauges[0],
+      });
+  }
+
+  updateScene();
+  store.dispatch(
+    addAppListener({
+      predicate: (_action, state, previousState) =>
+        selectCurrentGuitar(state) !== selectCurrentGuitar(previousState),
+      effect: updateScene,
+    }),
+  );
+}
+
+export function createCameraControls(context: DevContext): DevControl[] {
+  const { camera, motionSensor } = context.services;
+  followCurrentGuitar(context);
+
   return [
     createChoiceControl({
       name: "camera",
