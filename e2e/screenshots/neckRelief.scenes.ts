@@ -55,6 +55,7 @@ scene(
     await captureScreen("neck-result-fit");
     await pressButton(t("neck.fit.correct"));
     await captureScreen("neck-result-correction");
+    await pressButton(t("common.done"));
     await pressButton(t("common.back"));
     await captureScreen("neck-discard");
   },

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, Card, HStack, SectionLabel, Text } from "@/components/ui";
+import { Button, Card, HStack, SectionLabel, Sheet, SheetBody, Text } from "@/components/ui";
 import { useUnits } from "@/hooks/useUnits";
 
 import type { PictureFit, ReadingUpdater } from "../useReliefSession";
@@ -14,47 +14,60 @@ interface FitCardProps {
   onChange: (updateReading: ReadingUpdater) => void;
 }
 
+/** Corrections are made in a sheet, because they resize the advice above this card during a drag. */
 export function FitCard({ fit, reliefMm, onChange }: FitCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatLength } = useUnits();
-  const [isEditing, setIsEditing] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  const sheetFooter = (
+    <HStack align="stretch">
+      <Button
+        variant="secondary"
+        isFlexible
+        label={t("neck.fit.reset")}
+        isDisabled={fit.correctionsMm.every((correctionMm) => correctionMm === 0)}
+        onPress={() => onChange((reading) => applyCorrections(reading, () => 0))}
+      />
+      <Button isFlexible label={t("common.done")} onPress={() => setIsSheetOpen(false)} />
+    </HStack>
+  );
 
   return (
-    <Card>
-      <HStack justify="space-between" isWrapping>
+    <>
+      <Card>
         <SectionLabel>{t("neck.fit.title")}</SectionLabel>
-        <Text variant="calloutStrong" isTabular>
-          {formatLength(reliefMm)}
+        <FitPicture fit={fit} />
+        <Text variant="callout" color="secondaryLabel">
+          {t("neck.fit.caption")}
         </Text>
-      </HStack>
-      <FitPicture
-        fit={fit}
-        isEditing={isEditing}
-        onMoveCrown={(index, distanceMm) =>
-          onChange((reading) => moveCrown(reading, index, distanceMm))
-        }
-      />
-      <Text variant="callout" color="secondaryLabel">
-        {t(isEditing ? "neck.fit.correctionHint" : "neck.fit.caption")}
-      </Text>
-      <HStack align="stretch">
-        {fit.correctionsMm.some((correctionMm) => correctionMm !== 0) && (
-          <Button
-            variant="outline"
-            isCompact
-            isFlexible
-            label={t("neck.fit.reset")}
-            onPress={() => onChange((reading) => applyCorrections(reading, () => 0))}
-          />
-        )}
         <Button
           variant="outline"
           isCompact
-          isFlexible
-          label={t(isEditing ? "common.done" : "neck.fit.correct")}
-          onPress={() => setIsEditing(!isEditing)}
+          label={t("neck.fit.correct")}
+          onPress={() => setIsSheetOpen(true)}
         />
-      </HStack>
-    </Card>
+      </Card>
+      <Sheet
+        isOpen={isSheetOpen}
+        title={t("neck.fit.correct")}
+        onClose={() => setIsSheetOpen(false)}
+      >
+        <SheetBody footer={sheetFooter}>
+          <FitPicture
+            fit={fit}
+            onMoveCrown={(index, distanceMm) =>
+              onChange((reading) => moveCrown(reading, index, distanceMm))
+            }
+          />
+          <Text aria-live="polite" variant="largeTitle" isCentered isTabular>
+            {formatLength(reliefMm)}
+          </Text>
+          <Text variant="callout" color="secondaryLabel" isCentered>
+            {t("neck.fit.correctionHint")}
+          </Text>
+        </SheetBody>
+      </Sheet>
+    </>
   );
 }

@@ -25,8 +25,8 @@ const OVERLAY_PALETTE = DARK_PALETTE;
 
 interface FitPictureProps {
   fit: PictureFit;
-  isEditing: boolean;
-  onMoveCrown: (index: number, distanceMm: number) => void;
+  /** Gives each crown a handle. */
+  onMoveCrown?: (index: number, distanceMm: number) => void;
 }
 
 function createParabolaPath([first, middle, last]: Point[]): string {
@@ -36,7 +36,7 @@ function createParabolaPath([first, middle, last]: Point[]): string {
 }
 
 /** The strip, sheared so that the string is horizontal and stretched vertically, with the fitted lines. */
-export function FitPicture({ fit, isEditing, onMoveCrown }: FitPictureProps): ReactElement {
+export function FitPicture({ fit, onMoveCrown }: FitPictureProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatLength } = useUnits();
@@ -99,7 +99,7 @@ export function FitPicture({ fit, isEditing, onMoveCrown }: FitPictureProps): Re
             key={x}
             cx={x}
             cy={y}
-            r={isEditing ? 14 : 4}
+            r={onMoveCrown ? 14 : 4}
             fill="none"
             stroke={OVERLAY_PALETTE.inTune}
             strokeWidth={3}
@@ -118,7 +118,7 @@ export function FitPicture({ fit, isEditing, onMoveCrown }: FitPictureProps): Re
           {fret}
         </Text>
       ))}
-      {isEditing &&
+      {onMoveCrown &&
         RELIEF_FRETS.map((fret, index) => {
           const pointsPerMm = scaleY * landmarks[index].pxPerMm;
           return (

@@ -87,6 +87,7 @@ describe("measurement", () => {
 
     await pressControl("Correct the line");
     stepSlider("Line at fret 7", "increment", 2);
+    await pressControl("Done");
 
     expect(screen.getByTestId("relief-value")).toHaveTextContent("0.30 mm");
   });
