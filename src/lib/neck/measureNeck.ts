@@ -106,7 +106,6 @@ function measureOutline(region: Region, outline: Outline, input: NeckInput): Nec
   });
   const gapsMm = correctGaps(
     RELIEF_FRETS.map(getFretPosition).map(getGapMm),
-    gaugeMm,
     input.sensorElevationDeg,
   );
   return { status: "measured", ...calculateReading(gapsMm), gapsMm, landmarks };

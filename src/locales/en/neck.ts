@@ -200,7 +200,7 @@ export const neck = {
   fit: {
     title: "What the camera saw",
     caption: "Stretched to show the bow. The lower line should touch the tops of the frets.",
-    correctionHint: "Drag each handle until the line touches the top of its fret.",
+    correctionHint: "Drag each ring onto the top of its fret.",
     correct: "Correct the line",
     reset: "Reset",
     handle: "Line at fret {{fret}}",

@@ -203,7 +203,7 @@ export const neck: typeof en.neck = {
   fit: {
     title: "Kameranın gördüğü",
     caption: "Kavis görünsün diye dikine uzatıldı. Alttaki çizgi perdelerin tepesine değmeli.",
-    correctionHint: "Çizgi perdenin tepesine değene kadar tutamakları sürükle.",
+    correctionHint: "Her halkayı kendi perdesinin tepesine sürükle.",
     correct: "Çizgiyi düzelt",
     reset: "Sıfırla",
     handle: "{{fret}}. perdedeki çizgi",
