@@ -36,8 +36,8 @@ export function getFingerprint(notification: LocalNotification): string {
 export interface NotificationService extends PermissionRequester {
   /** Creates or renames Android's channel, which must exist before the permission prompt. */
   configureChannel: (name: string) => Promise<void>;
-  /** Returns the fingerprint of each pending notification, by id. */
-  getPendingFingerprints: () => Promise<Map<string, string>>;
+  /** Returns each pending notification's fingerprint by id, or undefined for an earlier launch's. */
+  getPendingFingerprints: () => Promise<Map<string, string | undefined>>;
   /** Replaces a pending notification that has the same id. */
   scheduleNotification: (notification: LocalNotification) => Promise<void>;
   cancelNotification: (id: string) => Promise<void>;

@@ -36,6 +36,9 @@ async function getPermission(): Promise<PermissionStatus> {
 }
 
 export function createDeviceNotificationService(): NotificationService {
+  // Kept in memory, so that each launch schedules everything again: after a force stop or a
+  // restored backup, the library still lists requests for which Android has no alarm.
+  const fingerprints = new Map<string, string>();
   let isMuted = false;
 
   Notifications.setNotificationHandler({
@@ -60,18 +63,16 @@ export function createDeviceNotificationService(): NotificationService {
     },
     async getPendingFingerprints() {
       const requests = await Notifications.getAllScheduledNotificationsAsync();
-      return new Map(
-        requests.map(({ identifier, content }) => [identifier, String(content.data?.fingerprint)]),
-      );
+      return new Map(requests.map(({ identifier }) => [identifier, fingerprints.get(identifier)]));
     },
     async scheduleNotification(notification) {
       const { id, title, body, path, trigger } = notification;
-      const data = { path, fingerprint: getFingerprint(notification) };
       await Notifications.scheduleNotificationAsync({
         identifier: id,
-        content: { title, body, data, sound: true },
+        content: { title, body, data: { path }, sound: true },
         trigger: { ...convertTrigger(trigger), channelId: CHANNEL_ID },
       });
+      fingerprints.set(id, getFingerprint(notification));
     },
     cancelNotification: (id) => Notifications.cancelScheduledNotificationAsync(id),
     subscribeToTaps(onTap) {

@@ -56,6 +56,15 @@ it("reads back the fingerprint of what it scheduled", async () => {
   );
 });
 
+it("reports no fingerprint for a request of an earlier launch", async () => {
+  await createDeviceNotificationService().scheduleNotification(NOTIFICATION);
+  const [request] = Notifications.scheduleNotificationAsync.mock.lastCall;
+  Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([request]);
+  expect(await createDeviceNotificationService().getPendingFingerprints()).toEqual(
+    new Map([["streak", undefined]]),
+  );
+});
+
 it("reports the tap that launched the app, and clears it", () => {
   const onTap = jest.fn();
   Notifications.getLastNotificationResponse.mockReturnValueOnce(RESPONSE);
