@@ -4,6 +4,7 @@ import { Appearance, AppState, Linking } from "react-native";
 
 import { createObservable } from "@/lib/observable";
 
+import { refreshTimeZone } from "./refreshTimeZone";
 import type { Orientation, SystemService } from "./SystemService";
 
 const ORIENTATION_LOCKS: Record<Orientation, OrientationLock> = {
@@ -15,7 +16,10 @@ const ORIENTATION_LOCKS: Record<Orientation, OrientationLock> = {
 export function createDeviceSystemService(): SystemService {
   // iOS reports "inactive" under a system prompt or Control Center, where the app is still visible.
   const isInForeground = createObservable(AppState.currentState !== "background");
-  AppState.addEventListener("change", (state) => isInForeground.setValue(state !== "background"));
+  AppState.addEventListener("change", (state) => {
+    refreshTimeZone();
+    isInForeground.setValue(state !== "background");
+  });
 
   return {
     isInForeground,
