@@ -35,7 +35,9 @@ scene("chords", async ({ page, preview, captureScreen, captureTour, pressButton,
   await captureScreen("chords-no-results");
 
   await pressButton(t("common.back"));
-  await page.getByRole("button", { name: t("chords.types.13") }).scrollIntoViewIfNeeded();
+  await page
+    .getByRole("button", { name: t("chords.types.13") })
+    .evaluate((card) => card.scrollIntoView());
   await captureScreen("chords-recent");
 });
 
@@ -52,7 +54,7 @@ scene("left-handed ukulele chords", async ({ page, preview, captureScreen, press
   await captureScreen("chords-ukulele-sheet");
 });
 
-scene("glossary", async ({ page, preview, captureScreen, captureTour, pressButton, t }) => {
+scene("glossary", async ({ page, preview, captureScreen, captureTour }) => {
   await preview.open("/glossary");
   await captureScreen("glossary");
   await captureTour("glossary", 2);
@@ -60,12 +62,15 @@ scene("glossary", async ({ page, preview, captureScreen, captureTour, pressButto
   await captureScreen("glossary-no-results");
   await page.getByRole("searchbox").fill("fret");
   await captureScreen("glossary-search");
+});
 
+scene("term drawings", async ({ page, preview, captureScreen, pressButton, t }) => {
+  await preview.open("/glossary");
   const termIds = [
     "relief",
-    "action",
+    "liftedFret",
     "saddle",
-    "peg",
+    "scaleLength",
     "cent",
     "minor",
     "harmonic",
@@ -82,4 +87,14 @@ scene("glossary", async ({ page, preview, captureScreen, captureTour, pressButto
     await captureScreen(`glossary-term-${termId}`);
     await pressButton(t("common.close"));
   }
+});
+
+scene("glossary links", async ({ page, preview, captureScreen, pressButton, t }) => {
+  const linkLabel = t("glossary.linkLabel", { name: t("glossary.terms.tension.name") });
+  await preview.open("/tension", { plan: "yearly", guitar: "electric" });
+  await page.getByRole("button", { name: linkLabel }).scrollIntoViewIfNeeded();
+  await captureScreen("glossary-links");
+  await pressButton(linkLabel);
+  await pressButton(t("glossary.terms.scaleLength.name"));
+  await captureScreen("glossary-links-sheet");
 });

@@ -6,6 +6,7 @@ import { type ReactElement, useLayoutEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
 
+import { GlossaryLinks } from "@/components/glossary/GlossaryLinks";
 import { KeepAwake } from "@/components/KeepAwake";
 import { StackScreen } from "@/components/StackScreen";
 import { TourTarget } from "@/components/tour";
@@ -31,6 +32,7 @@ import type { RootStackParamList } from "@/types/routes";
 
 import { StepCard } from "./StepCard";
 import { StepRow } from "./StepRow";
+import { TERM_IDS_BY_STEP } from "./stepTerms";
 
 export function RestringScreen({
   route,
@@ -127,6 +129,7 @@ function Guide({ guitar }: { guitar: Guitar }): ReactElement {
         </Text>
       </HStack>
       <StepCard guitar={guitar} step={currentStep} />
+      <GlossaryLinks termIds={TERM_IDS_BY_STEP[currentStep]} />
       <Section title={t("restring.allSteps")}>
         <RowGroup>
           {steps.map((step, index) => (

@@ -2,6 +2,7 @@ import CheckIcon from "lucide-react-native/icons/check";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { GlossaryLinks } from "@/components/glossary/GlossaryLinks";
 import { TuningPickerSheet } from "@/components/instruments/TuningPickerSheet";
 import { StackScreen } from "@/components/StackScreen";
 import { TourTarget } from "@/components/tour";
@@ -130,6 +131,7 @@ function StringTension({ guitar }: { guitar: Guitar }): ReactElement {
       <Text variant="caption" color="secondaryLabel" isCentered>
         {t("tension.estimate")}
       </Text>
+      <GlossaryLinks termIds={["tension", "gauge", "scaleLength"]} />
       <TuningPickerSheet
         isOpen={openSheet === "tuning"}
         tunings={filterGuitarTunings(offeredTunings, guitar)}

@@ -4,6 +4,7 @@ import GaugeIcon from "lucide-react-native/icons/gauge";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { GlossaryLinks } from "@/components/glossary/GlossaryLinks";
 import { StackScreen } from "@/components/StackScreen";
 import { TourTarget } from "@/components/tour";
 import { Button, Notice, Sheet } from "@/components/ui";
@@ -81,6 +82,7 @@ export function Guide({
         />
       )}
       <SetupInstructions scaleLengthMm={guitar.scaleLengthMm} />
+      <GlossaryLinks termIds={["relief", "trussRod", "feelerGauge"]} />
       <Sheet
         isOpen={isFormOpen}
         title={t("neck.feelerGauge.title")}

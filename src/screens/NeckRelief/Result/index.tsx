@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { GlossaryLinks } from "@/components/glossary/GlossaryLinks";
 import { StackScreen } from "@/components/StackScreen";
 import { TourTarget } from "@/components/tour";
 import { Button, HStack, Sheet, Text } from "@/components/ui";
@@ -98,6 +99,7 @@ export function Result({
           </HStack>
         </>
       )}
+      <GlossaryLinks termIds={["relief", "trussRod", "backBow", "action"]} />
       <Sheet
         isOpen={isTargetFormOpen}
         title={t("neck.target.title")}
