@@ -46,7 +46,7 @@ const useStyles = createStylesHook((palette) => ({
   card: {
     ...createCardSurface(palette),
     flex: 1,
-    gap: SPACING.xs,
+    gap: SPACING.xs + 2,
     paddingTop: SPACING.sm + 2,
     paddingBottom: SPACING.xs,
     paddingHorizontal: SPACING.sm,

@@ -19,6 +19,7 @@ interface ChordNames {
 export function useChordNames(): (chord: Chord) => ChordNames {
   const { t } = useTranslation();
   const { formatPitchClass } = useNoteNames();
+  const isSolfege = useSetting("noteNames") === "solfege";
   const defaultSpelling = useSetting("spelling");
 
   return (chord) => {
@@ -29,7 +30,9 @@ export function useChordNames(): (chord: Chord) => ChordNames {
     }
 
     const root = formatTone(chord.rootPitchClass);
-    const symbol = root + CHORD_TYPES[chord.typeId].suffix;
+    const { suffix } = CHORD_TYPES[chord.typeId];
+    // Without a space, Do minor 7 would read as a dominant: `Dom7`.
+    const symbol = isSolfege && /^[a-z]/.test(suffix) ? `${root} ${suffix}` : root + suffix;
     const fullName = `${root} ${t(`chords.types.${chord.typeId}`)}`;
     if (chord.bassPitchClass === undefined) return { symbol, fullName, formatTone };
 

@@ -32,7 +32,7 @@ function defineGuitarPowerChord(key: string, rootPitchClass: number): SourceChor
   return { key, suffix: "5", positions };
 }
 
-/** Returns the chords that the package lacks or has no right voicing for. Each replaces the package's. */
+/** Returns the chords that the package lacks, or lacks the usual voicing of. Each replaces the package's. */
 export function listAddedChords(instrument: ChordInstrument): SourceChord[] {
   if (instrument === "ukulele") {
     return [defineChord("B", "madd9", "4224 3114"), defineChord("F", "11", "2331 2341")];
@@ -40,6 +40,7 @@ export function listAddedChords(instrument: ChordInstrument): SourceChord[] {
   return [
     defineChord("C#", "11", "x44464 011131", "x43422 032411"),
     defineChord("E", "madd9", "022002 012003", "024000 013000"),
+    defineChord("C", "maj7", "x32000 032000", "x35453 013241", "xx5557 001113", "8x998x 103420"),
     defineChord("C", "/B", "x22010 023010"),
     defineChord("C", "/D", "xx0010 000010"),
     defineChord("D", "m/F", "xx3231 003241"),

@@ -11,6 +11,7 @@ import { getPitchClass, parseNote } from "@/lib/music/note";
 import { listAddedChords } from "./additions";
 import { type ChordInstrument, OPEN_MIDIS } from "./instruments";
 import { loadPackageChords, type SourceChord, type SourcePosition } from "./source";
+import { standardizeGuitarVoicings } from "./standardShapes";
 
 interface ChordLibrary {
   /** By type, then by root. Slash chords come last. */
@@ -41,10 +42,11 @@ export function hasChordType(instrument: ChordInstrument, typeId: ChordTypeId): 
 /** Leaves out the package's voicings that have a wrong note or an impossible fingering. */
 export function listVoicings(instrument: ChordInstrument, chord: Chord): Voicing[] {
   const positions = getLibrary(instrument).positionsByKey.get(getChordKey(chord)) ?? [];
-  return positions
+  const voicings = positions
     .map(convertPosition)
     .filter(isFingeringPlayable)
     .filter((voicing) => matchesFormula(listSoundingMidis(voicing, OPEN_MIDIS[instrument]), chord));
+  return instrument === "guitar" ? standardizeGuitarVoicings(voicings, chord) : voicings;
 }
 
 function getLibrary(instrument: ChordInstrument): ChordLibrary {

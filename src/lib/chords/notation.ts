@@ -3,7 +3,7 @@ import { SEMITONES_PER_OCTAVE } from "../music/cents";
 import type { Note } from "../music/note";
 import { getNoteName, type NoteNameSystem } from "../music/noteName";
 import { normalizeSearchText } from "../text/search";
-import { CHORD_TYPES, type ChordTypeId } from "./chordTypes";
+import { CHORD_TYPE_IDS, CHORD_TYPES, type ChordTypeId } from "./chordTypes";
 
 /** Signs that `normalizeSearchText` would drop or leave ambiguous. They apply in this order. */
 const SIGN_REPLACEMENTS: [RegExp, string][] = [
@@ -124,9 +124,18 @@ export function compactChordText(normalizedText: string): string {
     .replace(/[\s,.)]/g, "");
 }
 
-export function listCompactSuffixes(typeId: ChordTypeId): string[] {
-  const suffix = normalizeChordText(CHORD_TYPES[typeId].suffix).replace(/[()]/g, "");
-  return [suffix, ...(SUFFIX_ALIASES[typeId] ?? [])];
+export interface CompactSuffix {
+  typeId: ChordTypeId;
+  suffix: string;
+  aliases: string[];
+}
+
+export function listCompactSuffixes(): CompactSuffix[] {
+  return CHORD_TYPE_IDS.map((typeId) => ({
+    typeId,
+    suffix: normalizeChordText(CHORD_TYPES[typeId].suffix).replace(/[()]/g, ""),
+    aliases: SUFFIX_ALIASES[typeId] ?? [],
+  }));
 }
 
 /** Maps the compact note names of every system to pitch classes. `B` is B♭ only in German. */

@@ -2,10 +2,10 @@ import type { Note } from "../music/note";
 import type { NoteNameSystem } from "../music/noteName";
 import type { SearchFunction } from "../text/search";
 import { type Chord, removeDuplicateChords } from "./chord";
-import { CHORD_TYPE_IDS, type ChordTypeId } from "./chordTypes";
 import {
   CHORD_WORDS,
   compactChordText,
+  type CompactSuffix,
   createRootTable,
   listCompactSuffixes,
   normalizeChordText,
@@ -14,7 +14,7 @@ import {
 interface SearchIndex {
   chords: readonly Chord[];
   roots: Map<string, Note>;
-  suffixes: { suffix: string; typeId: ChordTypeId }[];
+  suffixes: CompactSuffix[];
 }
 
 /** One way to split a query: `fadd9` is `f` + `add9`, or `fa` + `dd9`. */
@@ -45,9 +45,7 @@ export function createChordSearch(
   const index: SearchIndex = {
     chords,
     roots: createRootTable(preferredSystem),
-    suffixes: CHORD_TYPE_IDS.flatMap((typeId) =>
-      listCompactSuffixes(typeId).map((suffix) => ({ suffix, typeId })),
-    ),
+    suffixes: listCompactSuffixes(),
   };
 
   return (query) => {
@@ -109,9 +107,17 @@ function matchQuery(
   { chords, roots, suffixes }: SearchIndex,
   { root, suffix, bassName }: ParsedQuery,
 ): Matches {
-  const suffixMatches = suffixes.filter((entry) => entry.suffix.startsWith(suffix));
-  const typeIds = new Set(suffixMatches.map(({ typeId }) => typeId));
-  const exactTypeId = suffixMatches.find((entry) => entry.suffix === suffix)?.typeId;
+  const exactTypeId = suffixes.find(
+    (entry) => entry.suffix === suffix || entry.aliases.includes(suffix),
+  )?.typeId;
+  const typeIds = new Set(
+    suffixes
+      .filter(
+        (entry) =>
+          entry.typeId === exactTypeId || continuesSuffix(entry, suffix, exactTypeId !== undefined),
+      )
+      .map(({ typeId }) => typeId),
+  );
 
   const candidates = chords
     .filter((chord) => (!root || chord.rootPitchClass === root.midi) && typeIds.has(chord.typeId))
@@ -129,4 +135,15 @@ function matchQuery(
     exact: chordsOfType.filter((chord) => bass && chord.bassPitchClass === bass.midi),
     partial: chordsOfType,
   };
+}
+
+/** A complete suffix leads only to its own kind: `m` to `m7`, and not to `maj7` or the alias `mb5`. */
+function continuesSuffix(
+  { suffix, aliases }: CompactSuffix,
+  typedSuffix: string,
+  isComplete: boolean,
+): boolean {
+  if (typedSuffix === "m" && suffix.startsWith("maj")) return false;
+  const spellings = isComplete ? [suffix] : [suffix, ...aliases];
+  return spellings.some((spelling) => spelling.startsWith(typedSuffix));
 }

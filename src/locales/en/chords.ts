@@ -79,8 +79,7 @@ export const chords = {
   },
   voicing: "Shape {{number}} of {{total}}",
   fingers: ["Index", "Middle", "Ring", "Little"],
-  finger: "{{number}} {{name}}",
-  barreFinger: "{{number}} {{name}} (barre)",
+  barreFinger: "{{name}} (barre)",
   string: {
     muted: "String {{number}} not played",
     open: "String {{number}} open",

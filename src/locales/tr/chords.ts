@@ -81,8 +81,7 @@ export const chords: typeof en.chords = {
   },
   voicing: "Pozisyon {{number}} / {{total}}",
   fingers: ["İşaret", "Orta", "Yüzük", "Serçe"],
-  finger: "{{number}} {{name}}",
-  barreFinger: "{{number}} {{name}} (bare)",
+  barreFinger: "{{name}} (bare)",
   string: {
     muted: "{{number}}. tel çalınmaz",
     open: "{{number}}. tel boş",

@@ -2,13 +2,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Card, HStack, Text } from "@/components/ui";
+import { Card, Text } from "@/components/ui";
 import type { Chord } from "@/lib/chords/chord";
-import { listFingerPositions, MUTED_FRET, type Voicing } from "@/lib/chords/voicing";
-import { MAX_FONT_SCALE } from "@/themes";
+import { MUTED_FRET, type Voicing } from "@/lib/chords/voicing";
 
 import { ChordDiagram } from "../ChordDiagram";
 import { useChordNames } from "../useChordNames";
+import { FingerLegend } from "./FingerLegend";
 
 interface FingeringCardProps {
   chord: Chord;
@@ -40,21 +40,7 @@ export function FingeringCard({ chord, voicing, openMidis }: FingeringCardProps)
       <View accessible role="img" accessibilityLabel={frets.map(describeString).join(". ")}>
         <ChordDiagram variant="detailed" voicing={voicing} noteNames={noteNames} />
       </View>
-      <HStack gap="md" justify="center" isWrapping>
-        {listFingerPositions(voicing).map(({ finger, firstStringIndex, lastStringIndex }) => (
-          <Text
-            key={finger}
-            variant="caption"
-            color="secondaryLabel"
-            maxFontSizeMultiplier={MAX_FONT_SCALE.control}
-          >
-            {t(firstStringIndex === lastStringIndex ? "chords.finger" : "chords.barreFinger", {
-              number: finger,
-              name: t("chords.fingers", { returnObjects: true })[finger - 1],
-            })}
-          </Text>
-        ))}
-      </HStack>
+      <FingerLegend voicing={voicing} />
     </Card>
   );
 }

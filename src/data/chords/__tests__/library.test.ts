@@ -137,3 +137,12 @@ it("counts frets from the nut", () => {
   const voicings = listVoicings("guitar", { rootPitchClass: 0, typeId: "major" });
   expect(voicings.at(-1).frets).toEqual([8, 10, 10, 9, 8, 8]);
 });
+
+it.each([
+  ["B", { rootPitchClass: 11, typeId: "major" }, [-1, 2, 4, 4, 4, 2]],
+  ["Bm", { rootPitchClass: 11, typeId: "minor" }, [-1, 2, 4, 4, 3, 2]],
+  ["Cm7", { rootPitchClass: 0, typeId: "m7" }, [-1, 3, 5, 3, 4, 3]],
+  ["Gm", { rootPitchClass: 7, typeId: "minor" }, [3, 5, 5, 3, 3, 3]],
+])("shows the songbook shape of %s first", (_symbol, chord, expectedFrets) => {
+  expect(listVoicings("guitar", chord)[0].frets).toEqual(expectedFrets);
+});

@@ -105,6 +105,10 @@ it("follows the exact chord with those that continue the query", () => {
   expect(findSymbols("Cdim")).toEqual(["Cdim", "Cdim7"]);
 });
 
+it("follows a minor chord with minor chords", () => {
+  expect(findSymbols("Am").slice(0, 4)).toEqual(["Am", "Am7", "Am6", "Am(add9)"]);
+});
+
 it("finds a type on every root", () => {
   expect(searchGuitar("sus2")).toEqual(
     createRange(0, 12).map((rootPitchClass) => ({ rootPitchClass, typeId: "sus2" })),
