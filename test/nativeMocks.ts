@@ -32,5 +32,16 @@ jest
   .mocked(View.prototype.measureInWindow)
   .mockImplementation((onMeasured) => onMeasured(0, 0, 390, 844));
 
+// Without sizes, FlashList renders every row. Its jestSetup needs an export that the package lacks.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const listLayout = { x: 0, y: 0, width: 390, height: 844 };
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: () => listLayout,
+    measureFirstChildLayout: () => listLayout,
+    measureItemLayout: () => ({ ...listLayout, height: 60 }),
+  };
+});
+
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
