@@ -217,7 +217,12 @@ const useStyles = createStylesHook((palette) => ({
     borderTopWidth: 1,
     borderTopColor: palette.separator,
   },
-  wrappingRow: { flexWrap: "wrap", justifyContent: "flex-end", rowGap: SPACING.sm },
+  wrappingRow: {
+    flexWrap: "wrap",
+    alignContent: "center",
+    justifyContent: "flex-end",
+    rowGap: SPACING.sm,
+  },
   label: { flexGrow: 1, flexShrink: 1 },
   titleLine: { rowGap: SPACING.xxs },
   switch: { pointerEvents: "none" },
