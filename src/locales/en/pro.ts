@@ -39,11 +39,12 @@ export const pro = {
   },
   pictures: {
     steps: {
-      neck: "Neck",
-      height: "Height",
-      saddles: "Saddles",
-      frets: "Frets",
+      tune: "Tune",
+      relief: "Neck",
+      action: "Height",
       pickups: "Pickups",
+      saddles: "Saddles",
+      map: "Frets",
     },
     previous: { title: "Scarborough Fair", tuning: "Capo 7" },
     current: { title: "Wayfaring Stranger", tuning: "Drop D" },

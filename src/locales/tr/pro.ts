@@ -41,11 +41,12 @@ export const pro: typeof en.pro = {
   },
   pictures: {
     steps: {
-      neck: "Sap",
-      height: "Yükseklik",
-      saddles: "Eşikler",
-      frets: "Perdeler",
+      tune: "Akort",
+      relief: "Sap",
+      action: "Yükseklik",
       pickups: "Manyetik",
+      saddles: "Eşikler",
+      map: "Perdeler",
     },
     previous: { title: "Kâtibim", tuning: "Kapo 2" },
     current: { title: "Çanakkale İçinde", tuning: "Drop D" },

@@ -5,6 +5,7 @@ import { Circle, G, Path, Polyline, Rect } from "react-native-svg";
 import { useNumberFormat } from "@/hooks/useNumberFormat";
 import { createRange } from "@/lib/math";
 import { usePalette } from "@/themes";
+import { FULL_SETUP_STEPS } from "@/types/fullSetupSteps";
 
 import { Canvas, type CanvasLabel } from "./Canvas";
 
@@ -109,16 +110,16 @@ export function SetupLogPicture(): ReactElement {
   );
 }
 
-const SETUP_STEPS = ["neck", "height", "saddles", "frets", "pickups"] as const;
 const CURRENT_STEP_INDEX = 3;
 
 export function FullSetupPicture(): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const labels = SETUP_STEPS.map<CanvasLabel>((step, index) => ({
+  const labels = FULL_SETUP_STEPS.map<CanvasLabel>((step, index) => ({
     text: t(`pro.pictures.steps.${step}`),
-    x: 42 + index * 64,
+    x: 32.5 + index * 55,
     y: 84,
+    fontSize: 10,
     color: index === CURRENT_STEP_INDEX ? "label" : "secondaryLabel",
   }));
 
@@ -129,7 +130,7 @@ export function FullSetupPicture(): ReactElement {
         const color = index <= CURRENT_STEP_INDEX ? palette.inTune : palette.track;
         return (
           <G key={x} fill="none" strokeWidth={2.5} strokeLinecap="round" strokeLinejoin="round">
-            {index > 0 && <Path d={`M${x - 40} 48h16`} stroke={color} />}
+            {index > 0 && <Path d={`M${x - 32} 48h9`} stroke={color} />}
             <Circle cx={x} cy={48} r={17} fill={isDone ? color : "none"} stroke={color} />
             {isDone && <Path d={`M${x - 7} 48l5 5l9-10`} stroke={palette.background} />}
             {index === CURRENT_STEP_INDEX && <Circle cx={x} cy={48} r={7} fill={color} />}
