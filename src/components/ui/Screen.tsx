@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CONTENT_COLUMN, createStylesHook, SPACING } from "@/themes";
 
 import { ScreenScrollView } from "./ScreenScrollView";
+import { ScreenToastOutlet } from "./Toast";
 
 export interface ScreenProps {
   header: ReactNode;
@@ -36,22 +37,26 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomClearance = useBottomClearance();
+  const bodyClearance = footer ? SPACING.sm : bottomClearance;
   const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, safeArea]}>
       <View style={styles.column}>{header}</View>
-      {hasOwnScrollView ? (
-        <View style={[styles.column, styles.fixedContent]}>{children}</View>
-      ) : (
-        <ScreenScrollView
-          ref={scrollViewRef}
-          bottomClearance={footer ? SPACING.sm : bottomClearance}
-          contentContainerStyle={[styles.column, styles.scrollContent]}
-        >
-          {children}
-        </ScreenScrollView>
-      )}
+      <View style={styles.body}>
+        {hasOwnScrollView ? (
+          <View style={[styles.column, styles.fixedContent]}>{children}</View>
+        ) : (
+          <ScreenScrollView
+            ref={scrollViewRef}
+            bottomClearance={bodyClearance}
+            contentContainerStyle={[styles.column, styles.scrollContent]}
+          >
+            {children}
+          </ScreenScrollView>
+        )}
+        <ScreenToastOutlet bottomOffset={bodyClearance} />
+      </View>
       {footer && (
         <View style={[styles.column, styles.footer, { paddingBottom: bottomClearance }]}>
           {footer}
@@ -64,6 +69,7 @@ export function Screen({
 const useStyles = createStylesHook((palette) => ({
   screen: { flex: 1, backgroundColor: palette.background },
   column: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.lg },
+  body: { flex: 1 },
   fixedContent: { flex: 1, gap: SPACING.md, paddingTop: SPACING.xs },
   scrollContent: { flexGrow: 1, gap: SPACING.md, paddingTop: SPACING.xs },
   footer: { gap: SPACING.sm, paddingTop: SPACING.sm },

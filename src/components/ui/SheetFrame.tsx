@@ -13,7 +13,7 @@ import { useOpenSheetRegistration } from "./openSheets";
 import { Overlay } from "./Overlay";
 import { InlineOverlay } from "./Overlay/InlineOverlay";
 import { SheetHeader } from "./SheetHeader";
-import { ToastOutlet } from "./Toast";
+import { SheetToastOutlet } from "./Toast";
 
 /** A downward drag dismisses the sheet past this distance, or this speed in points per second. */
 const DISMISS_THRESHOLD = { distance: 96, velocity: 800 };
@@ -132,10 +132,12 @@ function AnimatedSheet({
               <SheetHeader title={title} action={headerAction} onClose={requestClose} />
             </View>
           </GestureDetector>
-          {children}
+          <View style={isFullHeight ? styles.fullHeight : styles.content}>
+            {children}
+            {isOpen && <SheetToastOutlet />}
+          </View>
         </Animated.View>
       </KeyboardAvoidingView>
-      {isOpen && <ToastOutlet />}
     </Container>
   );
 }
@@ -153,6 +155,7 @@ const useStyles = createStylesHook((palette) => ({
     backgroundColor: palette.sheet,
     boxShadow: `0 0 0 1px ${palette.separator}`,
   },
+  content: { flexShrink: 1 },
   fullHeight: { flex: 1 },
   header: { zIndex: 1 },
 }));

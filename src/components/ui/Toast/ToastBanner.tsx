@@ -2,7 +2,6 @@ import type { LucideIcon } from "lucide-react-native";
 import XIcon from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { Animated, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useSpringValue } from "@/hooks/useAnimatedValue";
 import {
@@ -24,17 +23,25 @@ export interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-/** Covers the screen's header, so a tap dismisses it. */
+interface ToastBannerProps extends Toast {
+  /** The edge of the parent view that the banner floats at, and its distance from that edge. */
+  edge: "top" | "bottom";
+  offset: number;
+  onDismiss: () => void;
+}
+
+/** Covers some content, so a tap dismisses it. */
 export function ToastBanner({
   icon: Icon,
   message,
   action,
+  edge,
+  offset,
   onDismiss,
-}: Toast & { onDismiss: () => void }): ReactElement {
+}: ToastBannerProps): ReactElement {
   const palette = usePalette();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const translateY = useSpringValue(insets.top + SPACING.xs, -MIN_TARGET_SIZE);
+  const scale = useSpringValue(1, 0.9);
 
   function runAction(): void {
     onDismiss();
@@ -42,7 +49,7 @@ export function ToastBanner({
   }
 
   return (
-    <Animated.View style={[styles.layer, { transform: [{ translateY }] }]}>
+    <Animated.View style={[styles.layer, { [edge]: offset, transform: [{ scale }] }]}>
       <View style={styles.banner}>
         <Touchable
           role="alert"
@@ -77,9 +84,8 @@ const useStyles = createStylesHook((palette) => ({
   layer: {
     ...CONTENT_COLUMN,
     position: "absolute",
-    top: 0,
-    zIndex: 1,
-    paddingHorizontal: SPACING.sm,
+    alignSelf: "center",
+    paddingHorizontal: SPACING.lg,
   },
   banner: {
     ...CORNERS.xl,

@@ -12,6 +12,9 @@ import {
 } from "react";
 import { AccessibilityInfo } from "react-native";
 
+import { useIsScreenFocused } from "@/hooks/useIsScreenFocused";
+import { SPACING } from "@/themes";
+
 import { type Toast, ToastBanner } from "./ToastBanner";
 
 export type { Toast };
@@ -28,9 +31,9 @@ const SetIsSuppressedContext = createContext<(isSuppressed: boolean) => void>(()
 
 interface OutletState {
   toast: Toast | null;
-  topOutletId: string | undefined;
-  /** Returns the function that unregisters `outletId`. */
-  registerOutlet: (outletId: string) => () => void;
+  topSheetId: string | undefined;
+  /** Returns the function that unregisters `sheetId`. */
+  registerSheet: (sheetId: string) => () => void;
   dismissToast: () => void;
 }
 
@@ -53,7 +56,7 @@ export function useToastSuppression(): void {
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
-  const [outletIds, setOutletIds] = useState<string[]>([]);
+  const [sheetIds, setSheetIds] = useState<string[]>([]);
   const isSuppressedRef = useRef(false);
 
   const setIsSuppressed = useCallback((isSuppressed: boolean) => {
@@ -67,9 +70,9 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
     setToast(nextToast);
   }, []);
 
-  const registerOutlet = useCallback((outletId: string) => {
-    setOutletIds((ids) => [...ids, outletId]);
-    return () => setOutletIds((ids) => ids.filter((id) => id !== outletId));
+  const registerSheet = useCallback((sheetId: string) => {
+    setSheetIds((ids) => [...ids, sheetId]);
+    return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId));
   }, []);
 
   useEffect(() => {
@@ -84,32 +87,44 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const outletState = useMemo(
     () => ({
       toast,
-      topOutletId: outletIds.at(-1),
-      registerOutlet,
+      topSheetId: sheetIds.at(-1),
+      registerSheet,
       dismissToast: () => setToast(null),
     }),
-    [toast, outletIds, registerOutlet],
+    [toast, sheetIds, registerSheet],
   );
 
   return (
     <ShowToastContext value={showToast}>
       <OutletContext value={outletState}>
-        <ToastOutlet />
         <SetIsSuppressedContext value={setIsSuppressed}>{children}</SetIsSuppressedContext>
       </OutletContext>
     </ShowToastContext>
   );
 }
 
-/** A sheet covers the root view, so each has an outlet. The last one mounted shows the toast. */
-export function ToastOutlet(): ReactElement | null {
-  const outletId = useId();
+function useOutletState(): OutletState {
   const outletState = use(OutletContext);
-  if (outletState === null) throw new Error("ToastOutlet was rendered outside ToastProvider");
-  const { toast, topOutletId, registerOutlet, dismissToast } = outletState;
+  if (outletState === null) throw new Error("A toast outlet was rendered outside ToastProvider");
+  return outletState;
+}
 
-  useEffect(() => registerOutlet(outletId), [registerOutlet, outletId]);
+/** Shows the toast at the bottom of the focused screen's content, unless a sheet covers it. */
+export function ScreenToastOutlet({ bottomOffset }: { bottomOffset: number }): ReactElement | null {
+  const { toast, topSheetId, dismissToast } = useOutletState();
+  const isScreenFocused = useIsScreenFocused();
 
-  if (toast === null || outletId !== topOutletId) return null;
-  return <ToastBanner {...toast} onDismiss={dismissToast} />;
+  if (toast === null || !isScreenFocused || topSheetId !== undefined) return null;
+  return <ToastBanner {...toast} edge="bottom" offset={bottomOffset} onDismiss={dismissToast} />;
+}
+
+/** Shows the toast below the header of the sheet that opened last. */
+export function SheetToastOutlet(): ReactElement | null {
+  const sheetId = useId();
+  const { toast, topSheetId, registerSheet, dismissToast } = useOutletState();
+
+  useEffect(() => registerSheet(sheetId), [registerSheet, sheetId]);
+
+  if (toast === null || sheetId !== topSheetId) return null;
+  return <ToastBanner {...toast} edge="top" offset={SPACING.sm} onDismiss={dismissToast} />;
 }

@@ -5,7 +5,7 @@ import { useState } from "react";
 import { advanceTime, pressControl } from "@test/renderApp";
 import { renderComponent } from "@test/renderComponent";
 
-import { Button, Sheet, useShowToast } from "..";
+import { Button, Screen, Sheet, useShowToast } from "..";
 import { Overlay } from "../Overlay";
 
 function FormSheet() {
@@ -13,9 +13,11 @@ function FormSheet() {
   const showToast = useShowToast();
 
   return (
-    <Sheet isOpen={isOpen} title="Form" onClose={() => setIsOpen(false)}>
-      <Button label="Save" onPress={() => showToast({ icon: CheckIcon, message: "Saved" })} />
-    </Sheet>
+    <Screen header={null}>
+      <Sheet isOpen={isOpen} title="Form" onClose={() => setIsOpen(false)}>
+        <Button label="Save" onPress={() => showToast({ icon: CheckIcon, message: "Saved" })} />
+      </Sheet>
+    </Screen>
   );
 }
 
