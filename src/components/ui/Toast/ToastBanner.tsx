@@ -57,20 +57,23 @@ export function ToastBanner({
           onPress={onDismiss}
           style={styles.content}
         >
-          <Icon size={18} color={palette.background} />
+          <Icon size={18} color={palette.label} />
           <Text
             variant="calloutStrong"
-            color="background"
             maxFontSizeMultiplier={MAX_FONT_SCALE.control}
             style={styles.message}
           >
             {message}
           </Text>
-          {!action && <XIcon size={16} color={palette.background} />}
+          {!action && <XIcon size={16} color={palette.secondaryLabel} />}
         </Touchable>
         {action && (
           <Touchable accessibilityLabel={action.label} onPress={runAction} style={styles.action}>
-            <Text variant="calloutStrong" maxFontSizeMultiplier={MAX_FONT_SCALE.control}>
+            <Text
+              variant="calloutStrong"
+              color="background"
+              maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+            >
               {action.label}
             </Text>
           </Touchable>
@@ -92,7 +95,10 @@ const useStyles = createStylesHook((palette) => ({
     flexDirection: "row",
     alignItems: "center",
     padding: SPACING.xs,
-    backgroundColor: palette.label,
+    borderWidth: 1,
+    borderColor: palette.track,
+    backgroundColor: palette.fill,
+    boxShadow: `0 8px 24px -6px ${palette.backdrop}`,
   },
   content: {
     flex: 1,
@@ -109,6 +115,6 @@ const useStyles = createStylesHook((palette) => ({
     minHeight: MIN_TARGET_SIZE,
     justifyContent: "center",
     paddingHorizontal: SPACING.lg,
-    backgroundColor: palette.background,
+    backgroundColor: palette.label,
   },
 }));
