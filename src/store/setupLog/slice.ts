@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, current, type PayloadAction } from "@reduxjs/toolkit";
 
 import { defineRecordsFormat } from "../persistence/format";
 import { removeProfile } from "../profiles/slice";
@@ -25,7 +25,8 @@ export const setupLogSlice = createSlice({
   },
   extraReducers(builder) {
     builder.addCase(removeProfile, (entries, { payload: profileId }) => {
-      for (const entry of Object.values(entries)) {
+      // Iterating the draft itself would create a proxy for each of thousands of entries.
+      for (const entry of Object.values(current(entries))) {
         if (entry.profileId === profileId) delete entries[entry.id];
       }
     });
