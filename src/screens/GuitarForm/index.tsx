@@ -1,15 +1,15 @@
-import { type NavigationAction, usePreventRemove } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import TrashIcon from "lucide-react-native/icons/trash";
-import { type ReactElement, useEffect, useRef, useState } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, type TextInput } from "react-native";
+import { StyleSheet, type TextInput } from "react-native";
 
 import { StackScreen } from "@/components/StackScreen";
 import { TourTarget } from "@/components/tour";
 import { Button, ConfirmSheet, Text, TextField } from "@/components/ui";
 import { DeleteGuitarSheet } from "@/components/workshop/DeleteGuitarSheet";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
+import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { createId } from "@/store/createId";
 import { setCurrentProfile } from "@/store/profiles/selectionSlice";
 import { selectGuitars } from "@/store/profiles/selectors";
@@ -38,20 +38,17 @@ export function GuitarFormScreen({
   const isNew = profileId !== route.params?.profileId;
   const { draft, hasChanges, presetId, changeDraft, applyPreset } = useDraft(guitar);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const [isFinished, setIsFinished] = useState(false);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const { sheetProps, disableGuard } = useLeaveGuard(hasChanges);
   const [profileToDelete, setProfileToDelete] = useState<Profile | null>(null);
   const nameRef = useRef<TextInput>(null);
   const scaleRef = useRef<TextInput>(null);
   const gaugesRef = useRef<TextInput>(null);
 
-  usePreventRemove(hasChanges && !isFinished, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
-  useEffect(() => {
-    if (isFinished) navigation.goBack();
-  }, [isFinished, navigation]);
+  function closeForm(): void {
+    disableGuard();
+    // The second press of a double tap arrives after the form has lost the focus.
+    if (navigation.isFocused()) navigation.goBack();
+  }
 
   function submitForm(): void {
     setIsSubmitted(true);
@@ -63,7 +60,7 @@ export function GuitarFormScreen({
     }
     dispatch(saveProfile(result.profile));
     if (isNew) dispatch(setCurrentProfile(profileId));
-    setIsFinished(true);
+    closeForm();
   }
 
   const nameError = isSubmitted ? findNameError(draft.name) : null;
@@ -123,16 +120,14 @@ export function GuitarFormScreen({
       <DeleteGuitarSheet
         profile={profileToDelete}
         onClose={() => setProfileToDelete(null)}
-        onDeleted={() => setIsFinished(true)}
+        onDeleted={closeForm}
       />
       <ConfirmSheet
-        isOpen={blockedAction !== null}
+        {...sheetProps}
         title={t("common.discard.title")}
         message={t("common.discard.message")}
         confirmLabel={t("common.discard.confirm")}
         cancelLabel={t("common.discard.cancel")}
-        onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
-        onClose={() => setBlockedAction(null)}
       />
     </StackScreen>
   );

@@ -1,10 +1,11 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
-import { type ReactElement, useRef, useState } from "react";
+import { usePreventRemove } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ConfirmSheet } from "@/components/ui";
 import { GuitarGate } from "@/components/workshop/GuitarGate";
 import { useSaveToolResult } from "@/components/workshop/useSaveToolResult";
+import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import type { Guitar } from "@/store/profiles/selectors";
 
 import { Capture } from "./Capture";
@@ -23,19 +24,15 @@ export function NeckReliefScreen(): ReactElement {
 
 function NeckRelief({ guitar }: { guitar: Guitar }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { saveLabel, saveResult } = useSaveToolResult(guitar.id, "neckRelief");
   const { session, addReading, changeLastReading } = useReliefSession(guitar.id);
   const [step, setStep] = useState<"guide" | "capture" | "result">("guide");
   const [pendingQuarterTurns, setPendingQuarterTurns] = useState(0);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  const isSavedRef = useRef(false);
+  const { sheetProps, disableGuard } = useLeaveGuard(step === "result");
 
-  usePreventRemove(step === "capture" || session !== null, ({ data }) => {
-    if (isSavedRef.current) navigation.dispatch(data.action);
-    else if (step === "result") setBlockedAction(data.action);
-    else setStep(step === "capture" ? "guide" : "result");
-  });
+  // From these steps, a back action returns to the previous step.
+  usePreventRemove(step === "capture", () => setStep("guide"));
+  usePreventRemove(step === "guide" && session !== null, () => setStep("result"));
 
   function showResult(reading: NewReading): void {
     addReading(reading, pendingQuarterTurns);
@@ -68,17 +65,15 @@ function NeckRelief({ guitar }: { guitar: Guitar }): ReactElement {
         onChange={changeLastReading}
         onMeasureAgain={measureAgain}
         onSave={() => {
-          isSavedRef.current = true;
+          disableGuard();
           saveResult(session.result, session.initialResult);
         }}
       />
       <ConfirmSheet
-        isOpen={blockedAction !== null}
+        {...sheetProps}
         title={t("neck.discard.title")}
         message={t("neck.discard.message")}
         confirmLabel={t("common.discard.confirm")}
-        onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
-        onClose={() => setBlockedAction(null)}
       />
     </>
   );
