@@ -2,11 +2,13 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Card, HStack, SegmentedControl, Text } from "@/components/ui";
+import { useAppSelector } from "@/hooks/useAppStore";
 import { useDateFormat } from "@/hooks/useDateFormat";
 import { useUnits } from "@/hooks/useUnits";
 import { getSetupTargets } from "@/lib/setup/targets";
 import type { LengthRange } from "@/lib/units/parseLength";
 import type { Guitar } from "@/store/profiles/selectors";
+import { selectReliefTarget } from "@/store/reliefTargets/selectors";
 import type { SetupLogEntry } from "@/store/setupLog/schema";
 
 import { HistoryChart, type Reading } from "./HistoryChart";
@@ -19,9 +21,8 @@ const MAX_READING_COUNT = 40;
 /** Widens the target height into a band that the chart can show. */
 const HEIGHT_TOLERANCE_MM = 0.2;
 
-function getTarget(guitar: Guitar, field: ChartedField): LengthRange {
-  const { relief, action } = getSetupTargets(guitar);
-  if (field === "reliefMm") return relief;
+function getHeightTarget(guitar: Guitar): LengthRange {
+  const { action } = getSetupTargets(guitar);
   return {
     minimumMm: action.bassMm - HEIGHT_TOLERANCE_MM,
     maximumMm: action.bassMm + HEIGHT_TOLERANCE_MM,
@@ -46,6 +47,8 @@ export function HistoryCard({
   const { t } = useTranslation();
   const [field, setField] = useState<ChartedField>("reliefMm");
   const readings = listReadings(entries, field);
+  const reliefTarget = useAppSelector((state) => selectReliefTarget(state, guitar));
+  const target = field === "reliefMm" ? reliefTarget : getHeightTarget(guitar);
 
   return (
     <Card>
@@ -62,7 +65,7 @@ export function HistoryCard({
           {t("setupLog.noReadings")}
         </Text>
       ) : (
-        <History readings={readings} target={getTarget(guitar, field)} />
+        <History readings={readings} target={target} />
       )}
     </Card>
   );

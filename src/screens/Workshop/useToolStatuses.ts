@@ -6,9 +6,9 @@ import { useAppSelector } from "@/hooks/useAppStore";
 import { useDateFormat } from "@/hooks/useDateFormat";
 import { useUnits } from "@/hooks/useUnits";
 import { getReliefVerdict, type ReliefVerdict } from "@/lib/neck/relief";
-import { getSetupTargets } from "@/lib/setup/targets";
 import { calculateTensions, calculateTotalTensionKg } from "@/lib/strings/tension";
 import type { Guitar } from "@/store/profiles/selectors";
+import { selectReliefTarget } from "@/store/reliefTargets/selectors";
 import type { ToolResult } from "@/store/setupLog/schema";
 import { selectLogEntries } from "@/store/setupLog/selectors";
 import type { ColorName } from "@/themes";
@@ -30,6 +30,7 @@ export function useToolStatuses(guitar: Guitar): ToolStatuses {
   const summarizeResult = useResultSummary();
   const entries = useAppSelector((state) => selectLogEntries(state, guitar.id));
   const setupResult = useAppSelector((state) => state.fullSetups[guitar.id]?.after);
+  const reliefTarget = useAppSelector((state) => selectReliefTarget(state, guitar));
   const results: ToolResult[] = setupResult ? [setupResult, ...entries] : entries;
 
   const mapEntry = entries.find((entry) => entry.intonationMap !== undefined);
@@ -45,10 +46,7 @@ export function useToolStatuses(guitar: Guitar): ToolStatuses {
       results.find((result) => typeof result.reliefMm === "number") ?? {};
     if (reliefMm === null) return undefined;
 
-    const verdict = getReliefVerdict(
-      { method: reliefMethod, reliefMm },
-      getSetupTargets(guitar).relief,
-    );
+    const verdict = getReliefVerdict({ method: reliefMethod, reliefMm }, reliefTarget);
     return {
       text: t(`workshop.status.${verdict}`, { length: formatLength(reliefMm) }),
       color: RELIEF_COLORS[verdict],

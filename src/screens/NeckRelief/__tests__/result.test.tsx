@@ -1,5 +1,6 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { removeProfile } from "@/store/profiles/slice";
 import { createFakeServices } from "@dev/fakeServices";
 import { SAMPLE_GUITARS } from "@dev/sampleData/guitars";
 import { pressControl } from "@test/renderApp";
@@ -113,17 +114,43 @@ describe("string height", () => {
 
 describe("target range", () => {
   async function saveMaximum(text) {
-    await openNeckRelief();
+    const app = await openNeckRelief();
     await typeReading("0.3");
     await pressControl(/^Target range/);
     fireEvent.changeText(screen.getByLabelText("Most relief"), text);
     await pressControl("Save");
+    return app;
   }
 
   it("follows the player's own range", async () => {
     await saveMaximum("0,35");
 
     expect(screen.getByText("Leave it as it is")).toBeOnTheScreen();
+  });
+
+  it("applies to the Workshop's tile", async () => {
+    await saveMaximum("0.35");
+
+    await pressControl("Save to log");
+
+    expect(screen.getByText("0.30 mm · good")).toBeOnTheScreen();
+  });
+
+  it("applies to the setup log's chart", async () => {
+    await saveMaximum("0.35");
+    await pressControl("Save to log");
+
+    await pressControl(/^Setup log/);
+
+    expect(screen.getByText("Target 0.10–0.35 mm")).toBeOnTheScreen();
+  });
+
+  it("is deleted with its guitar", async () => {
+    const { store } = await saveMaximum("0.35");
+
+    act(() => void store.dispatch(removeProfile(SAMPLE_GUITARS.electric.id)));
+
+    expect(store.getState().reliefTargets).toEqual({});
   });
 
   it("returns to the default", async () => {
