@@ -4,7 +4,6 @@ import { StyleSheet, View } from "react-native";
 
 import { TourTarget } from "@/components/tour";
 import { Glass, HStack, Text } from "@/components/ui";
-import { useIsScreenFocused } from "@/hooks/useIsScreenFocused";
 import { useObservableSelector } from "@/hooks/useObservable";
 import { useServices } from "@/hooks/useServices";
 import { getTiltStatus, type Tilt } from "@/lib/neck/tilt";
@@ -38,7 +37,6 @@ export function Viewfinder({
 }: ViewfinderProps): ReactElement {
   const { t } = useTranslation();
   const { camera, motionSensor } = useServices();
-  const isFocused = useIsScreenFocused();
   const cameraRef = useRef<CameraHandle>(null);
   const [isCameraReady, setIsCameraReady] = useState(false);
   const [tilt] = useState(() => createObservable(FLAT_TILT));
@@ -71,9 +69,7 @@ export function Viewfinder({
   );
   const background = (
     <>
-      {isFocused && (
-        <camera.Preview ref={cameraRef} onReady={() => setIsCameraReady(true)} onError={onError} />
-      )}
+      <camera.Preview ref={cameraRef} onReady={() => setIsCameraReady(true)} onError={onError} />
       <StringBand guidePositions={guidePositions} />
     </>
   );

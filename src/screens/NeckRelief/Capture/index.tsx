@@ -3,7 +3,10 @@ import { type ReactElement, useState } from "react";
 
 import { KeepAwake } from "@/components/KeepAwake";
 import { useSetting } from "@/hooks/useAppStore";
+import { useIsScreenFocused } from "@/hooks/useIsScreenFocused";
+import { useObservable } from "@/hooks/useObservable";
 import { useOrientation } from "@/hooks/useOrientation";
+import { useServices } from "@/hooks/useServices";
 import { measureNeck, type NeckMeasurement, type NeckResult } from "@/lib/neck";
 import type { Curve } from "@/lib/neck/curves";
 import { calculateElevationDeg, traceString } from "@/lib/neck/elevation";
@@ -63,7 +66,9 @@ export function Capture(props: CaptureProps): ReactElement {
   );
 }
 
-function CaptureStep({ guitar, onMeasured }: CaptureProps): ReactElement {
+function CaptureStep({ guitar, onMeasured }: CaptureProps): ReactElement | null {
+  const isFocused = useIsScreenFocused();
+  const isInForeground = useObservable(useServices().system.isInForeground);
   const guidePositions = getGuidePositions(useSetting("isLeftHanded"));
   const [markers, setMarkers] = useState(guidePositions);
   const [picture, setPicture] = useState<Picture | null>(null);
@@ -122,6 +127,8 @@ function CaptureStep({ guitar, onMeasured }: CaptureProps): ReactElement {
       />
     );
   }
+  // Unmounting the viewfinder stops the camera, the motion sensor and the timer.
+  if (!isFocused || !isInForeground) return null;
   return (
     <Viewfinder
       pictureNumber={previousMeasurement ? 2 : 1}

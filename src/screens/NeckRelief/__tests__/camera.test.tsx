@@ -113,6 +113,16 @@ describe("viewfinder", () => {
     expect(screen.getByRole("button", { name: "Open the camera" })).toBeOnTheScreen();
   });
 
+  it("cancels the timer in the background", async () => {
+    const { setInForeground } = await openCamera();
+    await pressControl("Take the picture");
+
+    await setInForeground(false);
+    await setInForeground(true);
+
+    expect(screen.getByRole("button", { name: "Take the picture" })).toBeEnabled();
+  });
+
   it("disables the shutter while the phone lies flat", async () => {
     const { services } = await openCamera();
 
