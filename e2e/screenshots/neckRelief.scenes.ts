@@ -102,7 +102,10 @@ scene("neck feeler gauge", async ({ page, preview, captureScreen, pressButton, t
   await captureScreen("neck-feeler-gauge");
   await submitRelief("25");
   await captureScreen("neck-feeler-gauge-error");
-  await submitRelief("0");
+  await submitRelief("1.8");
+  await captureScreen("neck-result-out-of-range");
+  await pressButton(t("neck.result.measureAgain"));
+  await typeReading("0");
   await captureScreen("neck-result-zero");
 
   await pressButton(t("neck.trussRod.confirmTurn"));

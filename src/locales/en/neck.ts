@@ -27,6 +27,7 @@ export const neck = {
       message:
         "Allow it in your phone’s settings to measure from a picture. No picture is ever saved.",
     },
+    openTuner: "Tune",
     openCamera: "Open the camera",
     typeValue: "Type a feeler-gauge value",
     tour: {
@@ -233,6 +234,11 @@ export const neck = {
       title: "Stop for today",
       message:
         "That is a full turn. Let the neck settle overnight, and see a technician if it is still off.",
+    },
+    outOfRange: {
+      title: "Don’t turn it yet",
+      message:
+        "This would take more than two full turns. Measure again, and see a technician if the result is the same.",
     },
     total_one: "About {{count}} quarter turn in all. Make it, retune and measure again.",
     total_other: "About {{count}} quarter turns in all. Make only one, retune and measure again.",

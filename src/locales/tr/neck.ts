@@ -33,6 +33,7 @@ export const neck: typeof en.neck = {
       message:
         "Fotoğraftan ölçmek için telefonunun ayarlarından izin ver. Hiçbir fotoğraf kaydedilmez.",
     },
+    openTuner: "Akort et",
     openCamera: "Kamerayı aç",
     typeValue: "Sentil değeri yaz",
     tour: {
@@ -187,7 +188,7 @@ export const neck: typeof en.neck = {
       },
       trussRod: {
         title: "Her seferinde çeyrek tur",
-        message: "Her turdan sonra yeniden ölç; Truepeg bu sapın ne kadar oynadığını öğrenir.",
+        message: "Her çevirişten sonra yeniden ölç; Truepeg bu sapın ne kadar oynadığını öğrenir.",
       },
     },
   },
@@ -236,6 +237,11 @@ export const neck: typeof en.neck = {
       title: "Bugünlük bu kadar",
       message: "Tam bir tur oldu. Sap bir gece otursun; hâlâ düzelmediyse bir ustaya göster.",
     },
+    outOfRange: {
+      title: "Henüz çevirme",
+      message:
+        "Bu, iki tam turdan fazlasını gerektirir. Yeniden ölç; sonuç aynıysa bir ustaya göster.",
+    },
     total_one: "Toplam yaklaşık {{count}} çeyrek tur. Çevir, akort et ve yeniden ölç.",
     total_other:
       "Toplam yaklaşık {{count}} çeyrek tur. Yalnızca birini çevir, akort et ve yeniden ölç.",
@@ -243,7 +249,7 @@ export const neck: typeof en.neck = {
     unknownTotal:
       "Sentil ne kadar yol kaldığını gösteremez. Çeyrek tur çevir, akort et ve yeniden ölç.",
     rate: "Çeyrek tur bu sapı yaklaşık {{length}} oynatıyor.",
-    slackenStrings: "Basta önce telleri gevşet.",
+    slackenStrings: "Bas gitarda önce telleri gevşet.",
     technician: "Zorlamak gerekiyorsa ya da sap sık sık ayar istiyorsa bir ustaya göster.",
     confirmTurn: "Çevirdim",
   },

@@ -1,12 +1,18 @@
 import { useState } from "react";
 
 import { useAppSelector } from "@/hooks/useAppStore";
+import { useLocalDate } from "@/hooks/useLocalDate";
 import type { FretGapsMm, FretLandmark } from "@/lib/neck";
 import { type ReliefReading, roundReading } from "@/lib/neck/relief";
 import { countQuarterTurns, estimateRateMm } from "@/lib/neck/trussRod";
+import { type LocalDate, shiftDate } from "@/lib/practice/localDate";
+import { calculateSum } from "@/lib/statistics";
 import type { PictureStrip } from "@/services/camera/CameraService";
 import type { SetupLogEntry, ToolResult } from "@/store/setupLog/schema";
 import { selectLogEntries } from "@/store/setupLog/selectors";
+
+/** Over a longer time, humidity can move a neck as far as a turn of the rod does. */
+const MAX_READING_AGE_DAYS = 2;
 
 /** The last picture of a camera reading. Its arrays have one item for each of frets 1, 7 and 14. */
 export interface PictureFit {
@@ -31,6 +37,10 @@ export type ReadingUpdater = (reading: SessionReading) => SessionReading;
 export interface ReliefSession {
   /** The last logged reading, if there is one, and then those made since the screen opened. */
   readings: SessionReading[];
+  /** Those of `readings` that can show the effect of a turn. */
+  recentReadings: SessionReading[];
+  /** Includes the turns in today's log entries. */
+  quarterTurnsToday: number;
   result: ToolResult;
   initialResult: ToolResult;
 }
@@ -48,6 +58,12 @@ function findLastLoggedReading(entries: SetupLogEntry[]): SessionReading[] {
       reliefMm === null ? [] : [{ method, reliefMm, actionMm12, date, quarterTurns: 0 }],
     )
     .slice(0, 1);
+}
+
+function countLoggedQuarterTurns(entries: SetupLogEntry[], date: LocalDate): number {
+  return calculateSum(
+    entries.filter((entry) => entry.date === date).map((entry) => entry.quarterTurns ?? 0),
+  );
 }
 
 function createToolResult(reading: ReliefReading): ToolResult {
@@ -71,19 +87,25 @@ export function useReliefSession(profileId: string): ReliefSessionControls {
   // The log as it was when the screen opened, so that a saved result is not compared with itself.
   const [logEntries] = useState(useAppSelector((state) => selectLogEntries(state, profileId)));
   const [newReadings, setNewReadings] = useState<SessionReading[]>([]);
+  const today = useLocalDate();
 
   function createSession(): ReliefSession {
     const readings = [...findLastLoggedReading(logEntries), ...newReadings];
+    const earliestDate = shiftDate(today, -MAX_READING_AGE_DAYS);
+    const recentReadings = readings.filter(({ date = today }) => date >= earliestDate);
+    const quarterTurns = countQuarterTurns(readings);
     const loggedRateMm = logEntries.find(
       (entry) => entry.reliefMmPerQuarterTurn,
     )?.reliefMmPerQuarterTurn;
     return {
       readings,
+      recentReadings,
+      quarterTurnsToday: countLoggedQuarterTurns(logEntries, today) + quarterTurns,
       initialResult: createToolResult(newReadings[0]),
       result: {
         ...mergeReadings(newReadings),
-        quarterTurns: countQuarterTurns(readings),
-        reliefMmPerQuarterTurn: estimateRateMm(readings) ?? loggedRateMm,
+        quarterTurns,
+        reliefMmPerQuarterTurn: estimateRateMm(recentReadings) ?? loggedRateMm,
       },
     };
   }

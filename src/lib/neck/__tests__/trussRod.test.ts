@@ -9,8 +9,22 @@ function createReadings(reliefsMm, quarterTurns = 1) {
   return reliefsMm.map((reliefMm) => ({ method: "feelerGauge", reliefMm, quarterTurns }));
 }
 
+function createCameraReadings(reliefsMm) {
+  return createReadings(reliefsMm).map((reading) => ({
+    ...reading,
+    method: "camera",
+    actionMm12: 2,
+  }));
+}
+
 function getAdvice(readings, overrides = {}) {
-  return getTrussRodAdvice({ readings, target: TARGET, hasTrussRod: true, ...overrides });
+  return getTrussRodAdvice({
+    readings,
+    target: TARGET,
+    hasTrussRod: true,
+    quarterTurnsToday: 0,
+    ...overrides,
+  });
 }
 
 describe("getTrussRodAdvice", () => {
@@ -19,7 +33,7 @@ describe("getTrussRodAdvice", () => {
   });
 
   it("loosens a convex neck", () => {
-    const readings = [{ method: "camera", reliefMm: -0.25, actionMm12: 2, quarterTurns: 0 }];
+    const readings = createCameraReadings([-0.25]);
 
     expect(getAdvice(readings)).toEqual({ action: "loosen", totalQuarterTurns: 4 });
   });
@@ -43,8 +57,30 @@ describe("getTrussRodAdvice", () => {
     expect(getAdvice(createReadings(reliefsMm)).action).toBe("unresponsive");
   });
 
-  it("stops after a full turn", () => {
-    expect(getAdvice(createReadings([0, 0, 0, 0, 0], -1)).action).toBe("turnLimit");
+  it("stops after one quarter turn with a clearly opposite effect", () => {
+    expect(getAdvice(createReadings([0.45, 0.55])).action).toBe("unresponsive");
+  });
+
+  it("continues after an opposite change within the camera's error", () => {
+    expect(getAdvice(createCameraReadings([0.45, 0.55])).action).toBe("tighten");
+  });
+
+  it.each([4, -4])("stops after %d quarter turns in a day", (quarterTurnsToday) => {
+    expect(getAdvice(createReadings([0]), { quarterTurnsToday }).action).toBe("turnLimit");
+  });
+
+  it("advises no turn when the total exceeds two full turns", () => {
+    expect(getAdvice(createReadings([1.8])).action).toBe("outOfRange");
+  });
+
+  it("never advises a turn away from the target", () => {
+    const property = fc.property(fc.double({ min: -1, max: 2, noNaN: true }), (reliefMm) => {
+      const harmfulAction = reliefMm > TARGET.minimumMm ? "loosen" : "tighten";
+
+      expect(getAdvice(createCameraReadings([reliefMm])).action).not.toBe(harmfulAction);
+    });
+
+    fc.assert(property, { seed: 1 });
   });
 
   it("never advises a turn without a rod", () => {
@@ -69,6 +105,7 @@ describe("estimateRateMm", () => {
     ["one reading", createReadings([0.4])],
     ["readings without a turn", createReadings([0.4, 0.3], 0)],
     ["a change in the wrong direction", createReadings([0.4, 0.5])],
+    ["a change within the camera's error", createCameraReadings([0.45, 0.41])],
     ["a typed zero", createReadings([0, 0.1], -1)],
     ["different methods", [{ method: "camera", reliefMm: 0.4 }, ...createReadings([0.3])]],
   ])("is undefined for %s", (_, readings) => {

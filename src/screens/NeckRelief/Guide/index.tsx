@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import CameraIcon from "lucide-react-native/icons/camera";
 import CameraOffIcon from "lucide-react-native/icons/camera-off";
 import GaugeIcon from "lucide-react-native/icons/gauge";
@@ -30,6 +31,7 @@ export function Guide({
   onMeasured,
 }: GuideProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { system } = useServices();
   const { isDenied, requestPermission } = useCameraPermission();
   const [isFormOpen, setIsFormOpen] = useState(false);
@@ -69,6 +71,13 @@ export function Guide({
           icon={GaugeIcon}
           iconColor="inTune"
           {...t("neck.guide.retune", { returnObjects: true })}
+          trailing={
+            <Button
+              isCompact
+              label={t("neck.guide.openTuner")}
+              onPress={() => navigation.navigate("GuitarTuner")}
+            />
+          }
         />
       )}
       {isDenied && (

@@ -5,7 +5,7 @@ import { ActionRow, ControlRow, RowGroup, Stepper, ValueRow } from "@/components
 import { useDateFormat } from "@/hooks/useDateFormat";
 import { useUnits } from "@/hooks/useUnits";
 import { CAMERA_ACTION_TOLERANCE_MM, type ReliefReading, roundReading } from "@/lib/neck/relief";
-import { MAX_QUARTER_TURNS_PER_SESSION } from "@/lib/neck/trussRod";
+import { MAX_QUARTER_TURNS_PER_DAY } from "@/lib/neck/trussRod";
 import type { LengthRange } from "@/lib/units/parseLength";
 
 import type { SessionReading } from "../useReliefSession";
@@ -70,8 +70,8 @@ export function DetailRows({
             name={t("neck.result.turnsSince")}
             value={quarterTurns}
             valueLabel={TURN_FRACTIONS[Math.abs(quarterTurns)]}
-            minimum={-MAX_QUARTER_TURNS_PER_SESSION}
-            maximum={MAX_QUARTER_TURNS_PER_SESSION}
+            minimum={-MAX_QUARTER_TURNS_PER_DAY}
+            maximum={MAX_QUARTER_TURNS_PER_DAY}
             onChange={onQuarterTurnsChange}
           />
         </ControlRow>

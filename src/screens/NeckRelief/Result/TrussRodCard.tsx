@@ -17,6 +17,7 @@ const ICONS = {
   noRod: { icon: InfoIcon, color: "label" },
   unresponsive: { icon: HandIcon, color: "warning" },
   turnLimit: { icon: MoonIcon, color: "warning" },
+  outOfRange: { icon: HandIcon, color: "warning" },
 } as const;
 
 interface TrussRodCardProps {

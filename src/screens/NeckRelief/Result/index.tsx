@@ -42,12 +42,19 @@ export function Result({
   const { t } = useTranslation();
   const palette = usePalette();
   const [isTargetFormOpen, setIsTargetFormOpen] = useState(false);
-  const { readings } = session;
+  const { readings, recentReadings, quarterTurnsToday } = session;
   const { hasTrussRod } = guitar;
   const { fit, ...lastReading } = readings[readings.length - 1];
   const reading = roundReading(lastReading);
   const target = useAppSelector((state) => selectReliefTarget(state, guitar));
   const rateMm = session.result.reliefMmPerQuarterTurn;
+  const advice = getTrussRodAdvice({
+    readings: recentReadings,
+    target,
+    hasTrussRod,
+    rateMm,
+    quarterTurnsToday,
+  });
 
   const footer = (
     <HStack align="stretch">
@@ -72,7 +79,7 @@ export function Result({
       </TourTarget>
       <TourTarget name="trussRod">
         <TrussRodCard
-          advice={getTrussRodAdvice({ readings, target, hasTrussRod, rateMm })}
+          advice={advice}
           rateMm={rateMm}
           isBass={guitar.type === "bass"}
           onTurned={onMeasureAgain}

@@ -1,8 +1,11 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { addDays } from "date-fns/addDays";
 
 import { removeProfile } from "@/store/profiles/slice";
+import { addLogEntry } from "@/store/setupLog/addLogEntry";
 import { createFakeServices } from "@dev/fakeServices";
 import { SAMPLE_GUITARS } from "@dev/sampleData/guitars";
+import { openWorkshop } from "@test/openWorkshop";
 import { pressControl } from "@test/renderApp";
 
 import { openNeckRelief, typeReading } from "./helpers";
@@ -84,6 +87,46 @@ describe("truss rod advice", () => {
     await pressControl(/^Increase/);
 
     expect(screen.getByText(/moves this neck by about 0.15 mm/)).toBeOnTheScreen();
+  });
+
+  it("learns no rate from a reading of a month ago", async () => {
+    const { services } = await openNeckRelief();
+    await typeReading("0.5");
+    await pressControl("Save to log");
+    services.clock.setTime(addDays(Date.now(), 30));
+    await pressControl(/^Neck relief/);
+    await typeReading("0.35");
+
+    await pressControl(/^Increase/);
+
+    expect(screen.getByText(/^About 2 quarter turns in all/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ["Stop for today", 0],
+    ["Tighten ¼ turn", 1],
+  ])("is '%s' %d days after a logged full turn", async (expectedAdvice, dayCount) => {
+    const { services, store } = await openWorkshop();
+    const entry = { profileId: SAMPLE_GUITARS.electric.id, reliefMm: 0.4, quarterTurns: 4 };
+    act(() => void store.dispatch(addLogEntry({ ...entry, source: "neckRelief" })));
+    services.clock.setTime(addDays(Date.now(), dayCount));
+
+    await pressControl(/^Neck relief/);
+    await typeReading("0.4");
+
+    expect(screen.getByText(expectedAdvice)).toBeOnTheScreen();
+  });
+
+  it("keeps the turn while the player retunes", async () => {
+    await openNeckRelief();
+    await typeReading("0.45");
+    await pressControl("I’ve turned it");
+
+    await pressControl("Tune");
+    await pressControl("Done");
+    await typeReading("0.35");
+
+    expect(screen.getByText(/moves this neck by about 0.10 mm/)).toBeOnTheScreen();
   });
 
   it("offers no turn on a guitar without a rod", async () => {
