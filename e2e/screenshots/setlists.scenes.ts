@@ -95,3 +95,9 @@ scene(
     await captureScreen("stage-last-song-denied");
   },
 );
+
+scene("setlists, a link to a deleted set", async ({ page, preview, captureScreen, t }) => {
+  await preview.open("/setlists/deleted/stage", { plan: "yearly" });
+  await page.getByText(t("setlists.missing.title")).waitFor();
+  await captureScreen("setlist-missing");
+});

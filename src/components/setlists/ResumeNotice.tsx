@@ -1,9 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import CirclePauseIcon from "lucide-react-native/icons/circle-pause";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, Notice } from "@/components/ui";
+import { Button, Card, HStack, Text, VStack } from "@/components/ui";
 import { useAppSelector } from "@/hooks/useAppStore";
 import type { Setlist } from "@/store/setlists/schema";
 import { selectCurrentEntryIndex, selectEntries } from "@/store/setlists/selectors";
@@ -16,20 +15,23 @@ export function ResumeNotice({ setlist }: { setlist: Setlist }): ReactElement | 
   const index = useAppSelector((state) => selectCurrentEntryIndex(state, setlist));
   if (index === 0) return null;
 
-  const position = t("stage.position", { number: index + 1, total: entries.length });
   return (
-    <Notice
-      icon={CirclePauseIcon}
-      iconColor="inTune"
-      title={entries[index].song.title}
-      message={`${setlist.name} · ${position}`}
-      trailing={
+    <Card>
+      <HStack gap="md">
+        <VStack accessible gap="xxs" isFlexible>
+          <Text variant="captionStrong" color="inTune" numberOfLines={1}>
+            {t("stage.position", { number: index + 1, total: entries.length })} · {setlist.name}
+          </Text>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {entries[index].song.title}
+          </Text>
+        </VStack>
         <Button
           label={t("setlists.resume.action")}
           isCompact
           onPress={() => navigation.navigate("StageMode", { setlistId: setlist.id })}
         />
-      }
-    />
+      </HStack>
+    </Card>
   );
 }

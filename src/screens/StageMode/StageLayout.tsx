@@ -61,7 +61,7 @@ export function StageLayout({
         {header}
         <View style={[styles.body, isLandscape && styles.landscapeBody]}>
           <View style={isLandscape && styles.songColumn}>
-            {song}
+            <View style={isLandscape && styles.centeredSong}>{song}</View>
             {isLandscape && buttons}
           </View>
           <View style={styles.tuner}>
@@ -79,6 +79,7 @@ const useStyles = createStylesHook((palette) => ({
   screen: { flex: 1, backgroundColor: palette.background },
   body: { flex: 1, gap: SPACING.md, paddingTop: SPACING.md },
   landscapeBody: { flexDirection: "row", gap: SPACING.xl, paddingTop: SPACING.sm },
-  songColumn: { flex: 1, justifyContent: "space-between", gap: SPACING.sm },
+  songColumn: { flex: 1, gap: SPACING.sm },
+  centeredSong: { flexGrow: 1, flexShrink: 1, justifyContent: "center" },
   tuner: { flex: 1 },
 }));
