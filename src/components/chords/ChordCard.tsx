@@ -48,7 +48,7 @@ const useStyles = createStylesHook((palette) => ({
     flex: 1,
     gap: SPACING.xs + 2,
     paddingTop: SPACING.sm + 2,
-    paddingBottom: SPACING.xs,
+    paddingBottom: SPACING.xs + 2,
     paddingHorizontal: SPACING.sm,
   },
 }));

@@ -54,7 +54,7 @@ function getLibrary(instrument: ChordInstrument): ChordLibrary {
   return libraryCache[instrument];
 }
 
-export function loadLibrary(instrument: ChordInstrument): ChordLibrary {
+function loadLibrary(instrument: ChordInstrument): ChordLibrary {
   const chords: Chord[] = [];
   const positionsByKey = new Map<string, SourcePosition[]>();
 

@@ -33,6 +33,8 @@ interface DiagramLabel {
   text: string | number;
   x: number;
   y: number;
+  /** Puts the text below `y` instead of centring it there. */
+  isBelow?: boolean;
   variant: TextVariant;
   color: ColorName;
 }
@@ -53,10 +55,14 @@ export function ChordDiagram({
     <View style={[styles.diagram, { maxWidth: MAX_SCALE * width }]}>
       <View style={{ aspectRatio: width / height }}>
         <DiagramShapes voicing={voicing} geometry={geometry} />
-        {labels.map(({ text, x, y, ...textProps }) => (
+        {labels.map(({ text, x, y, isBelow, ...textProps }) => (
           <View
             key={`${x},${y}`}
-            style={[styles.label, { left: `${(100 * x) / width}%`, top: `${(100 * y) / height}%` }]}
+            style={[
+              styles.label,
+              isBelow && styles.labelBelow,
+              { left: `${(100 * x) / width}%`, top: `${(100 * y) / height}%` },
+            ]}
           >
             <Text maxFontSizeMultiplier={1} {...textProps}>
               {text}
@@ -70,7 +76,7 @@ export function ChordDiagram({
 
 function listCompactLabels(
   voicing: Voicing,
-  { getFretX, fretLabelY }: DiagramGeometry,
+  { getFretX, getStringY, dotRadius }: DiagramGeometry,
 ): DiagramLabel[] {
   const baseFret = getBaseFret(voicing);
   if (baseFret === 1) return [];
@@ -78,7 +84,8 @@ function listCompactLabels(
     {
       text: baseFret,
       x: getFretX(0.5),
-      y: fretLabelY + 1,
+      y: getStringY(0) + dotRadius,
+      isBelow: true,
       variant: "sectionLabel",
       color: "secondaryLabel",
     },
@@ -125,4 +132,5 @@ const styles = StyleSheet.create({
     marginLeft: -LABEL_SIZE.width / 2,
     marginTop: -LABEL_SIZE.height / 2,
   },
+  labelBelow: { marginTop: 0, justifyContent: "flex-start" },
 });

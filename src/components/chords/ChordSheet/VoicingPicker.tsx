@@ -47,8 +47,9 @@ const useStyles = createStylesHook((palette) => ({
     flex: 1,
     maxWidth: 112,
     minHeight: MIN_TARGET_SIZE,
-    padding: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
     paddingTop: SPACING.sm + 2,
+    paddingBottom: SPACING.sm,
   },
   selected: { borderColor: palette.label, boxShadow: `0 0 0 1px ${palette.label}` },
 }));

@@ -5,7 +5,7 @@ import { HandedCanvas } from "@/components/HandedCanvas";
 import { createRange } from "@/lib/math";
 import { usePalette } from "@/themes";
 
-const HEIGHT = 116;
+const HEIGHT = { labelled: 116, unlabelled: 98 };
 const FRET_COUNT = 14;
 const FRET_SPACING = 21;
 const FRET_HEIGHT = 5;
@@ -56,7 +56,7 @@ export function NeckSide({ subject }: { subject: keyof typeof SUBJECTS }): React
   }));
 
   return (
-    <HandedCanvas height={HEIGHT} labels={labels}>
+    <HandedCanvas height={labels.length > 0 ? HEIGHT.labelled : HEIGHT.unlabelled} labels={labels}>
       <Path d={fretsPath} stroke={palette.metal} strokeWidth={4} strokeLinecap="round" />
       {subject === "liftedFret" && (
         <Path d={createFretPath(LIFTED_FRET, 12)} strokeWidth={5} {...highlight} />

@@ -10,7 +10,7 @@ import { temperaments } from "./temperaments";
 
 export const glossary: typeof en.glossary = {
   title: "Sözlük",
-  summary: "Terimler ve anlamları",
+  summary: "Terimlerin anlamı",
   search: {
     placeholder: "Terim ara",
     results: "Sonuçlar",

@@ -2,7 +2,7 @@ import type * as en from "../../en/glossary/pitch";
 
 export const pitch: typeof en.pitch = {
   pitch: {
-    name: "Ses yüksekliği",
+    name: "Ses yüksekliği (tizlik)",
     summary: "Bir sesin ne kadar tiz ya da pes olduğu",
     detail:
       "Tel gerildikçe, kısaldıkça ya da inceldikçe sesi tizleşir. Akort etmek, telin sesini doğru notaya getirmektir.",

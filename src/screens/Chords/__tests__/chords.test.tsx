@@ -1,3 +1,4 @@
+import "@test/flashListViewport";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { updateSettings } from "@/store/settings/slice";

@@ -1,3 +1,4 @@
+import "@test/flashListViewport";
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { glossary } from "@/locales/en";
