@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 
+import { GlossaryLinks } from "@/components/glossary/GlossaryLinks";
 import { TourTarget } from "@/components/tour";
 import { VStack } from "@/components/ui";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
@@ -39,6 +40,7 @@ export function MapView({ requestedPosition, onMeasure, ...mapProps }: MapViewPr
         >
           <MapLegend />
           {!isSummaryFixed && summary}
+          <GlossaryLinks termIds={["intonation", "cent", "deadNote", "nut"]} />
         </MapGrid>
       </TourTarget>
       {isSummaryFixed && summary && <TourTarget name="fixes">{summary}</TourTarget>}

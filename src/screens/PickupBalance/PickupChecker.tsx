@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { GlossaryLinks } from "@/components/glossary/GlossaryLinks";
 import { TourTarget } from "@/components/tour";
 import { Button, HStack, SegmentedControl } from "@/components/ui";
 import { ListeningScreen } from "@/components/workshop/ListeningScreen";
@@ -97,6 +98,7 @@ export function PickupChecker({ guitar }: { guitar: Guitar }): ReactElement {
       ) : (
         <CableNotice />
       )}
+      <GlossaryLinks termIds={["pickup", "decibel", "audioInterface"]} />
     </ListeningScreen>
   );
 }

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { GlossaryLinks } from "@/components/glossary/GlossaryLinks";
 import { TourTarget } from "@/components/tour";
 import { Button, HStack, RowGroup } from "@/components/ui";
 import { ListeningScreen } from "@/components/workshop/ListeningScreen";
@@ -104,6 +105,7 @@ export function SaddleChecker({ guitar }: { guitar: Guitar }): ReactElement {
       {hasHeights && (
         <HeightAdvice bridgeType={guitar.bridgeType} heights={[heights.strings[stringIndex]]} />
       )}
+      <GlossaryLinks termIds={["saddle", "harmonic", "intonation"]} />
       <HeightSheet
         guitar={guitar}
         heights={heights}

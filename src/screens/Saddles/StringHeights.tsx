@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { GlossaryLinks } from "@/components/glossary/GlossaryLinks";
 import { StackScreen } from "@/components/StackScreen";
 import { TourTarget } from "@/components/tour";
 import { Button, RowGroup } from "@/components/ui";
@@ -54,6 +55,7 @@ export function StringHeights({ guitar }: { guitar: Guitar }): ReactElement {
         </RowGroup>
       </TourTarget>
       <HeightAdvice bridgeType={guitar.bridgeType} heights={heights.strings} />
+      <GlossaryLinks termIds={["action", "saddle", "fretBuzz"]} />
       <HeightSheet
         guitar={guitar}
         heights={heights}

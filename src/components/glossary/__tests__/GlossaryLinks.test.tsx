@@ -6,6 +6,9 @@ import { pressLabel } from "@test/pressLabel";
 
 it.each([
   ["Neck relief", "trussRod"],
+  ["Saddles", "harmonic"],
+  ["Intonation map", "deadNote"],
+  ["Pickup balance", "decibel"],
   ["String tension", "scaleLength"],
   ["Restring", "pegWinder"],
 ])("explains a term without leaving %s", async (toolName, termId) => {
