@@ -97,4 +97,13 @@ scene("glossary links", async ({ page, preview, captureScreen, pressButton, t })
   await pressButton(linkLabel);
   await pressButton(t("glossary.terms.scaleLength.name"));
   await captureScreen("glossary-links-sheet");
+
+  for (const tool of ["saddles", "intonation-map", "pickup-balance", "neck-relief", "restring"]) {
+    await preview.open(`/${tool}`, { plan: "yearly", guitar: "electric", microphone: "granted" });
+    await page
+      .getByRole("button", { name: t("glossary.linkLabel", { name: "" }) })
+      .first()
+      .scrollIntoViewIfNeeded();
+    await captureScreen(`glossary-links-${tool}`);
+  }
 });

@@ -154,6 +154,7 @@ export const TERM_IDS_BY_TOPIC = {
     "audioInterface",
     "wirelessReceiver",
     "amp",
+    "effects",
     "gain",
     "clipping",
     "decibel",

@@ -65,6 +65,12 @@ export const playing = {
     detail:
       "Short for amplifier. A clean amp adds no distortion or effects, which is how a tuner hears you best.",
   },
+  effects: {
+    name: "Effects",
+    summary: "Pedals or amp settings that change the sound",
+    detail:
+      "Distortion makes it rough, reverb adds a room, and chorus makes it shimmer. They blur pitch and volume, so turn them off to tune or measure.",
+  },
   gain: {
     name: "Gain",
     summary: "How much an input boosts the signal",

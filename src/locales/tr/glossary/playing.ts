@@ -66,6 +66,12 @@ export const playing: typeof en.playing = {
     detail:
       "Amplifikatörün kısaltmasıdır. Temiz amfi sese distorsiyon ya da efekt katmaz; akort aleti seni en iyi böyle duyar.",
   },
+  effects: {
+    name: "Efekt",
+    summary: "Sesi değiştiren pedal ya da amfi ayarı",
+    detail:
+      "Distorsiyon sesi kirletir, reverb yankı katar, chorus dalgalandırır. Sesin tizliğini ve düzeyini bulandırdıkları için akort ederken ve ölçerken hepsini kapat.",
+  },
   gain: {
     name: "Kazanç (gain)",
     summary: "Girişin sinyali ne kadar yükselttiği",
