@@ -3,9 +3,9 @@ export const intonation = {
   progress: "{{done}} of {{total}}",
   skip: "Skip",
   redo: "Redo last",
-  markDead: "Mark as a dead note",
   feedback: {
     unconfirmed: "Once more, to be sure.",
+    unconfirmedDead: "That sounded dead. Press firmly and play it again.",
     unsteady: "Nearly there. Let go of the peg and play it again.",
     semitoneSharp: "A semitone sharp. Check that you are on fret {{fret}}, and play again.",
     tuneUp: "{{cents}} cents flat. Tune up and play it again.",
@@ -50,12 +50,12 @@ export const intonation = {
   strings_other: "the {{string}} strings",
   fixes: {
     dead_range: {
-      name: "Choked notes",
+      name: "Choking up to fret {{fret}}",
       title: "Several notes in a row choke",
       cause:
-        "That is more than one fret can explain. A worn string, low action or the neck’s relief is more likely. It shows on {{strings}}.",
+        "Fret {{fret}} may stand high, but a worn string, low action or the neck’s relief can do this too. It shows on {{strings}}.",
       advice:
-        "Try a fresh string, then check Neck relief and the string height. If the notes stay dead, see a technician.",
+        "Try a fresh string, then check Neck relief and the string height. If the notes stay dead, have a technician look at fret {{fret}}.",
     },
     lifted_fret: {
       name: "Fret {{fret}} lifted",
@@ -77,6 +77,8 @@ export const intonation = {
       name: "{{string}} saddle",
       title: "The {{string}} saddle is out of place",
       cause: "The open string is in tune, but fret 12 is not. The error grows up the neck.",
+      isolatedCause:
+        "Fret 12 is sharp, but the frets beside it do not match. Measure it again before you move anything: if it still stands out, have the fret checked first.",
     },
   },
   saddleAdvice: {
@@ -89,7 +91,7 @@ export const intonation = {
     prompt: {
       title: "Play what it asks",
       message:
-        "Let each note ring for a second, and the map moves on by itself. Skipping an open note skips its string.",
+        "Let each note ring for a second, and the map moves on. Talk or knocks can pass for dead notes. Skipping an open note skips its string.",
     },
     grid: {
       title: "Read the neck",

@@ -5,9 +5,9 @@ export const intonation: typeof en.intonation = {
   progress: "{{done}} / {{total}}",
   skip: "Atla",
   redo: "Bir nota geri",
-  markDead: "Ölü nota olarak işaretle",
   feedback: {
     unconfirmed: "Emin olmak için bir kez daha.",
+    unconfirmedDead: "Ses ölü çıktı. Sıkıca bas ve yeniden çal.",
     unsteady: "Az kaldı. Burguyu bırak ve yeniden çal.",
     semitoneSharp: "Yarım ses tiz. {{fret}}. perdede olduğundan emin ol, yeniden çal.",
     tuneUp: "{{cents}} sent pes. Teli ger ve yeniden çal.",
@@ -55,12 +55,12 @@ export const intonation: typeof en.intonation = {
   strings_other: "{{string}} tellerinde",
   fixes: {
     dead_range: {
-      name: "Boğulan notalar",
+      name: "{{fret}}. perdeye kadar boğulma",
       title: "Art arda birkaç nota boğuluyor",
       cause:
-        "Bunu tek bir perde açıklamaz. Eski tel, alçak tel yüksekliği ya da sap eğimi daha olası. Sorun {{strings}} duyuluyor.",
+        "{{fret}}. perde yüksek kalmış olabilir; ama eski tel, fazla alçak teller ya da sap eğimi de buna yol açar. Sorun {{strings}} duyuluyor.",
       advice:
-        "Yeni bir tel dene, sonra sap eğimine ve tel yüksekliğine bak. Notalar yine ölüyse bir ustaya götür.",
+        "Yeni bir tel dene, sonra sap eğimine ve tel yüksekliğine bak. Notalar yine ölüyse {{fret}}. perdeyi bir ustaya göster.",
     },
     lifted_fret: {
       name: "{{fret}}. perde kalkık",
@@ -82,6 +82,8 @@ export const intonation: typeof en.intonation = {
       name: "{{string}} eşiği",
       title: "Köprüde {{string}} eşiği yerinde değil",
       cause: "Boş tel akortlu ama 12. perde değil. Sapma sap boyunca büyür.",
+      isolatedCause:
+        "12. perde tiz ama komşu perdeler buna uymuyor. Bir şeyi oynatmadan önce yeniden ölç: yine ayrışıyorsa önce perdeyi bir ustaya göster.",
     },
   },
   saddleAdvice: {
@@ -93,7 +95,7 @@ export const intonation: typeof en.intonation = {
     prompt: {
       title: "İsteneni çal",
       message:
-        "Her notayı bir saniye çınlat, harita kendiliğinden ilerler. Boş teli atlarsan o telin tamamı atlanır.",
+        "Her notayı bir saniye çınlat, harita kendiliğinden ilerler. Konuşma ve tıkırtı ölü nota sanılabilir. Boş teli atlarsan o telin tamamı atlanır.",
     },
     grid: {
       title: "Sapı oku",

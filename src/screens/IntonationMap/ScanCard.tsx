@@ -11,9 +11,7 @@ import { useRejectionFormat } from "@/components/workshop/useRejectionFormat";
 import { useStringNames } from "@/components/workshop/useStringNames";
 import type { CellPosition } from "@/lib/setup/intonation/map";
 import {
-  canMarkDead,
   getRequestedPosition,
-  markDead,
   type Scan,
   type ScanFeedback,
   skipPosition,
@@ -69,6 +67,7 @@ function RequestCard({
   function formatFeedback(feedback: ScanFeedback): string {
     switch (feedback.reason) {
       case "unconfirmed":
+      case "unconfirmedDead":
       case "unsteady":
       case "semitoneSharp":
         return t(`intonation.feedback.${feedback.reason}`, { fret });
@@ -100,14 +99,6 @@ function RequestCard({
         feedback={scan.feedback && formatFeedback(scan.feedback)}
         trailing={skipButton}
       />
-      {canMarkDead(scan) && (
-        <Button
-          variant="outline"
-          label={t("intonation.markDead")}
-          isCompact
-          onPress={() => onChange(markDead(scan))}
-        />
-      )}
       {fret === 0 ? <TuningMeter status={status} note={openNote} /> : <ScanProgress scan={scan} />}
     </Card>
   );

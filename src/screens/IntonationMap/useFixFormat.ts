@@ -40,12 +40,15 @@ export function useFixFormat(mapProps: MapProps): (fix: Fix) => FixDescription {
     const values = {
       string,
       strings: t("intonation.strings", { string, count: stringIndexes.length }),
-      fret: kind === "lifted_fret" ? fix.fret : undefined,
+      fret: "fret" in fix ? fix.fret : undefined,
     };
     return {
       name: t(`intonation.fixes.${kind}.name`, values),
       title: t(`intonation.fixes.${kind}.title`, values),
-      cause: t(`intonation.fixes.${kind}.cause`, values),
+      cause:
+        kind === "saddle" && fix.isIsolated
+          ? t("intonation.fixes.saddle.isolatedCause")
+          : t(`intonation.fixes.${kind}.cause`, values),
       advice:
         kind === "saddle"
           ? formatSaddleAdvice(fix.offsetCents)

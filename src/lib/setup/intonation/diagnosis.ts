@@ -7,15 +7,27 @@ import {
   isReading,
   type Verdict,
 } from "./map";
-import { findStringFaults, type FretRange, LAST_NUT_FRET, type StringFaults } from "./stringFaults";
+import {
+  findStringFaults,
+  LAST_NUT_FRET,
+  type LiftedFret,
+  type SaddleFault,
+  type StringFaults,
+} from "./stringFaults";
 
 export type Cause = "saddle" | "lifted_fret" | "high_nut";
 
+interface FretFix {
+  kind: "dead_range" | "lifted_fret";
+  stringIndexes: number[];
+  /** The fret to inspect. */
+  fret: number;
+}
+
 export type Fix =
-  | { kind: "dead_range"; stringIndexes: number[] }
-  | { kind: "lifted_fret"; stringIndexes: number[]; fret: number }
+  | FretFix
   | { kind: "high_nut"; stringIndex: number }
-  | { kind: "saddle"; stringIndex: number; offsetCents: number };
+  | ({ kind: "saddle"; stringIndex: number } & SaddleFault);
 
 export interface IntonationResult extends CellReading {
   profileId: string;
@@ -28,8 +40,8 @@ export interface IntonationResult extends CellReading {
   fix: Fix | null;
 }
 
-function includesFret({ firstFret, lastFret }: FretRange, fret: number): boolean {
-  return fret >= firstFret && fret <= lastFret;
+function findRange(ranges: LiftedFret[], fret: number): LiftedFret | undefined {
+  return ranges.find(({ firstFret, lastFret }) => fret >= firstFret && fret <= lastFret);
 }
 
 function findCellFix(
@@ -38,14 +50,15 @@ function findCellFix(
   cents: number | null,
 ): Fix | null {
   const stringIndexes = [stringIndex];
-  const lifted = faults.liftedFrets.find((range) => includesFret(range, fret));
+  const lifted = findRange(faults.liftedFrets, fret);
   if (lifted) return { kind: "lifted_fret", stringIndexes, fret: lifted.liftedFret };
-  if (cents === null || faults.deadRanges.some((range) => includesFret(range, fret)))
-    return { kind: "dead_range", stringIndexes };
+  const deadRange = findRange(faults.deadRanges, fret);
+  if (deadRange) return { kind: "dead_range", stringIndexes, fret: deadRange.liftedFret };
+  if (cents === null) return null;
   if (faults.hasHighNut && cents > 0 && fret <= LAST_NUT_FRET)
     return { kind: "high_nut", stringIndex };
-  if (faults.saddleCents !== null && Math.sign(faults.saddleCents) === Math.sign(cents))
-    return { kind: "saddle", stringIndex, offsetCents: faults.saddleCents };
+  if (faults.saddle !== null && Math.sign(faults.saddle.offsetCents) === Math.sign(cents))
+    return { kind: "saddle", stringIndex, ...faults.saddle };
   return null;
 }
 
@@ -66,37 +79,33 @@ export function diagnoseCell(
   return { ...cell, profileId, string, fret, verdict, cause, fix };
 }
 
-/** Returns the fixes in working order: frets, nut, saddles. Each changes what follows it. */
-export function listFixes(map: IntonationMap): Fix[] {
-  const strings = map.map(({ cells }, stringIndex) => ({
-    stringIndex,
-    ...findStringFaults(cells),
-  }));
-
-  function findStringIndexes(hasFault: (faults: StringFaults) => boolean): number[] {
-    return strings.filter(hasFault).map((string) => string.stringIndex);
-  }
-
-  const deadIndexes = findStringIndexes((faults) => faults.deadRanges.length > 0);
-  const deadFixes: Fix[] =
-    deadIndexes.length > 0 ? [{ kind: "dead_range", stringIndexes: deadIndexes }] : [];
-  const fretFixes = [...new Set(strings.flatMap(getLiftedFrets))]
+/** Returns one fix for each fret, up the neck. `rangesByString` is by `stringIndex`. */
+function listFretFixes(kind: FretFix["kind"], rangesByString: LiftedFret[][]): FretFix[] {
+  const fretsByString = rangesByString.map((ranges) => ranges.map((range) => range.liftedFret));
+  return [...new Set(fretsByString.flat())]
     .sort((left, right) => left - right)
-    .map<Fix>((fret) => ({
-      kind: "lifted_fret",
+    .map((fret) => ({
+      kind,
       fret,
-      stringIndexes: findStringIndexes((faults) => getLiftedFrets(faults).includes(fret)),
+      stringIndexes: fretsByString.flatMap((frets, index) => (frets.includes(fret) ? index : [])),
     }));
-  const nutFixes = findStringIndexes((faults) => faults.hasHighNut).map<Fix>((stringIndex) => ({
-    kind: "high_nut",
-    stringIndex,
-  }));
-  const saddleFixes = strings.flatMap<Fix>(({ stringIndex, saddleCents }) =>
-    saddleCents === null ? [] : { kind: "saddle", stringIndex, offsetCents: saddleCents },
-  );
-  return [...deadFixes, ...fretFixes, ...nutFixes, ...saddleFixes];
 }
 
-function getLiftedFrets(faults: StringFaults): number[] {
-  return faults.liftedFrets.map((lifted) => lifted.liftedFret);
+/** Returns the fixes in working order: frets, nut, saddles. Each changes what follows it. */
+export function listFixes(map: IntonationMap): Fix[] {
+  const strings = map.map(({ cells }) => findStringFaults(cells));
+  const deadRanges = strings.map((faults) => faults.deadRanges);
+  const liftedFrets = strings.map((faults) => faults.liftedFrets);
+  const nutFixes = strings.flatMap<Fix>(({ hasHighNut }, stringIndex) =>
+    hasHighNut ? { kind: "high_nut", stringIndex } : [],
+  );
+  const saddleFixes = strings.flatMap<Fix>(({ saddle }, stringIndex) =>
+    saddle === null ? [] : { kind: "saddle", stringIndex, ...saddle },
+  );
+  return [
+    ...listFretFixes("dead_range", deadRanges),
+    ...listFretFixes("lifted_fret", liftedFrets),
+    ...nutFixes,
+    ...saddleFixes,
+  ];
 }

@@ -20,10 +20,12 @@ const CONFIRMATION_TOLERANCE_CENTS = 6;
 const MAX_REFERENCE_SPREAD_CENTS = 3;
 /** An open string further than this from its note is taken for another string. */
 const MAX_TUNING_OFFSET_CENTS = 150;
+/** An unpitched sound further below the open string's level is handling noise, and not a pluck. */
+const MAX_DEAD_NOTE_ATTENUATION_DB = 30;
 
 export type ScanFeedback =
   | PluckRejection
-  | { reason: "unconfirmed" | "unsteady" }
+  | { reason: "unconfirmed" | "unconfirmedDead" | "unsteady" }
   | { reason: "outOfTune" | "semitoneSharp"; offsetCents: number };
 
 /** What a scan knows besides its map. It is not stored, because a string drifts between visits. */
@@ -33,11 +35,9 @@ export interface ScanCursor {
   /** The cell that was measured or skipped last. */
   previousPosition: CellPosition | null;
   /** The open reading of the string that is being scanned. */
-  reference: { stringIndex: number; cents: number } | null;
+  reference: { stringIndex: number; cents: number; levelDb: number } | null;
   /** A reading that is not green, until a second pluck confirms it. */
   unconfirmedReading: CellReading | null;
-  /** How many sounds at this cell had no pitch or no sustain. */
-  deadSoundCount: number;
   feedback: ScanFeedback | null;
 }
 
@@ -46,7 +46,7 @@ export interface Scan extends ScanCursor {
   mode: ScanMode;
 }
 
-const NO_ATTEMPTS = { unconfirmedReading: null, deadSoundCount: 0, feedback: null };
+const NO_ATTEMPTS = { unconfirmedReading: null, feedback: null };
 
 export const INITIAL_CURSOR: ScanCursor = {
   ...NO_ATTEMPTS,
@@ -84,16 +84,15 @@ function confirmReading(reading: CellReading, previous: CellReading | null): Cel
 }
 
 function requestConfirmation(scan: Scan, reading: CellReading): Scan {
-  const next = { ...scan, unconfirmedReading: reading };
-  return reading.cents === null
-    ? { ...next, deadSoundCount: scan.deadSoundCount + 1, feedback: { reason: "tooShort" } }
-    : { ...next, feedback: { reason: "unconfirmed" } };
+  const reason = reading.cents === null ? "unconfirmedDead" : "unconfirmed";
+  return { ...scan, unconfirmedReading: reading, feedback: { reason } };
 }
 
 /** A pitched sound, with its offset from the requested note. */
 interface PlayedNote extends PluckPitch {
   offsetCents: number;
   sustainMs: number;
+  levelDb: number;
 }
 
 function createReading({ offsetCents, sustainMs }: PlayedNote): CellReading {
@@ -116,7 +115,11 @@ function applyOpenNote(scan: Scan, position: CellPosition, note: PlayedNote): Sc
 
   const reading = confirmReading(createReading(note), scan.unconfirmedReading);
   if (reading === null) return requestConfirmation(scan, createReading(note));
-  const reference = { stringIndex: position.stringIndex, cents: offsetCents };
+  const reference = {
+    stringIndex: position.stringIndex,
+    cents: offsetCents,
+    levelDb: note.levelDb,
+  };
   return { ...recordReading(scan, position, reading), reference };
 }
 
@@ -135,27 +138,36 @@ function applyFrettedNote(scan: Scan, position: CellPosition, note: PlayedNote):
     : next;
 }
 
-export function applyPluck(scan: Scan, { pitch, sustainMs }: Pluck, referenceHz: number): Scan {
+/** A fretted pluck without a stable pitch is dead. An open string needs a pitch, as the reference. */
+function applyUnpitchedSound(scan: Scan, position: CellPosition, pluck: Pluck): Scan {
+  const isFrettedPluck =
+    position.fret > 0 &&
+    scan.reference !== null &&
+    scan.reference.levelDb - pluck.levelDb <= MAX_DEAD_NOTE_ATTENUATION_DB;
+  if (!isFrettedPluck) return { ...scan, feedback: { reason: "noPitch" } };
+
+  const reading = { cents: null, sustainMs: pluck.sustainMs };
+  return confirmReading(reading, scan.unconfirmedReading) === null
+    ? requestConfirmation(scan, reading)
+    : recordReading(scan, position, reading);
+}
+
+export function applyPluck(scan: Scan, pluck: Pluck, referenceHz: number): Scan {
+  const { pitch, sustainMs, levelDb } = pluck;
   const position = getRequestedPosition(scan);
   if (position === null) return scan;
-  if (pitch === null)
-    return { ...scan, deadSoundCount: scan.deadSoundCount + 1, feedback: { reason: "noPitch" } };
+  if (pitch === null) return applyUnpitchedSound(scan, position, pluck);
 
   const noteHz = calculateNoteHz(getCellMidi(scan.map, position), referenceHz);
-  const note = { ...pitch, sustainMs, offsetCents: calculateCents(pitch.frequencyHz, noteHz) };
+  const note = {
+    ...pitch,
+    sustainMs,
+    levelDb,
+    offsetCents: calculateCents(pitch.frequencyHz, noteHz),
+  };
   if (position.fret === 0 || scan.reference === null) return applyOpenNote(scan, position, note);
   const offsetCents = note.offsetCents - scan.reference.cents;
   return applyFrettedNote(scan, position, { ...note, offsetCents });
-}
-
-/** A note without any pitch sounds like a knock or a cough, so the player says which it was. */
-export function canMarkDead(scan: Scan): boolean {
-  return scan.deadSoundCount >= 2 && getRequestedPosition(scan)?.fret !== 0;
-}
-
-export function markDead(scan: Scan): Scan {
-  const position = getRequestedPosition(scan);
-  return position === null ? scan : recordReading(scan, position, { cents: null, sustainMs: 0 });
 }
 
 /** Skips the requested cell, or at an open note the rest of its string. Readings are kept. */

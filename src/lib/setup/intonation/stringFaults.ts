@@ -14,23 +14,29 @@ const MIN_ISOLATION_CENTS = 3.5;
 /** One lifted fret chokes the note below it, and sometimes the one below that. */
 const MAX_CHOKED_FRET_COUNT = 2;
 
-export interface FretRange {
+interface FretRange {
   firstFret: number;
   lastFret: number;
 }
 
 /** `firstFret` to `lastFret` are the notes that `liftedFret` spoils. */
-interface LiftedFret extends FretRange {
+export interface LiftedFret extends FretRange {
   liftedFret: number;
+}
+
+export interface SaddleFault {
+  /** The offset at fret 12. */
+  offsetCents: number;
+  /** Whether fret 12 stands out from both neighbours, which a saddle alone does not cause. */
+  isIsolated: boolean;
 }
 
 export interface StringFaults {
   hasHighNut: boolean;
-  /** The offset at fret 12, or null when the saddle is not at fault. */
-  saddleCents: number | null;
+  saddle: SaddleFault | null;
   liftedFrets: LiftedFret[];
-  /** More dead notes in a row than one fret explains. */
-  deadRanges: FretRange[];
+  /** More dead notes in a row than one lifted fret usually explains. */
+  deadRanges: LiftedFret[];
 }
 
 interface FittedNote extends RingingNote {
@@ -80,12 +86,16 @@ function isIsolated(note: FittedNote, notes: FittedNote[], fretCount: number): b
     );
 }
 
-/** The next note up stands in for a 12th fret that is missing from `notes`. */
-function findSaddleCents(notes: FittedNote[]): number | null {
-  const note = notes.find(({ fret }) => fret >= OCTAVE_FRET);
+/** The next regular note up stands in for a 12th fret that is missing from `notes`. */
+function findSaddleFault(notes: FittedNote[], isolatedFrets: number[]): SaddleFault | null {
+  const note =
+    notes.find(({ fret }) => fret === OCTAVE_FRET) ??
+    notes.find(({ fret }) => fret > OCTAVE_FRET && !isolatedFrets.includes(fret));
   if (note === undefined) return null;
-  const cents = note.cents / calculateSaddleShare(note.fret);
-  return getVerdict(cents) === "ok" ? null : cents;
+
+  const offsetCents = note.cents / calculateSaddleShare(note.fret);
+  if (getVerdict(offsetCents) === "ok") return null;
+  return { offsetCents, isIsolated: isolatedFrets.includes(note.fret) };
 }
 
 function findChokedRanges(cells: Cell[], notes: RingingNote[]): FretRange[] {
@@ -110,21 +120,23 @@ export function findStringFaults(cells: Cell[]): StringFaults {
   const fretCount = cells.length - 1;
   const notes = fitSaddleTrend(cells);
   const hasHighNut = detectHighNut(notes);
-  const isolatedNotes = notes
+  const isolatedFrets = notes
     .slice(hasHighNut ? 1 : 0)
-    .filter((note) => isSharp(note) && isIsolated(note, notes, fretCount));
-  const regularNotes = notes.filter((note) => !isolatedNotes.includes(note));
-  const chokedRanges = findChokedRanges(cells, notes);
+    .filter((note) => isSharp(note) && isIsolated(note, notes, fretCount))
+    .map((note) => note.fret);
+  const sharpRanges = isolatedFrets
+    .filter((fret) => fret !== OCTAVE_FRET)
+    .map((fret) => ({ firstFret: fret, lastFret: fret, liftedFret: fret }));
+  const chokedRanges = findChokedRanges(cells, notes).map(({ firstFret, lastFret }) => ({
+    firstFret,
+    lastFret,
+    liftedFret: Math.min(lastFret + 1, fretCount),
+  }));
 
   return {
     hasHighNut,
-    saddleCents: findSaddleCents(regularNotes),
-    liftedFrets: [
-      ...isolatedNotes.map(({ fret }) => ({ firstFret: fret, lastFret: fret, liftedFret: fret })),
-      ...chokedRanges
-        .filter(isSingleFretFault)
-        .map((range) => ({ ...range, liftedFret: Math.min(range.lastFret + 1, fretCount) })),
-    ],
+    saddle: findSaddleFault(notes, isolatedFrets),
+    liftedFrets: [...sharpRanges, ...chokedRanges.filter(isSingleFretFault)],
     deadRanges: chokedRanges.filter((range) => !isSingleFretFault(range)),
   };
 }

@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { saveProfile } from "@/store/profiles/slice";
-import { createSilence } from "@dev/audio/synthesis";
+import { createNoise, createSilence } from "@dev/audio/synthesis";
 import { SAMPLE_GUITARS } from "@dev/sampleData/guitars";
 import { openPluckTool } from "@test/openPluckTool";
 import { pressControl } from "@test/renderApp";
@@ -35,6 +35,18 @@ it("does not take waiting for a dead note", async () => {
   await tool.playSignal(createSilence(), 4000);
 
   expect(screen.getByLabelText("Fret 1, low E string, Not measured")).toBeSelected();
+});
+
+it("records a dead note after two plucks without a pitch", async () => {
+  const tool = await scanNotes("E2");
+  await tool.playSignal(createSilence(), 600);
+
+  for (const seed of [1, 2]) {
+    await tool.playSignal(createNoise(0.2, seed), 80);
+    await tool.playSignal(createSilence(), 1100);
+  }
+
+  expect(screen.getByLabelText("Fret 1, low E string, Dead note")).toBeOnTheScreen();
 });
 
 it("names the next fret in the sheet of a dead note", async () => {

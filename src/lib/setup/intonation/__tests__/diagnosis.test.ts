@@ -47,11 +47,12 @@ it.each([
   ["a flat trend", createString({}, -8), 17, "saddle"],
   ["a trend that is within 5 cents at fret 12", createString({}, 4), 22, null],
   ["a sharp 12th fret on a trend, between green ones", createString({ 12: 6 }, 4.5), 12, "saddle"],
-  ["a sharp 12th fret without a trend", createString({ 12: 10 }), 12, "lifted_fret"],
+  ["a sharp 12th fret without a trend", createString({ 12: 10 }), 12, "saddle"],
   ["offsets that fade from fret 1", createString(HIGH_NUT), 2, "high_nut"],
   ["a sharp first fret alone", createString({ 1: 8 }), 1, "high_nut"],
   ["a fret that stands out of a saddle trend", createString({ 15: 24 }, 10), 15, "lifted_fret"],
   ["a dead note", createString({ 6: DEAD }), 6, "lifted_fret"],
+  ["three dead notes in a row", createString({ 1: DEAD, 2: DEAD, 3: DEAD }), 2, null],
   ["an isolated flat note", createString({ 6: -9 }), 6, null],
 ])("finds the cause of %s", (_name, string, fret, expectedCause) => {
   expect(diagnoseFret(string, fret).cause).toBe(expectedCause);
@@ -70,9 +71,18 @@ it.each([
   ]);
 });
 
-it("blames no single fret for three dead notes in a row", () => {
+it("names the fret above three dead notes in a row", () => {
   expect(listFixes([createString({ 1: DEAD, 2: DEAD, 3: DEAD })])).toEqual([
-    { kind: "dead_range", stringIndexes: [0] },
+    { kind: "dead_range", fret: 4, stringIndexes: [0] },
+  ]);
+});
+
+it.each([
+  ["stands out from its neighbours", createString({ 12: 10 }), true],
+  ["follows a trend", createString({}, 10), false],
+])("lists only the saddle for a sharp 12th fret that %s", (_name, string, isIsolated) => {
+  expect(listFixes([string])).toEqual([
+    { kind: "saddle", stringIndex: 0, offsetCents: 10, isIsolated },
   ]);
 });
 

@@ -2,16 +2,15 @@ import { createTestPluck } from "../../__tests__/createTestPluck";
 import { createEmptyMap, setCell } from "../map";
 import {
   applyPluck,
-  canMarkDead,
   choosePosition,
   getRequestedPosition,
   INITIAL_CURSOR,
-  markDead,
   skipPosition,
 } from "../scan";
 
 const NEW_SCAN = { ...INITIAL_CURSOR, map: createEmptyMap([45, 50], 22), mode: "full" };
-const KNOCK = createTestPluck(110, 0, { pitch: null, sustainMs: 0 });
+const UNPITCHED_PLUCK = createTestPluck(110, 0, { pitch: null, sustainMs: 0, levelDb: -35 });
+const HANDLING_NOISE = { ...UNPITCHED_PLUCK, levelDb: -55 };
 
 function createNote(fret, offsetCents = 0, overrides = {}) {
   return createTestPluck(110, 100 * fret + offsetCents, overrides);
@@ -41,6 +40,12 @@ describe("the open string", () => {
     expect(applyPlucks(NEW_SCAN, pluck).reference).toBeNull();
   });
 
+  it("is requested again while it has no pitch", () => {
+    const scan = applyPlucks(NEW_SCAN, UNPITCHED_PLUCK, UNPITCHED_PLUCK);
+
+    expect(scan.map[0].cells[0]).toBe("empty");
+  });
+
   it("is the reference of the fretted notes", () => {
     const scan = applyPlucks(NEW_SCAN, createNote(0, 4), createNote(1, 7));
 
@@ -57,7 +62,8 @@ describe("the open string", () => {
 
 describe.each([
   ["sharp", createNote(1, 9), expect.closeTo(9)],
-  ["dead", createNote(1, 0, { sustainMs: 399 }), null],
+  ["short", createNote(1, 0, { sustainMs: 399 }), null],
+  ["pitchless", UNPITCHED_PLUCK, null],
   ["semitone-sharp", createNote(2), expect.closeTo(100)],
 ])("a %s note", (_name, pluck, expectedCents) => {
   it("is not recorded after one pluck", () => {
@@ -68,8 +74,8 @@ describe.each([
     expect(getFirstFretCell(applyPlucks(AT_FIRST_FRET, pluck, pluck)).cents).toEqual(expectedCents);
   });
 
-  it("is not confirmed by a knock", () => {
-    expect(getFirstFretCell(applyPlucks(AT_FIRST_FRET, pluck, KNOCK))).toBe("empty");
+  it("is not confirmed by handling noise", () => {
+    expect(getFirstFretCell(applyPlucks(AT_FIRST_FRET, pluck, HANDLING_NOISE))).toBe("empty");
   });
 
   it("is replaced by a green second pluck", () => {
@@ -95,18 +101,6 @@ it("accepts a note over 50 cents flat that continues the trend below it", () => 
   expect(
     applyPlucks(scan, createNote(22, -54), createNote(22, -54)).map[0].cells[22].cents,
   ).toBeCloseTo(-54);
-});
-
-describe("sounds without a pitch", () => {
-  it("record nothing", () => {
-    expect(applyPlucks(AT_FIRST_FRET, KNOCK, KNOCK, KNOCK).map).toBe(AT_FIRST_FRET.map);
-  });
-
-  it("let the player mark the note as dead from the second one on", () => {
-    expect(canMarkDead(applyPlucks(AT_FIRST_FRET, KNOCK))).toBe(false);
-    expect(canMarkDead(applyPlucks(AT_FIRST_FRET, KNOCK, KNOCK))).toBe(true);
-    expect(getFirstFretCell(markDead(AT_FIRST_FRET)).cents).toBeNull();
-  });
 });
 
 it("skips one fretted note", () => {
