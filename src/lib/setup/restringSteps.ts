@@ -36,6 +36,7 @@ export type RestringCaution =
   | "floatingBridge"
   | "neverCutTight"
   | "flyingPin"
+  | "lockedNut"
   | "nylonSettles";
 
 interface RestringGuitar extends GuitarKind {
@@ -96,6 +97,7 @@ export function getRestringCaution(
     case "seatPin":
       return "flyingPin";
     case "tune":
+      if (guitar.bridgeType === "lockingTremolo") return "lockedNut";
       return isNylon ? "nylonSettles" : null;
     default:
       return null;

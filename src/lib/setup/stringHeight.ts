@@ -7,6 +7,9 @@ export const STRING_HEIGHT_RANGE: LengthRange = { minimumMm: 0.5, maximumMm: 8 }
 /** A ruler or a camera does not resolve less. */
 const HEIGHT_TOLERANCE_MM = 0.2;
 
+/** Few saddles rise or sink further. A misreading or the neck's angle is then the likelier cause. */
+export const MAX_SADDLE_HEIGHT_CHANGE_MM = 3;
+
 /** Fret 12 is halfway to the saddle. */
 const SADDLE_TO_OCTAVE_FRET_RATIO = 2;
 

@@ -25,6 +25,8 @@ export const pickups = {
       advice: "The bass and treble sides are within 2 dB of each other.",
     },
   },
+  screwAdvice:
+    "Anticlockwise lowers a pickup that hangs in a ring or pickguard; too far, and it drops off its screw. Clockwise lowers one screwed into the wood, as on most basses.",
   louderPickup: {
     title: "{{pickup}} is {{value}} dB above the quietest",
     message: "For equal volume when you switch, lower both of its sides by half a turn.",

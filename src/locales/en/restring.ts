@@ -117,6 +117,8 @@ export const restring = {
     neverCutTight: "Never cut a tight string. It can whip into your eye or scratch the finish.",
     flyingPin:
       "Thumb pressure is enough. Keep your face clear while tuning up: a loose pin can shoot out.",
+    lockedNut:
+      "The nut is locked, so use the fine tuners on the bridge. Turning a peg can snap the string.",
     nylonSettles:
       "Nylon goes flat for a few days. Just retune: pulling it, or tuning it sharp, spoils it.",
   },

@@ -1,7 +1,7 @@
 const SCREW_HEIGHT_ADVICE =
-  "For the height, loosen the string and turn both of the saddle’s small screws equally. Retune, and go back up if it buzzes.";
+  "For the height, loosen the string and turn both of the saddle’s small screws equally: clockwise raises it. Retune, and go back up if it buzzes.";
 const POST_HEIGHT_ADVICE =
-  "The height is set for all strings at once, so go by the outer two. Loosen the strings, turn the wheel on that side and retune. Go back up if it buzzes.";
+  "The height is set for all strings at once, so go by the outer two. Ease the strings a little and turn the wheel on that side: clockwise from above lowers it. Retune, and go back up if it buzzes.";
 
 export const saddles = {
   neck: "Neck",
@@ -24,16 +24,19 @@ export const saddles = {
   fineAdvice: "The two notes are within 2 cents of each other. Leave this saddle where it is.",
   longMoveAdvice:
     "That is further than most saddles travel, so first check again with a fresh string and a light touch.",
+  largeHeightChangeAdvice:
+    "That is more than most saddles allow. Measure again from the top of the fret, and check the neck relief. If it holds, have a technician look at the neck’s angle.",
   moveAdvice: {
-    fixed: "Loosen the string first. Turn the screw behind the saddle, retune, then check again.",
+    fixed:
+      "Loosen the string first. Facing the screw behind the saddle, clockwise moves it away from the neck. Retune, then check again.",
     tremolo:
-      "Loosen the string first. Turn the screw behind the saddle, retune every string, then check again.",
+      "Loosen the string first. Facing the screw behind the saddle, clockwise moves it away from the neck. Retune every string, then check again.",
     tuneOMatic:
       "Loosen the string first. The saddle’s screw can face either way, so watch the saddle as you turn. Retune, then check again.",
     lockingTremolo:
-      "Unlock the nut and slacken the string fully before you undo the saddle’s bolt. Slide the saddle, tighten it, retune, then check again.",
+      "Unlock the nut and slacken the string fully before you undo the saddle’s bolt. Slide the saddle, tighten it, retune every string, then check again. Lock the nut last.",
     archtop:
-      "This bridge moves as a whole, so go by the outer strings. Note where it stands, loosen all strings and nudge that end. Retune, then check again.",
+      "This bridge moves as a whole, so go by the outer strings. Note where it stands, ease the strings only so far that they still hold it, and nudge that end. Retune, then check again.",
     acoustic:
       "An acoustic saddle does not slide. Try fresh strings first. If the error stays, a technician can shape or replace the saddle.",
   },

@@ -24,6 +24,8 @@ export const pickups: typeof en.pickups = {
     },
     even: { title: "Eğimine dokunma", advice: "Bas ve tiz taraf arasında en çok 2 dB var." },
   },
+  screwAdvice:
+    "Çerçeveye ya da pena korumasına asılı manyetik, saat yönünün tersiyle iner; fazla çevirirsen vidasından düşer. Çoğu bastaki gibi ağaca vidalı olan ise saat yönüyle iner.",
   louderPickup: {
     title: "{{pickup}} en kısık olandan {{value}} dB daha gür",
     message: "Geçişlerde ses eşit olsun istersen iki yanını da yarım tur alçalt.",

@@ -118,6 +118,8 @@ export const restring: typeof en.restring = {
     neverCutTight: "Gergin teli asla kesme. Gözüne çarpabilir ya da cilayı çizebilir.",
     flyingPin:
       "Başparmakla bastırmak yeter. Akort ederken yüzünü uzak tut: gevşek pim fırlayabilir.",
+    lockedNut:
+      "Üst eşik kilitli; köprüdeki ince ayar vidalarını kullan. Burguyu çevirmek teli koparabilir.",
     nylonSettles:
       "Naylon birkaç gün pesleşir. Yeniden akort etmen yeter: çekiştirmek ya da tiz akort etmek teli bozar.",
   },

@@ -1,9 +1,9 @@
 import type * as en from "../en";
 
 const SCREW_HEIGHT_ADVICE =
-  "Yükseklik için teli gevşet, eşiğin iki küçük vidasını eşit çevir. Yeniden akort et; cızırdarsa geri yükselt.";
+  "Yükseklik için teli gevşet, eşiğin iki küçük vidasını eşit çevir: saat yönü yükseltir. Yeniden akort et; cızırdarsa geri yükselt.";
 const POST_HEIGHT_ADVICE =
-  "Yükseklik tüm teller için birlikte ayarlanır; dıştaki iki tele göre git. Telleri gevşet, o yandaki çarkı çevir ve akort et. Cızırdarsa geri yükselt.";
+  "Yükseklik tüm teller için birlikte ayarlanır; dıştaki iki tele göre git. Telleri biraz gevşet ve o yandaki çarkı çevir: üstten bakınca saat yönü alçaltır. Akort et; cızırdarsa geri yükselt.";
 
 export const saddles: typeof en.saddles = {
   neck: "Sap",
@@ -25,16 +25,19 @@ export const saddles: typeof en.saddles = {
     "Gitarı çalarken tuttuğun gibi tut. Önce akort et, iki nota arasında burguya dokunma.",
   fineAdvice: "İki nota arasında en çok 2 sent var. Bu eşiği olduğu yerde bırak.",
   longMoveAdvice: "Çoğu eşik bu kadar kaymaz; önce yeni bir telle ve hafifçe basarak yeniden bak.",
+  largeHeightChangeAdvice:
+    "Çoğu eşik bu kadar inip çıkmaz. Perdenin üstünden yeniden ölç ve sap eğimine bak. Sonuç değişmezse sap açısını bir ustaya göster.",
   moveAdvice: {
-    fixed: "Önce teli gevşet. Eşiğin arkasındaki vidayı çevir, akort et ve yeniden bak.",
+    fixed:
+      "Önce teli gevşet. Arkadaki vidaya karşıdan bakınca saat yönü, eşiği saptan uzaklaştırır. Akort et ve yeniden bak.",
     tremolo:
-      "Önce teli gevşet. Eşiğin arkasındaki vidayı çevir, tüm telleri akort et ve yeniden bak.",
+      "Önce teli gevşet. Arkadaki vidaya karşıdan bakınca saat yönü, eşiği saptan uzaklaştırır. Tüm telleri akort et ve yeniden bak.",
     tuneOMatic:
       "Önce teli gevşet. Vida iki yöne de bakabilir; çevirirken eşiği izle. Akort et ve yeniden bak.",
     lockingTremolo:
-      "Eşiğin cıvatasını açmadan önce üst eşik kilidini aç ve teli tamamen gevşet. Eşiği kaydır, sık, akort et ve yeniden bak.",
+      "Eşiğin cıvatasını açmadan önce üst eşik kilidini aç ve teli tamamen gevşet. Eşiği kaydır, sık, tüm telleri akort et ve yeniden bak. Üst eşiği en son kilitle.",
     archtop:
-      "Bu köprü bütün olarak kayar; dıştaki tellere göre git. Yerini not et, tüm telleri gevşet ve o ucu hafifçe it. Akort et ve yeniden bak.",
+      "Bu köprü bütün olarak kayar; dıştaki tellere göre git. Yerini not et, telleri köprüyü hâlâ tutacak kadar gevşet ve o ucu hafifçe it. Akort et ve yeniden bak.",
     acoustic:
       "Akustik eşik kaymaz. Önce yeni tel dene. Sapma sürerse bir usta eşiği şekillendirebilir ya da değiştirebilir.",
   },

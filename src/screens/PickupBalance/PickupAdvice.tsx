@@ -40,6 +40,11 @@ export function PickupAdvice({ levelsDb, pickups }: PickupAdviceProps): ReactEle
               gap: formatLength(MIN_PICKUP_GAP_MM),
             })}
           </Text>
+          {(louderSide !== null || imbalance !== null) && (
+            <Text variant="callout" color="secondaryLabel">
+              {t("pickups.screwAdvice")}
+            </Text>
+          )}
         </VStack>
       </Card>
       {imbalance && (

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { Text } from "@/components/ui";
 import type { BridgeType } from "@/lib/setup/guitar";
 import { MAX_SADDLE_TRAVEL_MM } from "@/lib/setup/saddles";
+import { MAX_SADDLE_HEIGHT_CHANGE_MM } from "@/lib/setup/stringHeight";
 import { SPACING } from "@/themes";
 
 import type { StringHeight } from "./useStringHeights";
@@ -45,8 +46,16 @@ interface HeightAdviceProps {
 /** Shows only when one of `heights` needs a change. */
 export function HeightAdvice({ bridgeType, heights }: HeightAdviceProps): ReactNode {
   const { t } = useTranslation();
-  const needsChange = heights.some(({ measurement }) => measurement && measurement.raiseMm !== 0);
-  return needsChange && <AdviceText>{t(`saddles.heightAdvice.${bridgeType}`)}</AdviceText>;
+  const largestChangeMm = Math.max(
+    ...heights.map(({ measurement }) => Math.abs(measurement?.raiseMm ?? 0)),
+  );
+  if (largestChangeMm === 0) return null;
+
+  const advice =
+    largestChangeMm > MAX_SADDLE_HEIGHT_CHANGE_MM
+      ? t("saddles.largeHeightChangeAdvice")
+      : t(`saddles.heightAdvice.${bridgeType}`);
+  return <AdviceText>{advice}</AdviceText>;
 }
 
 const styles = StyleSheet.create({

@@ -26,6 +26,7 @@ it.each([
   ["archtop", "loosen", "looseBridge"],
   ["lesPaul", "loosen", "looseBridge"],
   ["strat", "loosen", "floatingBridge"],
+  ["lockingTremolo", "tune", "lockedNut"],
 ])("cautions the %s preset at %s with %s", (presetId, step, expectedCaution) => {
   expect(getRestringCaution(step, GUITAR_PRESETS[presetId])).toBe(expectedCaution);
 });

@@ -64,6 +64,14 @@ describe("the string height", () => {
     expect(screen.getByText("Lower the saddle 1.0 mm to reach 2.0 mm")).toBeOnTheScreen();
   });
 
+  it("gives no screw advice for a change beyond a saddle's range", async () => {
+    await openPluckTool("Saddles");
+
+    await enterHeight("5");
+
+    expect(screen.getByText(/more than most saddles allow/)).toBeOnTheScreen();
+  });
+
   it("keeps its first value as the before of a Full setup", async () => {
     const { store } = await openWorkshop();
     for (const name of [/^Full setup/, /String height/]) await pressControl(name);
