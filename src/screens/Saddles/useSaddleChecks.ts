@@ -77,6 +77,7 @@ export function useSaddleChecks(guitar: Guitar): SaddleChecks {
     },
     getResult: (point) => ({
       saddleMoves: getMovesMm(point).flatMap((mm, string) => (mm === null ? [] : { string, mm })),
+      stringCount: guitar.stringCount,
     }),
   };
 }

@@ -1,13 +1,15 @@
+import { type RouteProp, useRoute } from "@react-navigation/native";
+
 import { useToolDrafts } from "@/components/workshop/useToolDrafts";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { useLocalDate } from "@/hooks/useLocalDate";
 import { getTargetHeightMm, suggestSaddleRaiseMm } from "@/lib/setup/stringHeight";
 import { getSetupTargets } from "@/lib/setup/targets";
 import type { Guitar } from "@/store/profiles/selectors";
-import type { RootState } from "@/store/rootReducer";
 import type { ToolResult } from "@/store/setupLog/schema";
 import { selectLogEntries } from "@/store/setupLog/selectors";
 import type { HistoryPoint } from "@/store/toolDrafts/slice";
+import type { RootStackParamList } from "@/types/routes";
 
 import { recordValue } from "./history";
 
@@ -29,16 +31,18 @@ export interface StringHeightsState {
 }
 
 /** An older height may predate an adjustment, and would advise the same one again. */
-function selectRecentHeightMm(state: RootState, profileId: string, today: string): number | null {
-  const entry = selectLogEntries(state, profileId).find(
-    ({ date, actionMm12 }) => date === today && actionMm12 !== null,
-  );
-  return state.fullSetups[profileId]?.after.actionMm12 ?? entry?.actionMm12 ?? null;
+function useRecentHeightMm(profileId: string): number | null {
+  const today = useLocalDate();
+  const { params } = useRoute<RouteProp<RootStackParamList, "Saddles">>();
+  const setup = useAppSelector((state) => state.fullSetups[profileId]);
+  const entries = useAppSelector((state) => selectLogEntries(state, profileId));
+  const setupHeightMm = params?.setupStep ? setup?.after.actionMm12 : null;
+  const entry = entries.find(({ date, actionMm12 }) => date === today && actionMm12 !== null);
+  return setupHeightMm ?? entry?.actionMm12 ?? null;
 }
 
 export function useStringHeights(guitar: Guitar): StringHeightsState {
-  const today = useLocalDate();
-  const recentHeightMm = useAppSelector((state) => selectRecentHeightMm(state, guitar.id, today));
+  const recentHeightMm = useRecentHeightMm(guitar.id);
   const [drafts, updateDrafts] = useToolDrafts(guitar);
   const histories = drafts.stringHeightsMm ?? guitar.notes.map(() => null);
 

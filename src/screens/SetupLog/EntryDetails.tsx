@@ -65,7 +65,9 @@ export function EntryDetails({
             {saddleMoves.map(({ string, mm }) => (
               <ValueRow
                 key={string}
-                title={t("setupLog.stringNumber", { number: stringCount - string })}
+                title={t("setupLog.stringNumber", {
+                  number: (entry.stringCount ?? stringCount) - string,
+                })}
                 value={t(mm > 0 ? "setupLog.awayFromNeck" : "setupLog.towardNeck", {
                   length: formatLength(Math.abs(mm)),
                 })}

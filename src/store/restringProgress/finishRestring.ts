@@ -1,5 +1,6 @@
 import { updateProfile } from "../profiles/slice";
 import { addLogEntry } from "../setupLog/addLogEntry";
+import { clearToolDrafts } from "../toolDrafts/slice";
 import type { AppThunk } from "../types";
 import { clearRestringProgress } from "./slice";
 
@@ -9,5 +10,6 @@ export function finishRestring(profileId: string): AppThunk {
     const { date } = dispatch(addLogEntry({ profileId, source: "restring" }));
     dispatch(updateProfile({ id: profileId, lastRestringAt: date }));
     dispatch(clearRestringProgress(profileId));
+    dispatch(clearToolDrafts(profileId));
   };
 }

@@ -23,6 +23,8 @@ const MEASUREMENTS_SCHEMA = z.object({
    * away from the neck, and 0 is a saddle that is fine.
    */
   saddleMoves: z.array(z.object({ string: z.int(), mm: z.number() })),
+  /** The string count that `saddleMoves` were measured with. The profile's can be edited later. */
+  stringCount: z.int().optional(),
   /** The level of each string through each measured pickup, in relative decibels. */
   pickupLevels: z
     .array(z.object({ position: z.enum(PICKUP_POSITIONS), levelsDb: z.array(z.number()) }))

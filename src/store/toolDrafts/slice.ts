@@ -4,7 +4,9 @@ import { z } from "zod";
 import { PICKUP_POSITIONS } from "@/lib/setup/guitar";
 import { ENCODED_MAP_PATTERN } from "@/lib/setup/intonation/encoding";
 import { SCAN_MODES } from "@/lib/setup/intonation/scanOrder";
+import type { FullSetupStep } from "@/types/fullSetupSteps";
 
+import { recordSetupStep } from "../fullSetups/slice";
 import { defineRecordsFormat } from "../persistence/format";
 import type { Guitar } from "../profiles/selectors";
 import { removeProfile } from "../profiles/slice";
@@ -56,6 +58,13 @@ type ToolDraftsState = Partial<Record<string, z.infer<typeof RECORD_SCHEMA>>>;
 const INITIAL_STATE: ToolDraftsState = {};
 const NO_DRAFTS: ToolDrafts = {};
 
+/** A reading from before an adjustment would advise a move that no longer applies. */
+const STALE_DRAFTS_BY_STEP: Partial<Record<FullSetupStep, (keyof ToolDrafts)[]>> = {
+  relief: ["saddleReadings", "intonationMap"],
+  action: ["saddleReadings", "intonationMap"],
+  saddles: ["intonationMap"],
+};
+
 function getLayoutKey({ tuning, fretCount }: Guitar): string {
   return `${tuning.notes.join(" ")}/${fretCount}`;
 }
@@ -76,16 +85,22 @@ export const toolDraftsSlice = createSlice({
       const drafts = { ...getDrafts(state, guitar), ...changes };
       state[guitar.id] = { layoutKey: getLayoutKey(guitar), drafts };
     },
+    clearToolDrafts(state, { payload: profileId }: PayloadAction<string>) {
+      delete state[profileId];
+    },
   },
   extraReducers(builder) {
     builder.addCase(removeProfile, (state, { payload: profileId }) => {
       delete state[profileId];
     });
+    builder.addCase(recordSetupStep, (state, { payload: { profileId, step } }) => {
+      for (const name of STALE_DRAFTS_BY_STEP[step] ?? []) delete state[profileId]?.drafts[name];
+    });
   },
   selectors: { selectToolDrafts: getDrafts },
 });
 
-export const { updateToolDrafts } = toolDraftsSlice.actions;
+export const { clearToolDrafts, updateToolDrafts } = toolDraftsSlice.actions;
 export const { selectToolDrafts } = toolDraftsSlice.selectors;
 
 export const TOOL_DRAFTS_FORMAT = defineRecordsFormat(toolDraftsSlice.name, RECORD_SCHEMA);

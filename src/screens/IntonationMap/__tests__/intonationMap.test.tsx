@@ -1,6 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { recordSetupStep } from "@/store/fullSetups/slice";
 import { saveProfile } from "@/store/profiles/slice";
+import { finishRestring } from "@/store/restringProgress/finishRestring";
 import { createNoise, createSilence } from "@dev/audio/synthesis";
 import { SAMPLE_GUITARS } from "@dev/sampleData/guitars";
 import { openPluckTool } from "@test/openPluckTool";
@@ -92,6 +94,20 @@ it("starts a new map when the guitar's fret count changes", async () => {
   act(() => void store.dispatch(saveProfile({ ...SAMPLE_GUITARS.electric, fretCount: 24 })));
 
   expect(screen.getAllByLabelText(/Not measured$/)).toHaveLength(6 * 25);
+});
+
+it.each([
+  ["a restring", finishRestring(SAMPLE_GUITARS.electric.id)],
+  [
+    "a Full setup's saddle step",
+    recordSetupStep({ profileId: SAMPLE_GUITARS.electric.id, step: "saddles", result: {} }),
+  ],
+])("starts a new map after %s", async (_name, action) => {
+  const { store } = await scanNotes("E2");
+
+  act(() => void store.dispatch(action));
+
+  expect(screen.getAllByLabelText(/Not measured$/)).toHaveLength(6 * 23);
 });
 
 it("saves the map to the log", async () => {

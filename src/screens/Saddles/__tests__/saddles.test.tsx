@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { recordSetupStep } from "@/store/fullSetups/slice";
+import { saveProfile } from "@/store/profiles/slice";
 import { addLogEntry } from "@/store/setupLog/addLogEntry";
 import { SAMPLE_GUITARS } from "@dev/sampleData/guitars";
 import { openPluckTool } from "@test/openPluckTool";
@@ -47,6 +49,17 @@ it("saves the moves of the checked strings", async () => {
   expect(tool.getLogEntries()).toMatchObject([{ saddleMoves: [{ string: 0, mm: 3.7 }] }]);
 });
 
+it("keeps a saved move's string number when the string count is edited", async () => {
+  const { store } = await checkLowString(0, 10);
+  for (const name of ["Next string", "Save to log"]) await pressControl(name);
+
+  const editedProfile = { ...SAMPLE_GUITARS.bass, id: SAMPLE_GUITARS.electric.id };
+  act(() => void store.dispatch(saveProfile(editedProfile)));
+  for (const name of [/^Setup log/, /^Saddles/]) await pressControl(name);
+
+  expect(screen.getByText("String 6")).toBeOnTheScreen();
+});
+
 it("resumes at the next string after a restart", async () => {
   const tool = await checkLowString(0, 10);
 
@@ -90,6 +103,19 @@ describe("the string height", () => {
       before: { actionMm12: 2.6 },
       after: { actionMm12: 2 },
     });
+  });
+
+  it("is not taken from a paused Full setup when the tool stands alone", async () => {
+    const { store } = await openPluckTool("Saddles");
+    const record = {
+      profileId: SAMPLE_GUITARS.electric.id,
+      step: "relief",
+      result: { actionMm12: 2.6 },
+    };
+
+    act(() => void store.dispatch(recordSetupStep(record)));
+
+    expect(screen.getByRole("button", { name: /^String height/ })).toHaveAccessibleName(/Add$/);
   });
 
   it("stays in its field, with the limit, when it is out of range", async () => {
