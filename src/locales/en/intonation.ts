@@ -91,7 +91,7 @@ export const intonation = {
     prompt: {
       title: "Play what it asks",
       message:
-        "Let each note ring for a second, and the map moves on. Talk or knocks can pass for dead notes. Skipping an open note skips its string.",
+        "Let each note ring for a second, and the map moves on by itself. Skipping an open note skips its string.",
     },
     grid: {
       title: "Read the neck",

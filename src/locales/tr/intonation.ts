@@ -95,7 +95,7 @@ export const intonation: typeof en.intonation = {
     prompt: {
       title: "İsteneni çal",
       message:
-        "Her notayı bir saniye çınlat, harita kendiliğinden ilerler. Konuşma ve tıkırtı ölü nota sanılabilir. Boş teli atlarsan o telin tamamı atlanır.",
+        "Her notayı bir saniye çınlat, harita kendiliğinden ilerler. Boş teli atlarsan o telin tamamı atlanır.",
     },
     grid: {
       title: "Sapı oku",

@@ -23,6 +23,8 @@ const RELEASE_TIMEOUT_MS = 150;
 const EARLY_WINDOW_END_MS = PITCH_WINDOW.startMs + 100;
 /** A ringing string drifts by less than this. */
 const RINGING_DRIFT_CENTS = 5;
+/** Syllables give at least this many onsets within this time, which single plucks do not. */
+const SPEECH_PATTERN = { onsetCount: 3, windowMs: 1500 };
 
 interface Background {
   frequencyHz: number | null;
@@ -32,6 +34,8 @@ interface Background {
 interface Measurement {
   onsetMs: number;
   background: Background;
+  /** Whether the onsets before this one match `SPEECH_PATTERN`. */
+  followsSpeech: boolean;
   frames: PluckFrame[];
   /** Time since the onset of the latest frame with a pitch. */
   lastPitchMs: number | null;
@@ -79,6 +83,7 @@ function getDeadlineMs({ onsetMs, lastPitchMs }: Measurement): number {
 /** Splits a stream at its onsets, and calls `onPluck` once for each new sound. Silence gives none. */
 export function createPluckMeter(sampleRate: number, onPluck: (pluck: Pluck) => void): PluckMeter {
   const recentFrames: AudioFrame[] = [];
+  let recentOnsetsMs: number[] = [];
   let measurement: Measurement | null = null;
   let frequencyHz: number | null = null;
   let silentMs = 0;
@@ -86,7 +91,9 @@ export function createPluckMeter(sampleRate: number, onPluck: (pluck: Pluck) => 
   function finishMeasurement(finished: Measurement): void {
     measurement = null;
     const pluck = measurePluck(finished.frames);
-    if (!isPreviousNote(pluck, finished)) onPluck(pluck);
+    // A screen reader speaks each prompt, and its last syllable would pass for a dead note.
+    const isSpeech = pluck.pitch === null && finished.followsSpeech;
+    if (!isSpeech && !isPreviousNote(pluck, finished)) onPluck(pluck);
   }
 
   function getBackground(): Background {
@@ -102,7 +109,11 @@ export function createPluckMeter(sampleRate: number, onPluck: (pluck: Pluck) => 
       if (elapsedMs >= EARLY_WINDOW_END_MS && measurement.lastPitchMs !== null)
         finishMeasurement(measurement);
     }
-    measurement = { onsetMs, background, frames: [], lastPitchMs: null };
+    recentOnsetsMs = recentOnsetsMs.filter((timeMs) => onsetMs - timeMs < SPEECH_PATTERN.windowMs);
+    const earlierOnsetsMs = recentOnsetsMs.filter((timeMs) => onsetMs - timeMs >= ATTACK_MS);
+    const followsSpeech = earlierOnsetsMs.length >= SPEECH_PATTERN.onsetCount;
+    recentOnsetsMs.push(onsetMs);
+    measurement = { onsetMs, background, followsSpeech, frames: [], lastPitchMs: null };
   }
 
   const analyzeSamples = createFrameAnalyzer(sampleRate, (frame) => {

@@ -95,6 +95,15 @@ describe.each([
   });
 });
 
+it.each([
+  [0.3, 0],
+  [1.2, 4],
+])("reports four unpitched sounds that are %d s apart as %d plucks", (durationS, expectedCount) => {
+  const segments = Array.from({ length: 4 }, () => ({ signal: KNOCK, durationS }));
+
+  expect(measureSignal(concatenateSegments(segments), 5, 16_000)).toHaveLength(expectedCount);
+});
+
 it("finds no stable pitch in a glide", () => {
   const voice = createPluck(120, { getDetuneCents: (timeS) => 150 * timeS });
 
