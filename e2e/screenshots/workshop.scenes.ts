@@ -81,6 +81,11 @@ scene("restringing", async ({ page, preview, captureScreen, captureTour, pressBu
   }
 });
 
+scene("reminder of a deleted guitar", async ({ preview, captureScreen }) => {
+  await preview.open("/restring", { guitar: "electric", profileId: "deleted" });
+  await captureScreen("restring-deleted-guitar");
+});
+
 scene("string tension", async ({ page, preview, captureScreen, captureTour, pressButton, t }) => {
   async function selectTuning(name: RegExp) {
     await page.getByRole("button", { name: t("tension.tuningChip", { name: "" }) }).click();

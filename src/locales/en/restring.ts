@@ -8,6 +8,10 @@ export const restring = {
   finish: "Finish",
   finishNow: "Mark as restrung today",
   finished: "New strings noted. The next set is due in {{days}} days.",
+  deletedGuitar: {
+    title: "This guitar was deleted",
+    message: "Its reminder will not come again. Pick another guitar to restring.",
+  },
   steps: {
     prepare: {
       title: "Get ready",

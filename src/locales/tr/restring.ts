@@ -10,6 +10,10 @@ export const restring: typeof en.restring = {
   finish: "Bitir",
   finishNow: "Bugün değişti olarak işaretle",
   finished: "Yeni teller kaydedildi. Sıradaki değişim {{days}} gün sonra.",
+  deletedGuitar: {
+    title: "Bu gitar silinmiş",
+    message: "Hatırlatması bir daha gelmeyecek. Tel değiştirmek için başka bir gitar seç.",
+  },
   steps: {
     prepare: {
       title: "Hazırlan",

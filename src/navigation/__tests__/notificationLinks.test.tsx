@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { saveProfile } from "@/store/profiles/slice";
+import { removeProfile, saveProfile } from "@/store/profiles/slice";
 import { updateReminders } from "@/store/reminders/slice";
 import { createFakeServices } from "@dev/fakeServices";
 import { SAMPLE_GUITARS } from "@dev/sampleData/guitars";
@@ -59,6 +59,17 @@ it("opens the restringing guide of the guitar that is due", async () => {
   await tapNotification("strings/overdue");
   expect(screen.getByRole("heading", { name: /^Restring/ })).toBeOnTheScreen();
   expect(store.getState().profileSelection.profileId).toBe(SAMPLE_GUITARS.bass.id);
+});
+
+it("shows no other guitar's guide for the reminder of a deleted guitar", async () => {
+  const { store, saveOverdueGuitar, tapNotification } = await renderWithReminders();
+  await saveOverdueGuitar(SAMPLE_GUITARS.bass);
+  await tapNotification("strings/overdue");
+  await saveOverdueGuitar(SAMPLE_GUITARS.electric);
+
+  await act(async () => store.dispatch(removeProfile(SAMPLE_GUITARS.bass.id)));
+
+  expect(screen.getByText("This guitar was deleted")).toBeOnTheScreen();
 });
 
 it("opens the guitar list when several guitars are overdue", async () => {

@@ -30,6 +30,7 @@ import { finishRestring } from "@/store/restringProgress/finishRestring";
 import { setStepChecked } from "@/store/restringProgress/slice";
 import type { RootStackParamList } from "@/types/routes";
 
+import { DeletedGuitar } from "./DeletedGuitar";
 import { StepCard } from "./StepCard";
 import { StepRow } from "./StepRow";
 import { TERM_IDS_BY_STEP } from "./stepTerms";
@@ -40,11 +41,15 @@ export function RestringScreen({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const profileId = route.params?.profileId;
+  const isDeleted = useAppSelector(
+    (state) => profileId !== undefined && state.profiles[profileId] === undefined,
+  );
 
   useLayoutEffect(() => {
-    if (profileId !== undefined) dispatch(setCurrentProfile(profileId));
-  }, [dispatch, profileId]);
+    if (profileId !== undefined && !isDeleted) dispatch(setCurrentProfile(profileId));
+  }, [dispatch, isDeleted, profileId]);
 
+  if (isDeleted) return <DeletedGuitar />;
   return (
     <GuitarGate title={t("restring.title")}>{(guitar) => <Guide guitar={guitar} />}</GuitarGate>
   );
