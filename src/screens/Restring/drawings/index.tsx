@@ -2,6 +2,7 @@ import type { ComponentType, ReactElement } from "react";
 import { View } from "react-native";
 import Svg from "react-native-svg";
 
+import { useSetting } from "@/hooks/useAppStore";
 import type { GuitarKind } from "@/lib/setup/guitar";
 import type { RestringStep } from "@/lib/setup/restringSteps";
 import { CORNERS, createStylesHook } from "@/themes";
@@ -10,6 +11,9 @@ import * as bridge from "./bridgeDrawings";
 import * as headstock from "./headstockDrawings";
 import * as neck from "./neckDrawings";
 import { DRAWING_SIZE, type DrawingProps } from "./parts";
+
+/** Screws turn, and a tuner reads, the same way on a left-handed guitar. */
+const UNMIRRORED_STEPS: RestringStep[] = ["unlockNut", "lockNut", "tune"];
 
 const DRAWINGS: Record<RestringStep, ComponentType<DrawingProps>> = {
   prepare: neck.PrepareDrawing,
@@ -46,10 +50,12 @@ export function StepDrawing({
   guitar: GuitarKind;
 }): ReactElement {
   const styles = useStyles();
+  const isLeftHanded = useSetting("isLeftHanded");
+  const isMirrored = isLeftHanded && !UNMIRRORED_STEPS.includes(step);
   const Drawing = DRAWINGS[step];
 
   return (
-    <View aria-hidden style={styles.frame}>
+    <View aria-hidden style={[styles.frame, isMirrored && styles.mirrored]}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${DRAWING_SIZE.width} ${DRAWING_SIZE.height}`}>
         <Drawing
           stringCount={guitar.type === "bass" ? 4 : 6}
@@ -68,4 +74,5 @@ const useStyles = createStylesHook((palette) => ({
     overflow: "hidden",
     backgroundColor: palette.sheet,
   },
+  mirrored: { transform: [{ scaleX: -1 }] },
 }));
