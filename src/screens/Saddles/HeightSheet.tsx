@@ -14,6 +14,7 @@ import {
   useDiscardGuard,
 } from "@/components/ui";
 import { useStringNames } from "@/components/workshop/useStringNames";
+import { useSetting } from "@/hooks/useAppStore";
 import { useUnits } from "@/hooks/useUnits";
 import { STRING_HEIGHT_RANGE } from "@/lib/setup/stringHeight";
 import type { Guitar } from "@/store/profiles/selectors";
@@ -54,6 +55,9 @@ function HeightForm({ heights, stringIndex, onClose }: HeightFormProps): ReactEl
   const navigation = useNavigation();
   const { params } = useRoute<RouteProp<RootStackParamList, "Saddles">>();
   const { lengthUnit, formatLength, formatLengthValue, parseLengthInput } = useUnits();
+  // An inch ruler reads in fractions, such as 5/64, and the decimal pad has no slash.
+  const keyboardType =
+    useSetting("units") === "imperial" ? "numbers-and-punctuation" : "decimal-pad";
   const { recentHeightMm } = heights;
   const { targetMm, measurement } = heights.strings[stringIndex];
   const initialText = measurement ? formatLengthValue(measurement.heightMm) : "";
@@ -89,7 +93,7 @@ function HeightForm({ heights, stringIndex, onClose }: HeightFormProps): ReactEl
         unit={lengthUnit}
         hint={t("saddles.height.hint", { target: formatLength(targetMm) })}
         error={error}
-        keyboardType="decimal-pad"
+        keyboardType={keyboardType}
         value={text}
         onChangeText={changeText}
         onSubmitEditing={submitText}
