@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { MAX_FONT_SCALE, MIN_TARGET_SIZE, SPACING } from "@/themes";
@@ -29,16 +29,22 @@ export function LargeTitleHeader({ title, trailing }: LargeTitleHeaderProps): Re
   );
 }
 
+/** Holds the longest word of a title. Only a phone under 360 points wide centres in less. */
+const MIN_TITLE_WIDTH = 120;
+
 interface ScreenHeaderProps extends LargeTitleHeaderProps {
   leading: ReactNode;
 }
 
 export function ScreenHeader({ title, leading, trailing }: ScreenHeaderProps): ReactElement {
+  const [headerSize, handleHeaderLayout] = useLayoutSize(useWindowDimensions());
   const [trailingSize, handleTrailingLayout] = useLayoutSize();
   const excessTrailingWidth = Math.max(0, trailingSize.width - MIN_TARGET_SIZE);
+  const sideWidth = MIN_TARGET_SIZE + excessTrailingWidth + SPACING.sm;
+  const maxTitleWidth = Math.max(MIN_TITLE_WIDTH, headerSize.width - 2 * sideWidth);
 
   return (
-    <View style={styles.header}>
+    <View onLayout={handleHeaderLayout} style={styles.header}>
       <HStack style={styles.side}>{leading}</HStack>
       <View style={[styles.spacer, { maxWidth: excessTrailingWidth }]} />
       <Text
@@ -47,7 +53,7 @@ export function ScreenHeader({ title, leading, trailing }: ScreenHeaderProps): R
         isCentered
         numberOfLines={2}
         maxFontSizeMultiplier={MAX_FONT_SCALE.fixedControl}
-        style={styles.title}
+        style={[styles.title, { maxWidth: maxTitleWidth }]}
       >
         {title}
       </Text>
