@@ -5,7 +5,7 @@ import type { SetupTargets } from "./targets";
 export const STRING_HEIGHT_RANGE: LengthRange = { minimumMm: 0.5, maximumMm: 8 };
 
 /** A ruler or a camera does not resolve less. */
-const HEIGHT_TOLERANCE_MM = 0.2;
+export const HEIGHT_TOLERANCE_MM = 0.2;
 
 /** Few saddles rise or sink further. A misreading or the neck's angle is then the likelier cause. */
 export const MAX_SADDLE_HEIGHT_CHANGE_MM = 3;

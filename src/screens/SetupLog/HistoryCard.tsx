@@ -5,6 +5,7 @@ import { Card, HStack, SegmentedControl, Text } from "@/components/ui";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { useDateFormat } from "@/hooks/useDateFormat";
 import { useUnits } from "@/hooks/useUnits";
+import { HEIGHT_TOLERANCE_MM } from "@/lib/setup/stringHeight";
 import { getSetupTargets } from "@/lib/setup/targets";
 import type { LengthRange } from "@/lib/units/parseLength";
 import type { Guitar } from "@/store/profiles/selectors";
@@ -17,9 +18,6 @@ type ChartedField = "reliefMm" | "actionMm12";
 
 /** More dots than this would merge on a phone. */
 const MAX_READING_COUNT = 40;
-
-/** Widens the target height into a band that the chart can show. */
-const HEIGHT_TOLERANCE_MM = 0.2;
 
 function getHeightTarget(guitar: Guitar): LengthRange {
   const { action } = getSetupTargets(guitar);

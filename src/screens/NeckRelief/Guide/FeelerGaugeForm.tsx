@@ -6,12 +6,11 @@ import { HandedCanvas } from "@/components/HandedCanvas";
 import { Button, SheetBody, Text, TextField, useDiscardGuard } from "@/components/ui";
 import { useUnits } from "@/hooks/useUnits";
 import { TYPED_RELIEF_RANGE } from "@/lib/neck/relief";
+import { STRING_HEIGHT_RANGE } from "@/lib/setup/stringHeight";
 import { usePalette } from "@/themes";
 
 import { getFretX, NeckProfile, STRING_Y } from "../NeckProfile";
 import type { NewReading } from "../useReliefSession";
-
-const ACTION_RANGE = { minimumMm: 0.5, maximumMm: 10 };
 
 function FeelerGaugeDrawing(): ReactElement {
   const { t } = useTranslation();
@@ -61,7 +60,8 @@ export function FeelerGaugeForm({
   useDiscardGuard(reliefText !== "" || actionText !== "");
 
   const relief = parseLengthInput(reliefText, TYPED_RELIEF_RANGE);
-  const action = actionText.trim() === "" ? null : parseLengthInput(actionText, ACTION_RANGE);
+  const action =
+    actionText.trim() === "" ? null : parseLengthInput(actionText, STRING_HEIGHT_RANGE);
 
   function submitForm(): void {
     setIsSubmitted(true);
