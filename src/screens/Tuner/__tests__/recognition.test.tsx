@@ -5,6 +5,7 @@ import { selectActiveTuning } from "@/store/tuning/selectors";
 import { createPluckSequence, createStrum, parseFrequencies } from "@dev/audio/strums";
 import { delaySignal } from "@dev/audio/synthesis";
 import { createFakeServices } from "@dev/fakeServices";
+import { openSetlists } from "@test/openSetlists";
 import { createProServices } from "@test/proServices";
 import { pressControl, renderApp } from "@test/renderApp";
 
@@ -71,6 +72,18 @@ it("does not offer Standard for half step down with capo 1", async () => {
 
   await playStrum("E2 A2 D3 G3 B3 E4");
 
+  expect(screen.queryByText(/Sounds like/)).toBeNull();
+});
+
+it("offers nothing for a strum in Stage Mode, then or afterwards", async () => {
+  const { playSignal } = await openSetlists();
+  await pressControl("Play Friday set");
+
+  await playSignal(delaySignal(createStrum(parseFrequencies(DROP_D_NOTES)), 0.2), 3000);
+
+  expect(screen.queryByText(/Sounds like/)).toBeNull();
+  await pressControl("Leave Stage Mode");
+  await pressControl("Tuner", "tab");
   expect(screen.queryByText(/Sounds like/)).toBeNull();
 });
 
