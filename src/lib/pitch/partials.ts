@@ -1,6 +1,6 @@
 import { calculateCents } from "@/lib/music/cents";
 
-import { estimateDeviationHz, type SpectralPeak } from "./peaks";
+import { estimatePeakVariance, type SpectralPeak } from "./peaks";
 
 /** Higher partials decay quickly and depart from the stiff-string model. */
 export const MAXIMUM_PARTIAL_NUMBER = 8;
@@ -23,7 +23,8 @@ export function measurePartials(
   resolutionHz: number,
 ): PartialMeasurement[] {
   const partialByNumber = new Map<number, PartialMeasurement>();
-  for (const { frequencyHz, snr } of peaks) {
+  for (const peak of peaks) {
+    const { frequencyHz, snr } = peak;
     const partialNumber = Math.round(frequencyHz / fundamentalHz);
     if (partialNumber < 1 || partialNumber > MAXIMUM_PARTIAL_NUMBER) continue;
     const impliedFundamentalHz = frequencyHz / partialNumber;
@@ -31,8 +32,7 @@ export function measurePartials(
       continue;
     if (snr <= (partialByNumber.get(partialNumber)?.snr ?? 0)) continue;
 
-    const deviationHz = estimateDeviationHz(snr, resolutionHz);
-    const variance = calculateCents(frequencyHz + deviationHz, frequencyHz) ** 2;
+    const variance = estimatePeakVariance(peak, resolutionHz);
     partialByNumber.set(partialNumber, { partialNumber, impliedFundamentalHz, variance, snr });
   }
   return [...partialByNumber.values()];

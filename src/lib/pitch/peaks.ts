@@ -1,3 +1,5 @@
+import { calculateCents } from "@/lib/music/cents";
+
 import { estimateNoiseFloor } from "./noiseFloor";
 import type { Spectrum } from "./spectrum";
 
@@ -24,6 +26,14 @@ export interface SpectralPeak {
 /** Returns the standard deviation that noise causes in the frequency of a peak. */
 export function estimateDeviationHz(snr: number, resolutionHz: number): number {
   return (UNIT_SNR_DEVIATION * resolutionHz) / Math.sqrt(snr);
+}
+
+/** Returns the variance that noise causes in the pitch of a peak, in cents². */
+export function estimatePeakVariance(
+  { frequencyHz, snr }: SpectralPeak,
+  resolutionHz: number,
+): number {
+  return calculateCents(frequencyHz + estimateDeviationHz(snr, resolutionHz), frequencyHz) ** 2;
 }
 
 /** Returns the fractional bin of the local maximum at `bin`. */

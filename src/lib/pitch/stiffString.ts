@@ -2,7 +2,7 @@
 const PRIOR_STRETCH_CENTS = 0.06;
 const PRIOR_STRETCH_VARIANCE = 0.0144;
 /** In cents²: how far a real string's partial departs from the model. */
-const MODEL_VARIANCE = 0.5;
+export const MODEL_VARIANCE = 0.5;
 /** A residual of this many standard deviations halves a partial's weight. */
 const OUTLIER_DEVIATION_COUNT = 3;
 const REWEIGHTING_COUNT = 2;

@@ -23,6 +23,7 @@ export function estimateStringPitches(
   const leadIn = new Float32Array(Math.round(LEAD_IN_S * sampleRate));
   for (const buffer of [leadIn, samples]) {
     recorder.processBuffer(buffer, (attack) => {
+      // An attack is reported after each block, and only its last report is kept.
       if (attack.ageMs > 0) attacks.pop();
       attacks.push(attack);
     });

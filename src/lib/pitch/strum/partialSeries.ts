@@ -2,7 +2,7 @@ import { calculateCents, shiftByCents } from "@/lib/music/cents";
 import { calculateSum } from "@/lib/statistics";
 
 import { MICROPHONE_CUTOFF_HZ } from "../harmonicMatcher";
-import { estimateDeviationHz } from "../peaks";
+import { estimatePeakVariance } from "../peaks";
 import {
   fitStiffString,
   type PartialOffset,
@@ -31,8 +31,11 @@ const FIRST_PARTIAL_RELATIVE_TOLERANCE = 0.012;
 const WEAK_FUNDAMENTAL_HZ = 140;
 /** 25 dB: a ukulele's upper partials decay early, so a first partial this clear suffices. */
 const SOLITARY_PARTIAL_SNR = 300;
-/** A partial may exceed the mean weight of itself and its two neighbours by this factor. */
-const ENVELOPE_MARGIN = 1.3;
+/**
+ * A partial may exceed the mean weight of itself and its two neighbours by this factor. That is
+ * 8 dB above equal neighbours, which the pluck position or a body resonance can cause.
+ */
+const ENVELOPE_MARGIN = 1.4;
 
 interface MatchedPartial extends PartialOffset {
   peak: StrumPeak;
@@ -84,11 +87,10 @@ function matchPartials(
     const toleranceHz = relativeTolerance * predictedHz + PARTIAL_TOLERANCE_HZ;
     let best: MatchedPartial | null = null;
     for (const peak of selectPeaks(peaks, predictedHz - toleranceHz, predictedHz + toleranceHz)) {
-      const { frequencyHz, snr, weight } = peak;
+      const { frequencyHz, weight } = peak;
       const proximity = 1 - ((frequencyHz - predictedHz) / toleranceHz) ** 2;
       if (best && proximity * weight <= best.proximity * best.peak.weight) continue;
-      const deviationHz = estimateDeviationHz(snr, resolutionHz);
-      const variance = calculateCents(frequencyHz + deviationHz, frequencyHz) ** 2;
+      const variance = estimatePeakVariance(peak, resolutionHz);
       const offsetCents = calculateCents(frequencyHz, harmonicHz);
       best = { partialNumber, offsetCents, variance, peak, proximity };
     }

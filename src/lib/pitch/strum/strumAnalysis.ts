@@ -18,7 +18,7 @@ const MINIMUM_LEAD_RATIO = 0.01;
 
 interface TuningScore extends JointFit {
   tuning: TuningCandidate;
-  /** Whether every string is within the recognition tolerance, and is reliable or masked. */
+  /** Whether every string is within the recognition tolerance, and is present or masked. */
   isMatch: boolean;
 }
 
@@ -46,7 +46,7 @@ export function scoreTuningCandidates(
     const isMatch = fit.strings.every((string, stringIndex) => {
       const targetHz = tuning.targetsHz[stringIndex];
       if (string === null || !isWithinTolerance(string.frequencyHz, targetHz)) return false;
-      return string.isReliable || isMasked(targetHz, tuning);
+      return string.isPresent || isMasked(targetHz, tuning);
     });
     return { ...fit, tuning, isMatch };
   });
@@ -59,8 +59,8 @@ function selectRecognizedScore(
   const [best, second] = [...scores].sort(
     (left, right) => right.explainedRatio - left.explainedRatio,
   );
-  const hasNewNote = getReliableFrequencies(best).some(
-    (frequencyHz) => frequencyHz !== null && !containsNote(current, frequencyHz),
+  const hasNewNote = best.strings.some(
+    (string) => string?.isPresent && !containsNote(current, string.frequencyHz),
   );
   const isRecognized =
     best.isMatch &&

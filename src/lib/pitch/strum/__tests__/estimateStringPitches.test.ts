@@ -19,6 +19,14 @@ function estimateStrum(stringsHz, targetsHz = STANDARD_HZ, seed = 1) {
   return estimateStringPitches(renderInRoom(createStrum(stringsHz, seed)), SAMPLE_RATE, targetsHz);
 }
 
+/** Returns the absolute error of each string that has an estimate. */
+function measureErrorsCents(notes, offsetsCents, seed) {
+  const stringsHz = parseFrequencies(notes, offsetsCents);
+  return estimateStrum(stringsHz, parseFrequencies(notes), seed).flatMap((hz, index) =>
+    hz === null ? [] : Math.abs(calculateCents(hz, stringsHz[index])),
+  );
+}
+
 it.each([
   ["guitar", NOTES_BY_TUNING.standard],
   ["guitar in Open G", NOTES_BY_TUNING.openG],
@@ -74,6 +82,13 @@ it.each([
   expect(estimateStringPitches(samples, SAMPLE_RATE, STANDARD_HZ)).toEqual(Array(6).fill(null));
 });
 
+it.each([10, 38])("does not give a DADGAD string the pitch of its octave, with seed %d", (seed) => {
+  const errorsCents = measureErrorsCents(NOTES_BY_TUNING.dadgad, [-4, 4, 4, 0, -4, -4], seed);
+
+  expect(errorsCents).toHaveLength(4);
+  expect(Math.max(...errorsCents)).toBeLessThan(2);
+});
+
 it("never reports a string more than 5 cents off, for any offsets within 40 cents", () => {
   const offsetsArbitrary = fc.array(fc.integer({ min: -40, max: 40 }), {
     minLength: 6,
@@ -82,10 +97,7 @@ it("never reports a string more than 5 cents off, for any offsets within 40 cent
 
   fc.assert(
     fc.property(offsetsArbitrary, fc.nat(), (offsetsCents, seed) => {
-      const stringsHz = parseFrequencies(NOTES_BY_TUNING.standard, offsetsCents);
-      const errorsCents = estimateStrum(stringsHz, STANDARD_HZ, seed).flatMap((hz, index) =>
-        hz === null ? [] : Math.abs(calculateCents(hz, stringsHz[index])),
-      );
+      const errorsCents = measureErrorsCents(NOTES_BY_TUNING.standard, offsetsCents, seed);
       expect(Math.max(...errorsCents)).toBeLessThan(5);
     }),
     { seed: 1, numRuns: 12 },
