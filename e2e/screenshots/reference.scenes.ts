@@ -99,7 +99,7 @@ scene("glossary links", async ({ page, preview, captureScreen, pressButton, t })
   await captureScreen("glossary-links-sheet");
 
   for (const tool of ["saddles", "intonation-map", "pickup-balance", "neck-relief", "restring"]) {
-    await preview.open(`/${tool}`, { plan: "yearly", guitar: "electric", microphone: "granted" });
+    await preview.open(`/${tool}`, { plan: "yearly", guitar: "electric" });
     await page
       .getByRole("button", { name: t("glossary.linkLabel", { name: "" }) })
       .first()

@@ -12,8 +12,8 @@ import { SPACING } from "@/themes";
 
 import type { ChordSection } from "./useChordSections";
 
-/** Gives three columns on a phone from 360 points wide. */
-const MIN_COLUMN_WIDTH = 112;
+/** Gives three columns on most phones, and six on a tablet. */
+const MIN_COLUMN_WIDTH = 108;
 
 const CELL_PADDING = SPACING.xs;
 

@@ -57,7 +57,7 @@ export const pitch = {
     name: "Reference pitch",
     summary: "The one note that all others are tuned from",
     detail:
-      "Standard concert pitch sets A4 to 440 Hz. Many orchestras use 442, and baroque groups often 415. Change it only to match the people you play with.",
+      "Standard concert pitch sets A4 to 440\u00a0Hz. Many orchestras use 442, and baroque groups often 415. Change it only to match the people you play with.",
   },
   tuning: {
     name: "Tuning",

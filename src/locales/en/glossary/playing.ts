@@ -86,12 +86,13 @@ export const playing = {
   decibel: {
     name: "Decibel (dB)",
     summary: "The unit for differences in volume",
-    detail: "1 dB is barely noticeable, 3 dB is clear, and 10 dB sounds about twice as loud.",
+    detail:
+      "1\u00a0dB is barely noticeable, 3\u00a0dB is clear, and 10\u00a0dB sounds about twice as loud.",
   },
   hum: {
     name: "Hum",
     summary: "A steady low noise from mains power",
     detail:
-      "Pickups and cables catch it at 50 or 60 Hz. Turning away from chargers, lamps and screens often reduces it.",
+      "Pickups and cables catch it at 50 or 60\u00a0Hz. Turning away from chargers, lamps and screens often reduces it.",
   },
 };

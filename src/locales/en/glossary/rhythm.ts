@@ -8,7 +8,7 @@ export const rhythm = {
   tempo: {
     name: "Tempo (BPM)",
     summary: "How fast the beats go",
-    detail: "It is counted in beats per minute. 60 BPM is one beat a second, and 120 is two.",
+    detail: "It is counted in beats per minute. 60\u00a0BPM is one beat a second, and 120 is two.",
   },
   tempoMarking: {
     name: "Tempo marking",

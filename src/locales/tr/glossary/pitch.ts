@@ -59,7 +59,7 @@ export const pitch: typeof en.pitch = {
     name: "Referans frekansı",
     summary: "Bütün seslerin ona göre akort edildiği ses",
     detail:
-      "Standart diyapazonda La4 (A4) 440 Hz’dir. Birçok orkestra 442, barok toplulukları çoğu kez 415 kullanır. Yalnızca birlikte çaldıklarına uymak için değiştir.",
+      "Standart diyapazonda La4 (A4) 440\u00a0Hz’dir. Birçok orkestra 442, barok toplulukları çoğu kez 415 kullanır. Yalnızca birlikte çaldıklarına uymak için değiştir.",
   },
   tuning: {
     name: "Akort (düzen)",

@@ -87,12 +87,13 @@ export const playing: typeof en.playing = {
   decibel: {
     name: "Desibel (dB)",
     summary: "Ses düzeyi farkının birimi",
-    detail: "1 dB zor fark edilir, 3 dB açıkça duyulur, 10 dB yaklaşık iki kat gür gelir.",
+    detail:
+      "1\u00a0dB zor fark edilir, 3\u00a0dB açıkça duyulur, 10\u00a0dB yaklaşık iki kat gür gelir.",
   },
   hum: {
     name: "Şebeke uğultusu",
     summary: "Elektrik şebekesinden gelen sürekli pes gürültü",
     detail:
-      "Manyetikler ve kablolar onu 50 ya da 60 Hz’de kapar. Şarj aletlerinden, lambalardan ve ekranlardan uzaklaşmak çoğu kez azaltır.",
+      "Manyetikler ve kablolar onu 50 ya da 60\u00a0Hz’de kapar. Şarj aletlerinden, lambalardan ve ekranlardan uzaklaşmak çoğu kez azaltır.",
   },
 };

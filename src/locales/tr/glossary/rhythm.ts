@@ -11,7 +11,7 @@ export const rhythm: typeof en.rhythm = {
     name: "Tempo (BPM)",
     summary: "Vuruşların hızı",
     detail:
-      "Dakikadaki vuruş sayısıyla ölçülür. 60 BPM saniyede bir, 120 BPM saniyede iki vuruştur.",
+      "Dakikadaki vuruş sayısıyla ölçülür. 60\u00a0BPM saniyede bir, 120\u00a0BPM saniyede iki vuruştur.",
   },
   tempoMarking: {
     name: "Tempo terimi",

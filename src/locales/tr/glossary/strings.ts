@@ -5,7 +5,7 @@ export const strings: typeof en.strings = {
     name: "Tel kalınlığı",
     summary: "Telin çapı",
     detail:
-      "İnçin binde biriyle söylenir: 10’luk tel 0,010 inç, yaklaşık 0,25 mm’dir. Takım, 10–46 gibi en ince ve en kalın teliyle anılır. İnce tellere basmak ve onları bükmek daha kolaydır.",
+      "İnçin binde biriyle söylenir: 10’luk tel 0,010 inç, yaklaşık 0,25\u00a0mm’dir. Takım, 10–46 gibi en ince ve en kalın teliyle anılır. İnce tellere basmak ve onları bükmek daha kolaydır.",
   },
   tension: {
     name: "Tel gerilimi",
@@ -17,7 +17,7 @@ export const strings: typeof en.strings = {
     name: "Tel boyu",
     summary: "Boş telin titreşen uzunluğu",
     detail:
-      "Üst eşikten 12. perdeye kadar ölç ve ikiyle çarp. Çoğu gitarda 628 ile 650 mm arasında, çoğu basta 864 mm’dir.",
+      "Üst eşikten 12. perdeye kadar ölç ve ikiyle çarp. Çoğu gitarda 628 ile 650\u00a0mm arasında, çoğu basta 864\u00a0mm’dir.",
   },
   woundString: {
     name: "Sarımlı tel",
