@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
   strip: { marginHorizontal: -SPACING.lg },
   content: {
     alignItems: "center",
-    gap: SPACING.sm,
+    gap: SPACING.sm - 2,
     paddingVertical: SPACING.xxs,
     paddingHorizontal: SPACING.lg,
   },

@@ -71,6 +71,7 @@ export const TERM_IDS_BY_TOPIC = {
     "trussRod",
     "body",
     "pickup",
+    "pickguard",
     "bridge",
     "saddle",
     "tremolo",

@@ -53,6 +53,12 @@ export const parts = {
     detail:
       "It is a magnet and a coil under steel strings. The neck pickup sounds warm, and the bridge pickup bright. The nearer it is to a string, the louder that string.",
   },
+  pickguard: {
+    name: "Pickguard",
+    summary: "The plate that protects the body from your pick",
+    detail:
+      "On a Strat, the pickups hang from it by their height screws. On a Les Paul, each hangs in a plastic frame of its own, the pickup ring.",
+  },
   bridge: {
     name: "Bridge",
     summary: "Where the strings meet the body",

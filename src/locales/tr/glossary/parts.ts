@@ -54,6 +54,12 @@ export const parts: typeof en.parts = {
     detail:
       "Çelik tellerin altındaki mıknatıs ve bobinden oluşur. Sap manyetiği sıcak, köprü manyetiği parlak duyulur. Tele yaklaştıkça o telin sesi gürleşir.",
   },
+  pickguard: {
+    name: "Pena koruyucu",
+    summary: "Gövdeyi pena çiziklerinden koruyan plaka",
+    detail:
+      "Strat’ta manyetikler yükseklik vidalarıyla bu plakaya asılıdır. Les Paul’de ise her manyetik kendi plastik çerçevesine asılır.",
+  },
   bridge: {
     name: "Köprü",
     summary: "Tellerin gövdeyle buluştuğu yer",
