@@ -85,3 +85,11 @@ it.each([
 
   expect(new Set(stringCounts)).toEqual(new Set([stringCount]));
 });
+
+// Widely copied tables have a string of each an octave too low.
+it.each([
+  ["gadulka", "A3 E4 A4"],
+  ["colombian-tiple", "D4 D3 D4 G4 G3 G4 B4 B3 B4 E4 E4 E4"],
+])("tunes %s to %s", (instrumentId, expectedNotes) => {
+  expect(findInstrument(instrumentId).tunings[0].notes.join(" ")).toBe(expectedNotes);
+});

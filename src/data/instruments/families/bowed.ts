@@ -89,7 +89,7 @@ export const BOWED_FAMILY = defineFamily({ family: "bowed", shape: "scroll", has
     id: "gadulka",
     name: "Gadulka",
     shape: "pegbox",
-    tunings: { standard: ["A3 E3 A4", "Playing strings", "Çalınan teller"] },
+    tunings: { standard: ["A3 E4 A4", "Playing strings", "Çalınan teller"] },
   },
   {
     id: "black-sea-kemence",

@@ -56,7 +56,7 @@ export const LATIN_FAMILY = defineFamily({ family: "latin", shape: "headstock", 
     id: "colombian-tiple",
     name: "Colombian tiple",
     turkishName: "Kolombiya tiplesi",
-    tunings: { standard: ["D4+D3+D4 G4+G3+G4 B3+B3+B3 E4+E4+E4"] },
+    tunings: { standard: ["D4+D3+D4 G4+G3+G4 B4+B3+B4 E4+E4+E4"] },
   },
   {
     id: "bandola-andina",
