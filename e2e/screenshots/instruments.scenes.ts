@@ -19,6 +19,7 @@ const LAYOUTS = {
   "pedal-harp-c": "261.63",
   "kanun-turkish": "442",
   "guqin-standard": "110",
+  "koto-hirajoshi": "392",
   "theorbo-standard": "196",
   "chromatic-standard": "369.99",
   "alto-saxophone-standard": "443",

@@ -20,7 +20,15 @@ export const INSTRUMENT_FAMILIES = [
 export type InstrumentFamily = (typeof INSTRUMENT_FAMILIES)[number];
 
 /** Selects the tuner's drawing. */
-export type InstrumentShape = "headstock" | "pegbox" | "scroll" | "harp" | "zither" | "none";
+export type InstrumentShape =
+  | "headstock"
+  | "pegbox"
+  | "scroll"
+  | "harp"
+  | "zither"
+  | "longZither"
+  | "bridgedZither"
+  | "none";
 
 export interface LocalizedName {
   name: string;

@@ -35,12 +35,15 @@ function ScrollingRow(props: StringSelectorProps): ReactElement {
   const buttonSize = clamp(Math.floor(freeWidth / buttonCount), MIN_TARGET_SIZE, MAX_BUTTON_SIZE);
 
   useObservableListener(props.tuner, ({ reading }) => {
+    const isScrollable = width > 0 && contentWidth > width;
+    if (!isScrollable) return;
+
     const position = courses.findIndex(({ stringIndexes }) =>
       stringIndexes.some((stringIndex) => stringIndex === reading?.target.stringIndex),
     );
     if (position === soundingPositionRef.current) return;
     soundingPositionRef.current = position;
-    if (position === -1 || contentWidth <= width) return;
+    if (position === -1) return;
 
     const centerX = (contentWidth * (position + 0.5)) / courses.length;
     scrollViewRef.current?.scrollTo({

@@ -17,7 +17,8 @@ export function StringSelector(props: StringSelectorProps): ReactElement {
   if (shape === "none" || props.strings.length === 0) {
     return <ChromaticPanel tuner={props.tuner} instrument={instrument} />;
   }
-  if (shape === "harp" || shape === "zither") return <Soundboard {...props} shape={shape} />;
+  if (shape === "harp" || shape === "zither" || shape === "longZither" || shape === "bridgedZither")
+    return <Soundboard {...props} shape={shape} />;
   if (!canLayOutHead(getCourses(props))) return <Soundboard {...props} shape="lute" />;
   return <Head {...props} shape={shape} />;
 }

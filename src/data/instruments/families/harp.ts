@@ -36,18 +36,21 @@ export const HARP_FAMILY = defineFamily({ family: "harp", shape: "zither", hasCa
     id: "guzheng",
     name: "Guzheng",
     aliases: ["zheng", "古筝"],
+    shape: "bridgedZither",
     tunings: { d: [createScaleCourses("D E F# A B", "D2", "D6"), "In D", "Re"] },
   },
   {
     id: "guqin",
     name: "Guqin",
     aliases: ["qin", "古琴"],
+    shape: "longZither",
     tunings: { standard: ["C2 D2 F2 G2 A2 C3 D3"] },
   },
   {
     id: "koto",
     name: "Koto",
     aliases: ["箏"],
+    shape: "bridgedZither",
     tunings: { hirajoshi: ["D4 G3 A3 Bb3 D4 Eb4 G4 A4 Bb4 D5 Eb5 G5 A5", "Hirajōshi"] },
   },
   {

@@ -1,7 +1,7 @@
 import { createRange } from "@/lib/math";
 import type { Course } from "@/lib/music/courses";
 
-export type SoundboardShape = "harp" | "zither" | "lute";
+export type SoundboardShape = "harp" | "zither" | "longZither" | "bridgedZither" | "lute";
 
 /** The drawing's own units. */
 export const SOUNDBOARD_VIEW_BOX = "0 0 344 220";
@@ -10,30 +10,48 @@ const MAX_COURSE_STRING_GAP = 3;
 
 /** Where strings run. `trebleRatio` is 0 at the bass edge and 1 at the treble edge. */
 interface StringArea {
+  /** Swaps x and y, so that the strings run across the screen. */
+  isHorizontal?: boolean;
   bassX: number;
   trebleX: number;
+  /** The strings of a course end at pins in separate rows, this far apart. */
+  pinRowGap: number;
   getTopY: (trebleRatio: number) => number;
   getBottomY: (trebleRatio: number) => number;
 }
 
+const LONG_ZITHER_AREA: StringArea = {
+  isHorizontal: true,
+  bassX: 48,
+  trebleX: 172,
+  pinRowGap: 0,
+  getTopY: () => 34,
+  getBottomY: () => 302,
+};
+
 export const STRING_AREAS: Record<SoundboardShape, StringArea> = {
   harp: {
-    bassX: 56,
-    trebleX: 296,
-    getTopY: (trebleRatio) => 38 - 22 * Math.cos(Math.PI * (1.5 * trebleRatio - 0.2)),
-    getBottomY: (trebleRatio) => 202 - 134 * trebleRatio,
+    bassX: 64,
+    trebleX: 292,
+    pinRowGap: 0,
+    getTopY: (trebleRatio) => 44 - 22 * Math.cos(Math.PI * (1.5 * trebleRatio - 0.2)),
+    getBottomY: (trebleRatio) => 194 - 115 * trebleRatio,
   },
   zither: {
     bassX: 24,
     trebleX: 320,
-    getTopY: (trebleRatio) => 22 + 100 * trebleRatio,
-    getBottomY: () => 200,
+    pinRowGap: 6,
+    getTopY: (trebleRatio) => 24 + 100 * trebleRatio,
+    getBottomY: () => 211,
   },
-  lute: { bassX: 104, trebleX: 240, getTopY: () => 8, getBottomY: () => 184 },
+  longZither: LONG_ZITHER_AREA,
+  bridgedZither: LONG_ZITHER_AREA,
+  lute: { bassX: 104, trebleX: 240, pinRowGap: 0, getTopY: () => 8, getBottomY: () => 184 },
 };
 
 export interface StringLayout {
   stringIndex: number;
+  indexInCourse: number;
   midi: number;
   x: number;
   topY: number;
@@ -41,8 +59,13 @@ export interface StringLayout {
   width: number;
 }
 
+export interface BodyProps {
+  layouts: StringLayout[];
+  woodFill: string;
+}
+
 export function layOutStrings(shape: SoundboardShape, courses: Course[]): StringLayout[] {
-  const { bassX, trebleX, getTopY, getBottomY } = STRING_AREAS[shape];
+  const { bassX, trebleX, pinRowGap, getTopY, getBottomY } = STRING_AREAS[shape];
   const courseGap = (trebleX - bassX) / courses.length;
 
   return courses.flatMap((course, courseIndex) => {
@@ -52,14 +75,16 @@ export function layOutStrings(shape: SoundboardShape, courses: Course[]): String
 
     return course.unisons.flatMap(({ note: { midi }, stringIndexes }) =>
       stringIndexes.map((stringIndex) => {
-        const x = firstX + course.stringIndexes.indexOf(stringIndex) * stringGap;
+        const indexInCourse = course.stringIndexes.indexOf(stringIndex);
+        const x = firstX + indexInCourse * stringGap;
         const trebleRatio = (x - bassX) / (trebleX - bassX);
         const width = (1.7 - 0.8 * trebleRatio) * (courseSize > 1 ? 0.55 : 1);
         return {
           stringIndex,
+          indexInCourse,
           midi,
           x,
-          topY: getTopY(trebleRatio),
+          topY: getTopY(trebleRatio) - indexInCourse * pinRowGap,
           bottomY: getBottomY(trebleRatio),
           width,
         };

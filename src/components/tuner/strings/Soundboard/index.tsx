@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, G, Path } from "react-native-svg";
 
@@ -13,6 +13,7 @@ import {
   layOutStrings,
   SOUNDBOARD_VIEW_BOX,
   type SoundboardShape,
+  STRING_AREAS,
   type StringLayout,
 } from "./geometry";
 import { SoundboardBody } from "./SoundboardBody";
@@ -29,26 +30,32 @@ export function Soundboard({
   return (
     <VStack justify="center" style={styles.container}>
       <View style={[styles.drawing, isMirrored && styles.mirrored]}>
-        <Svg
-          viewBox={SOUNDBOARD_VIEW_BOX}
-          width="100%"
-          height="100%"
-          style={StyleSheet.absoluteFill}
-        >
-          <SoundboardBody shape={shape} />
+        <Layer shape={shape}>
+          <SoundboardBody shape={shape} layouts={layouts} />
           <Strings layouts={layouts} color={palette.metal} />
-        </Svg>
-        <LiveStrings {...props} layouts={layouts} />
+        </Layer>
+        <LiveStrings {...props} shape={shape} layouts={layouts} />
       </View>
       <StringRow {...props} />
     </VStack>
   );
 }
 
+function Layer({ shape, children }: PropsWithChildren<{ shape: SoundboardShape }>): ReactElement {
+  return (
+    <Svg viewBox={SOUNDBOARD_VIEW_BOX} width="100%" height="100%" style={StyleSheet.absoluteFill}>
+      <G transform={STRING_AREAS[shape].isHorizontal ? "matrix(0 1 1 0 0 0)" : undefined}>
+        {children}
+      </G>
+    </Svg>
+  );
+}
+
 function LiveStrings({
+  shape,
   layouts,
   ...props
-}: StringSelectorProps & { layouts: StringLayout[] }): ReactElement {
+}: StringSelectorProps & { shape: SoundboardShape; layouts: StringLayout[] }): ReactElement {
   const palette = usePalette();
   const tunedMidiNumbers = useTunedMidiNumbers(props);
   const activeMidi = useActiveMidi(props);
@@ -56,7 +63,7 @@ function LiveStrings({
   const activeLayouts = layouts.filter(({ midi }) => midi === activeMidi);
 
   return (
-    <Svg viewBox={SOUNDBOARD_VIEW_BOX} width="100%" height="100%" style={StyleSheet.absoluteFill}>
+    <Layer shape={shape}>
       <Strings
         layouts={layouts.filter(({ midi }) => tunedMidiNumbers.includes(midi))}
         color={palette.inTune}
@@ -65,7 +72,7 @@ function LiveStrings({
         <Strings layouts={activeLayouts} color={activeColor} extraWidth={6} />
       </G>
       <Strings layouts={activeLayouts} color={activeColor} extraWidth={0.8} />
-    </Svg>
+    </Layer>
   );
 }
 
@@ -83,7 +90,7 @@ function Strings({
       {layouts.map(({ stringIndex, x, topY, bottomY, width }) => (
         <G key={stringIndex}>
           <Path d={`M${x} ${topY}V${bottomY}`} stroke={color} strokeWidth={width + extraWidth} />
-          <Circle cx={x} cy={topY} r={width + 0.6 + extraWidth / 2} fill={color} />
+          <Circle cx={x} cy={topY} r={width / 2 + 1.3 + extraWidth / 2} fill={color} />
         </G>
       ))}
     </G>
