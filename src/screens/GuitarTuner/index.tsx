@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
@@ -10,13 +10,11 @@ import { TourTarget } from "@/components/tour";
 import { StringRow, StringSelector } from "@/components/tuner/strings";
 import { TUNER_DISPLAY_ASPECT_RATIO, TunerDisplay } from "@/components/tuner/TunerDisplay";
 import { TunerFeedback } from "@/components/tuner/TunerFeedback";
+import { useStringTuner } from "@/components/tuner/useStringTuner";
 import { Button } from "@/components/ui";
 import { GuitarGate } from "@/components/workshop/GuitarGate";
 import { TEMPERAMENT_OFFSETS_CENTS } from "@/data/temperaments";
 import { useAppDispatch, useSetting } from "@/hooks/useAppStore";
-import { useNoteNames } from "@/hooks/useNoteNames";
-import { usePitchReading } from "@/hooks/usePitchReading";
-import { createTargetSet } from "@/lib/tuner/targets";
 import { IN_TUNE_TOLERANCE_CENTS } from "@/lib/tuner/tunerState";
 import { recordSetupStep } from "@/store/fullSetups/slice";
 import type { Guitar } from "@/store/profiles/selectors";
@@ -44,29 +42,20 @@ function GuitarTuner({
 }: ScreenProps & { guitar: Guitar }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { formatNote } = useNoteNames();
   const referenceHz = useSetting("refHz");
-  const targets = useMemo(
-    () =>
-      createTargetSet(guitar.notes, {
-        referenceHz,
-        centsOffsets: TEMPERAMENT_OFFSETS_CENTS.equal,
-        rootPitchClass: 0,
-      }),
-    [guitar.notes, referenceHz],
+  const pitchSystem = useMemo(
+    () => ({ referenceHz, centsOffsets: TEMPERAMENT_OFFSETS_CENTS.equal, rootPitchClass: 0 }),
+    [referenceHz],
   );
-  const [lockedStringIndex, setLockedStringIndex] = useState<number | null>(null);
-  const tuner = usePitchReading({
-    targets,
-    lockedStringIndex,
+  const session = useStringTuner({
+    tuning: guitar.tuning,
+    notes: guitar.notes,
+    pitchSystem,
     toleranceCents: IN_TUNE_TOLERANCE_CENTS,
   });
+  const { tuner, lockedTarget, prompt } = session;
   const Strings =
     useSafeAreaFrame().height < MIN_HEADSTOCK_SCREEN_HEIGHT ? StringRow : StringSelector;
-  const lockedTarget = targets.strings.find((target) => target.stringIndex === lockedStringIndex);
-  const prompt = lockedTarget
-    ? t("tuner.playLockedString", { note: formatNote(lockedTarget.note) })
-    : t("tuner.playAnyString");
 
   function finishTuning(): void {
     if (!navigation.isFocused()) return;
@@ -86,13 +75,7 @@ function GuitarTuner({
           <TunerDisplay tuner={tuner} lockedTarget={lockedTarget} prompt={prompt} />
         </TourTarget>
         <TourTarget name="strings" style={styles.strings}>
-          <Strings
-            tuner={tuner}
-            tuning={guitar.tuning}
-            strings={targets.strings}
-            lockedStringIndex={lockedStringIndex}
-            onLockChange={setLockedStringIndex}
-          />
+          <Strings {...session} />
         </TourTarget>
         <TunerFeedback tuner={tuner} />
       </MicrophoneGate>
