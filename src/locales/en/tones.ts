@@ -33,15 +33,14 @@ export const tones = {
       },
       display: {
         title: "In tune with your tuner",
-        message:
-          "Notes follow the reference pitch and temperament that you set in the tuner’s Advanced mode.",
+        message: "Notes follow the reference pitch and temperament below, which the tuner shares.",
       },
     },
   },
   drone: {
     title: "Drone",
     types: { single: "Single", fifth: "Fifth", octave: "Octave", major: "Major", minor: "Minor" },
-    intervals: { equal: "Equal", tempered: "Tempered", pure: "Pure" },
+    intervals: { tempered: "Tempered", pure: "Pure" },
     tour: {
       keyboard: {
         title: "Tap your key’s home note",

@@ -36,14 +36,14 @@ export const tones: typeof en.tones = {
       display: {
         title: "Akordunla uyumlu",
         message:
-          "Notalar, akort ekranının Gelişmiş modunda seçtiğin referans frekansına ve tamperamana uyar.",
+          "Notalar, aşağıdaki referans frekansına ve tamperamana uyar. İkisi de akort ekranıyla ortaktır.",
       },
     },
   },
   drone: {
     title: "Dem sesi",
     types: { single: "Tek", fifth: "Beşli", octave: "Oktav", major: "Majör", minor: "Minör" },
-    intervals: { equal: "Eşit", tempered: "Tampere", pure: "Doğal" },
+    intervals: { tempered: "Tampere", pure: "Doğal" },
     tour: {
       keyboard: {
         title: "Karar sesine dokun",

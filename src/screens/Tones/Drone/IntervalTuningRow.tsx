@@ -6,11 +6,8 @@ import { HStack, SegmentedControl, Text, VStack } from "@/components/ui";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { useNumberFormat } from "@/hooks/useNumberFormat";
 import type { Tone } from "@/lib/tones/voice";
-import { selectTemperamentId } from "@/store/scale/selectors";
 import { updateIntervals } from "@/store/tones/slice";
 import { MAX_FONT_SCALE } from "@/themes";
-
-import { PitchSystemLabel } from "../PitchSystemLabel";
 
 /** The drone's frequencies, and the choice between tempered and pure intervals. */
 export function IntervalTuningRow({ tones }: { tones: Tone[] }): ReactElement {
@@ -18,21 +15,19 @@ export function IntervalTuningRow({ tones }: { tones: Tone[] }): ReactElement {
   const { formatNumber } = useNumberFormat();
   const dispatch = useAppDispatch();
   const selectedTuning = useAppSelector((state) => state.tones.drone.intervalTuning);
-  const temperedKey = useAppSelector(selectTemperamentId) === "equal" ? "equal" : "tempered";
   const frequencies = tones.map((tone) => formatNumber(tone.frequencyHz, 1)).join(" · ");
 
   return (
     <HStack>
-      <VStack accessible gap="xxs" isFlexible>
+      <VStack isFlexible>
         <Text variant="calloutStrong" isTabular maxFontSizeMultiplier={MAX_FONT_SCALE.control}>
           {t("tuner.frequency", { value: frequencies })}
         </Text>
-        <PitchSystemLabel />
       </VStack>
       <SegmentedControl
         options={
           [
-            { value: "tempered", label: t(`tones.drone.intervals.${temperedKey}`) },
+            { value: "tempered", label: t("tones.drone.intervals.tempered") },
             { value: "pure", label: t("tones.drone.intervals.pure") },
           ] as const
         }

@@ -7,6 +7,7 @@ import { useAppSelector } from "@/hooks/useAppStore";
 import { DRONE_TYPES } from "@/lib/tones/drone";
 import { updateIntervals } from "@/store/tones/slice";
 
+import { PitchSystemChips } from "../PitchSystemChips";
 import { ToneScreen } from "../ToneScreen";
 import { useTonePlayback } from "../useTonePlayback";
 import { IntervalRing } from "./IntervalRing";
@@ -34,6 +35,7 @@ export function DroneScreen(): ReactElement {
       <TourTarget name="intervals">
         <IntervalTuningRow tones={tones} />
       </TourTarget>
+      <PitchSystemChips />
     </ToneScreen>
   );
 }

@@ -3,9 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { TourTarget } from "@/components/tour";
-import { HStack } from "@/components/ui";
 
-import { PitchSystemLabel } from "../PitchSystemLabel";
+import { PitchSystemChips } from "../PitchSystemChips";
 import { ToneScreen } from "../ToneScreen";
 import { useTonePlayback } from "../useTonePlayback";
 import { ToneDisplay } from "./ToneDisplay";
@@ -21,14 +20,12 @@ export function ToneGeneratorScreen(): ReactElement {
     >
       <TourTarget name="display" style={styles.display}>
         <ToneDisplay tone={playback.sound.tones[0]} isPlaying={playback.isPlaying} />
-        <HStack justify="center">
-          <PitchSystemLabel />
-        </HStack>
       </TourTarget>
+      <PitchSystemChips />
     </ToneScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  display: { flexGrow: 1, minHeight: 124 },
+  display: { flexGrow: 1, minHeight: 104 },
 });

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ReferencePicker } from "@/components/pitchSystem/ReferencePicker";
 import { Sheet } from "@/components/ui";
 
 import { CapoPicker } from "./CapoPicker";
-import { ReferencePicker } from "./ReferencePicker";
 import { ScalePicker } from "./ScalePicker";
 import type { AdjustmentId } from "./useAdjustments";
 

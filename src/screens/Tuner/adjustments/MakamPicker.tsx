@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { NoteGrid } from "@/components/pitchSystem/NoteGrid";
 import { DegreeLabel } from "@/components/tuner/DegreeLabel";
 import { Card, Chip, ChipGroup, HStack, Section, Text } from "@/components/ui";
 import { AHENK_IDS, AHENKS, MAKAMS, PERDE_STEPS } from "@/data/makams";
@@ -21,8 +22,6 @@ import {
 import { calculateNearestMidi } from "@/lib/music/note";
 import { selectMakamScale } from "@/store/scale/selectors";
 import { MAQAM_SHIFT_RANGE_SEMITONES, setMakam, updateScale } from "@/store/scale/slice";
-
-import { NoteGrid } from "./NoteGrid";
 
 const SHIFTS_SEMITONES = createRange(
   MAQAM_SHIFT_RANGE_SEMITONES.minimum,

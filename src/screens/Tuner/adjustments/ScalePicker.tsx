@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { TemperamentPicker } from "@/components/pitchSystem/TemperamentPicker";
 import { HStack, ProBadge, SegmentedControl, SheetBody, Text } from "@/components/ui";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { selectIsPro } from "@/store/entitlement/selectors";
@@ -9,7 +10,6 @@ import { selectMakamScale } from "@/store/scale/selectors";
 import { SPACING } from "@/themes";
 
 import { MakamPicker } from "./MakamPicker";
-import { TemperamentPicker } from "./TemperamentPicker";
 
 const SCALE_KINDS = ["western", "turkish", "arabic"] as const;
 
