@@ -57,7 +57,8 @@ export function createTrace(
 
   samples.forEach(({ timeMs, reading }, index) => {
     const x = roundCoordinate(width * (1 - (endTimeMs - timeMs) / HISTORY_DURATION_MS));
-    const y = roundCoordinate((height / 2) * (1 - clamp(reading.cents / rangeCents, -1, 1)));
+    const cents = calculateMedianCents(samples, index);
+    const y = roundCoordinate((height / 2) * (1 - clamp(cents / rangeCents, -1, 1)));
     const isInTune = reading.direction === "inTune";
     const { head } = trace;
     if (head && isSameNote(samples[index - 1], samples[index])) {
@@ -66,6 +67,18 @@ export function createTrace(
     trace.head = { x, y, isInTune };
   });
   return trace;
+}
+
+/** A three-sample median filter: it removes the spike of a pluck, and leaves a peg turn unchanged. */
+function calculateMedianCents(samples: PitchSample[], index: number): number {
+  const previous = samples[index - 1];
+  const sample = samples[index];
+  const next = samples[index + 1];
+  if (!previous || !next || !isSameNote(previous, sample) || !isSameNote(sample, next))
+    return sample.reading.cents;
+  const lowCents = Math.min(previous.reading.cents, next.reading.cents);
+  const highCents = Math.max(previous.reading.cents, next.reading.cents);
+  return clamp(sample.reading.cents, lowCents, highCents);
 }
 
 function isSameNote(previous: PitchSample, next: PitchSample): boolean {

@@ -33,6 +33,12 @@ it("splits the trace where it enters the tolerance", () => {
   });
 });
 
+it("draws a level line through a single-sample spike", () => {
+  const history = createHistory([0, -10], [100, 15], [200, -10]);
+
+  expect(createTrace(history, PLOT).outOfTunePath).toBe("M78 30L79 30M79 30L80 30");
+});
+
 it("does not connect samples of different targets", () => {
   expect(createTrace(createHistory([0, 0, "A2"], [100, 0, "D3"]), PLOT).inTunePath).toBe("");
 });
