@@ -23,7 +23,8 @@ export function usePitchReading(options: TunerOptions): Observable<TunerState> {
 
   // A string that was in tune is no longer so when its target or its tolerance changes.
   useEffect(
-    () => tuner.setValue({ ...INITIAL_TUNER_STATE, toleranceCents }),
+    () =>
+      tuner.setValue({ ...INITIAL_TUNER_STATE, toleranceCents, offsetUnit: targets.offsetUnit }),
     [tuner, targets, toleranceCents],
   );
 

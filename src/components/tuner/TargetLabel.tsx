@@ -46,7 +46,12 @@ function PerdeLabel({
 }
 
 /** Outside the named octaves, the name is followed by its distance: "rast −1 oct". */
-export function PerdeName({ step, fontSize, color }: LabelStyle & { step: number }): ReactElement {
+export function PerdeName({
+  step,
+  fontSize,
+  color,
+  maxLineCount = 1,
+}: LabelStyle & { step: number; maxLineCount?: number }): ReactElement {
   const { t } = useTranslation();
   const { formatSigned } = useNumberFormat();
   const { name, octaveOffset } = getPerde(step);
@@ -55,7 +60,7 @@ export function PerdeName({ step, fontSize, color }: LabelStyle & { step: number
     <Text
       color={color}
       isCentered
-      numberOfLines={1}
+      numberOfLines={maxLineCount}
       maxFontSizeMultiplier={1}
       style={[styles.name, { fontSize }]}
     >

@@ -1,7 +1,9 @@
 import { clamp } from "../math";
+import { CENTS_PER_COMMA } from "../music/makam";
 import { IN_TUNE_TOLERANCE_CENTS, type TunerState } from "./tunerState";
 
-const RANGE_CENTS = { normal: 50, precise: 10 };
+const RANGES_BY_UNIT = { cent: { normal: 50, precise: 10 }, comma: { normal: 2.5, precise: 0.5 } };
+const CENTS_PER_UNIT = { cent: 1, comma: CENTS_PER_COMMA };
 
 /** The deflection from which each LED beside the centre lights. They are denser near the target. */
 const LED_THRESHOLDS = [0, 0.1, 0.2, 0.4, 0.7];
@@ -14,9 +16,13 @@ export function isPrecise({ toleranceCents }: TunerState): boolean {
   return toleranceCents < IN_TUNE_TOLERANCE_CENTS;
 }
 
-/** Returns the offset at either end of a display's scale. */
+/** Returns the offset at either end of a display's scale, in `state.offsetUnit`. */
+export function getScaleRange(state: TunerState): number {
+  return RANGES_BY_UNIT[state.offsetUnit][isPrecise(state) ? "precise" : "normal"];
+}
+
 export function getRangeCents(state: TunerState): number {
-  return isPrecise(state) ? RANGE_CENTS.precise : RANGE_CENTS.normal;
+  return getScaleRange(state) * CENTS_PER_UNIT[state.offsetUnit];
 }
 
 /** Returns the reading's position on the scale, from −1 to 1, or 0 without a reading. */

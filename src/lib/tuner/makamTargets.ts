@@ -53,5 +53,6 @@ export function createMakamTargetSet(stringNotes: Note[], scale: MakamScale): Ta
       (target) => strings.find(({ degree }) => degree === target.degree) ?? target,
     ),
     areStringsPreferred: false,
+    offsetUnit: scale.makam.tradition === "turkish" ? "comma" : "cent",
   };
 }

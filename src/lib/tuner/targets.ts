@@ -13,11 +13,14 @@ export interface Target {
   stringIndex: number | null;
 }
 
+export type OffsetUnit = "cent" | "comma";
+
 export interface TargetSet {
   strings: Target[];
   scale: Target[];
   /** Whether `scale` serves only for a pitch that is far from every string. */
   areStringsPreferred: boolean;
+  offsetUnit: OffsetUnit;
 }
 
 /** The piano's range, which covers the detector's at every reference pitch. */
@@ -32,5 +35,6 @@ export function createTargetSet(stringNotes: Note[], pitchSystem: PitchSystem): 
     strings: stringNotes.map(createTarget),
     scale: SCALE_MIDI_NUMBERS.map((midi) => createTarget({ midi }, null)),
     areStringsPreferred: true,
+    offsetUnit: "cent",
   };
 }

@@ -1,6 +1,6 @@
 import { calculateCents } from "../music/cents";
 import { selectTarget, type TargetSelection } from "./selectTarget";
-import type { Target } from "./targets";
+import type { OffsetUnit, Target } from "./targets";
 
 export const IN_TUNE_TOLERANCE_CENTS = 2;
 export const PRECISION_TOLERANCE_CENTS = 0.5;
@@ -38,6 +38,8 @@ export interface TunerState {
   reading: TunerReading | null;
   /** The tolerance that readings are judged by. A display takes its scale from it. */
   toleranceCents: number;
+  /** The unit of a display's scale and guidance. */
+  offsetUnit: OffsetUnit;
   /** Whether the sounding note has stayed in tune for `CONFIRMATION_MS`. */
   isConfirmed: boolean;
   tunedStringIndexes: readonly number[];
@@ -63,6 +65,7 @@ export interface PitchFrame {
 export const INITIAL_TUNER_STATE: TunerState = {
   reading: null,
   toleranceCents: IN_TUNE_TOLERANCE_CENTS,
+  offsetUnit: "cent",
   isConfirmed: false,
   tunedStringIndexes: [],
   silentMs: Infinity,
@@ -80,8 +83,12 @@ export function isStringTooTight(reading: TunerReading): boolean {
   return reading.isTargetLocked && reading.cents > TOO_TIGHT_CENTS;
 }
 
-export function clearReading({ toleranceCents, tunedStringIndexes }: TunerState): TunerState {
-  return { ...INITIAL_TUNER_STATE, toleranceCents, tunedStringIndexes };
+export function clearReading({
+  toleranceCents,
+  offsetUnit,
+  tunedStringIndexes,
+}: TunerState): TunerState {
+  return { ...INITIAL_TUNER_STATE, toleranceCents, offsetUnit, tunedStringIndexes };
 }
 
 export function advanceTunerState(

@@ -16,7 +16,7 @@ export const tuner = {
     wave: "Wave",
     proHint: "LED and Wave come with Pro",
   },
-  meters: { cents: "CENTS", level: "LEVEL" },
+  meters: { cent: "CENTS", comma: "COMMAS", level: "LEVEL" },
   tooTight: "Too tight! The string may break",
   string: {
     label: "String {{number}}, {{note}}",
@@ -37,7 +37,8 @@ export const tuner = {
     },
     input: {
       title: "What the tuner hears",
-      message: "The bars move with your sound. Nothing is recorded.",
+      message:
+        "The bars move with your sound, and nothing is recorded. Tap here to choose another input.",
     },
     menu: { title: "Everything else", message: "Settings are in the menu, and so is this tour." },
   },

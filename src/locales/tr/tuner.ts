@@ -18,7 +18,7 @@ export const tuner: typeof en.tuner = {
     wave: "Dalga",
     proHint: "LED ve Dalga, Pro ile açılır",
   },
-  meters: { cents: "SENT", level: "SEVİYE" },
+  meters: { cent: "SENT", comma: "KOMA", level: "SEVİYE" },
   tooTight: "Çok gergin! Tel kopabilir",
   string: {
     label: "{{number}}. tel, {{note}}",
@@ -38,7 +38,8 @@ export const tuner: typeof en.tuner = {
     },
     input: {
       title: "Akort aleti ne duyuyor?",
-      message: "Çubuklar sesinle birlikte oynar. Hiçbir şey kaydedilmez.",
+      message:
+        "Çubuklar sesinle birlikte oynar; hiçbir şey kaydedilmez. Başka bir giriş seçmek için buraya dokun.",
     },
     menu: { title: "Geri kalan her şey", message: "Ayarlar da bu tur da menüde." },
   },

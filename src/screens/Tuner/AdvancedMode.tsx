@@ -9,7 +9,7 @@ import { selectMakamScale } from "@/store/scale/selectors";
 import { AdjustmentStrip } from "./adjustments/AdjustmentStrip";
 import { DisplayControls } from "./DisplayControls";
 import { DisplayFrame } from "./DisplayFrame";
-import { MakamLadder } from "./MakamLadder";
+import { HorizontalLadder } from "./MakamLadder/HorizontalLadder";
 import { PitchGraph } from "./PitchGraph";
 import { StrumCard } from "./strum/StrumCard";
 import { StrumCell } from "./strum/StrumCell";
@@ -17,11 +17,6 @@ import type { ModeProps } from "./types";
 
 export function AdvancedMode({ session, strum, onOpenAdjustment }: ModeProps): ReactElement {
   const makamScale = useAppSelector(selectMakamScale);
-  const graph = (
-    <TourTarget name="graph" style={styles.flexible}>
-      <PitchGraph tuner={session.tuner} />
-    </TourTarget>
-  );
   // The key keeps the strip mounted, and a screen reader's focus on it, when Strum is toggled.
   const strip = (
     <TourTarget key="strip" name="adjustments">
@@ -46,12 +41,14 @@ export function AdvancedMode({ session, strum, onOpenAdjustment }: ModeProps): R
     <>
       <DisplayFrame session={session} isFlexible={makamScale !== null} />
       <StringRow {...session} />
-      {makamScale ? <MakamLadder tuner={session.tuner} scale={makamScale} /> : graph}
+      {makamScale && <HorizontalLadder tuner={session.tuner} scale={makamScale} />}
+      <TourTarget name="graph" style={styles.flexible}>
+        <PitchGraph tuner={session.tuner} />
+      </TourTarget>
       {strip}
       <TourTarget name="displays">
         <DisplayControls />
       </TourTarget>
-      {makamScale && graph}
     </>
   );
 }

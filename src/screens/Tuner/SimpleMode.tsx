@@ -10,6 +10,7 @@ import { selectIsRetroDisplay, selectMakamScale } from "@/store/scale/selectors"
 import { ActiveAdjustments } from "./adjustments/ActiveAdjustments";
 import { DisplayFrame } from "./DisplayFrame";
 import { MakamLadder } from "./MakamLadder";
+import { HorizontalLadder } from "./MakamLadder/HorizontalLadder";
 import type { ModeProps } from "./types";
 
 export function SimpleMode({ session, onOpenAdjustment }: ModeProps): ReactElement {
@@ -17,12 +18,13 @@ export function SimpleMode({ session, onOpenAdjustment }: ModeProps): ReactEleme
   const isRetro = useAppSelector(selectIsRetroDisplay);
   // The ladder and the retro meters take the space of the instrument's drawing.
   const hasDrawing = !makamScale && !isRetro;
+  const Ladder = isRetro ? HorizontalLadder : MakamLadder;
 
   return (
     <>
       <ActiveAdjustments onOpen={onOpenAdjustment} />
       <DisplayFrame session={session} isFlexible={!hasDrawing} />
-      {makamScale && <MakamLadder tuner={session.tuner} scale={makamScale} />}
+      {makamScale && <Ladder tuner={session.tuner} scale={makamScale} />}
       <TourTarget name="strings" style={hasDrawing && styles.drawing}>
         {hasDrawing ? <StringSelector {...session} /> : <StringRow {...session} />}
       </TourTarget>

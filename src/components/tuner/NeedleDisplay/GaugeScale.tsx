@@ -3,14 +3,13 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import { Text } from "@/components/ui";
-import { useNumberFormat } from "@/hooks/useNumberFormat";
 import { useObservableSelector } from "@/hooks/useObservable";
 import { createRange } from "@/lib/math";
-import { calculateDeflection, getRangeCents } from "@/lib/tuner/deflection";
+import { calculateDeflection } from "@/lib/tuner/deflection";
 import { usePalette } from "@/themes";
 
 import type { DisplayProps } from "../displayLayout";
-import type { TunerProps } from "../useTunerSelectors";
+import { type TunerProps, useScaleLabelFormat } from "../useTunerSelectors";
 import {
   createTickPath,
   GAUGE,
@@ -35,7 +34,7 @@ const LABEL_DEFLECTIONS = [-1, -0.4, 0.4, 1];
 const LABEL_BOX_SIZE = 60;
 
 export function GaugeScale({ tuner, scale }: DisplayProps): ReactElement {
-  const rangeCents = useObservableSelector(tuner, getRangeCents);
+  const formatScaleLabel = useScaleLabelFormat(tuner);
   const palette = usePalette();
 
   return (
@@ -50,7 +49,7 @@ export function GaugeScale({ tuner, scale }: DisplayProps): ReactElement {
         <ScaleLabel
           key={deflection}
           deflection={deflection}
-          rangeCents={rangeCents}
+          text={formatScaleLabel(deflection)}
           scale={scale}
         />
       ))}
@@ -60,12 +59,11 @@ export function GaugeScale({ tuner, scale }: DisplayProps): ReactElement {
 
 interface ScaleLabelProps {
   deflection: number;
-  rangeCents: number;
+  text: string;
   scale: number;
 }
 
-function ScaleLabel({ deflection, rangeCents, scale }: ScaleLabelProps): ReactElement {
-  const { formatSigned } = useNumberFormat();
+function ScaleLabel({ deflection, text, scale }: ScaleLabelProps): ReactElement {
   const { x, y } = getScalePoint(deflection, GAUGE.radius + 12);
   const position = {
     left: x * scale,
@@ -81,7 +79,7 @@ function ScaleLabel({ deflection, rangeCents, scale }: ScaleLabelProps): ReactEl
         maxFontSizeMultiplier={1}
         style={{ fontSize: Math.max(10, 11 * scale) }}
       >
-        {formatSigned(deflection * rangeCents)}
+        {text}
       </Text>
     </View>
   );

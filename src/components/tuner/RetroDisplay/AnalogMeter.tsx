@@ -30,7 +30,7 @@ export interface MeterZone {
 interface AnalogMeterProps {
   /** From −1 at the left end of the scale to 1 at the right. */
   deflection: Animated.Value;
-  caption: string;
+  caption?: string;
   zones: MeterZone[];
   labels?: { deflection: number; text: string }[];
   /** Laid over the face. */
@@ -67,7 +67,10 @@ export function AnalogMeter({
             />
           ))}
           <Path
-            d={createScalePath(dial)}
+            d={createScalePath(
+              dial,
+              labels.map((label) => label.deflection),
+            )}
             stroke={METER_COLORS.ink}
             strokeWidth={2.4}
             strokeLinecap="round"
@@ -76,7 +79,7 @@ export function AnalogMeter({
         {labels.map((label) => (
           <DialLabel key={label.deflection} {...label} radius={DIAL.labelRadius} dial={dial} />
         ))}
-        <DialLabel text={caption} deflection={0} radius={CAPTION_RADIUS} dial={dial} />
+        {caption && <DialLabel text={caption} deflection={0} radius={CAPTION_RADIUS} dial={dial} />}
         <MeterNeedle deflection={deflection} dial={dial} />
       </View>
       {children}

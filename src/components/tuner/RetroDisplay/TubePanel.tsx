@@ -19,11 +19,14 @@ import { listLetterCharacters } from "./tubeGlyphs";
 const SILENT_BRIGHTNESS = 0.45;
 const MAX_NAME_FONT_SIZE = 26;
 
+/** A panel that is wider than this has room for a perde's name beside the tubes. */
+const MIN_ROW_ASPECT_RATIO = 1.8;
+
 /** One tube for each letter of the name, one for the accidental and one for the octave. */
 export function TubePanel({ tuner, lockedTarget }: ReadoutProps): ReactElement {
   const { getName } = useNoteNames();
   const { formatTarget } = useTargetNames();
-  const [{ width }, handleLayout] = useLayoutSize(TUBE_SIZE);
+  const [{ width, height }, handleLayout] = useLayoutSize(TUBE_SIZE);
   const soundingTarget = useTarget(tuner);
   const target = soundingTarget ?? lockedTarget;
   const degree = target?.degree;
@@ -32,6 +35,8 @@ export function TubePanel({ tuner, lockedTarget }: ReadoutProps): ReactElement {
   const brightness = soundingTarget ? 1 : SILENT_BRIGHTNESS;
   // A perde's name gives its octave, and the written octave is not the sounding one.
   const isPerde = degree?.tradition === "turkish";
+  const tubeCount = letters.length + (isPerde ? 1 : 2);
+  const isRow = width > MIN_ROW_ASPECT_RATIO * height;
 
   function renderTubes(scale: number): ReactElement {
     const tubeProps = { scale, brightness };
@@ -45,7 +50,7 @@ export function TubePanel({ tuner, lockedTarget }: ReadoutProps): ReactElement {
             <Accidental degree={degree} fontSize={140 * scale} style={styles.accidental} />
           )}
         </Tube>
-        <Tube character={name && !isPerde ? String(name.octave) : ""} {...tubeProps} />
+        {!isPerde && <Tube character={name ? String(name.octave) : ""} {...tubeProps} />}
       </View>
     );
   }
@@ -58,15 +63,16 @@ export function TubePanel({ tuner, lockedTarget }: ReadoutProps): ReactElement {
       onLayout={handleLayout}
       style={styles.panel}
     >
-      <FittedDrawing size={{ ...TUBE_SIZE, width: (letters.length + 2) * TUBE_SIZE.width }}>
+      <FittedDrawing size={{ ...TUBE_SIZE, width: tubeCount * TUBE_SIZE.width }}>
         {renderTubes}
       </FittedDrawing>
       {isPerde && (
-        <View style={styles.nameplate}>
+        <View style={isRow ? styles.nameColumn : styles.nameplate}>
           <PerdeName
             step={degree.step}
-            fontSize={Math.min(MAX_NAME_FONT_SIZE, 0.09 * width)}
+            fontSize={Math.min(MAX_NAME_FONT_SIZE, (isRow ? 0.055 : 0.09) * width)}
             color="label"
+            maxLineCount={isRow ? 3 : 1}
           />
         </View>
       )}
@@ -75,9 +81,16 @@ export function TubePanel({ tuner, lockedTarget }: ReadoutProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panel: { flex: 1, padding: SPACING.md, backgroundColor: TUBE_COLORS.recess },
+  panel: {
+    justifyContent: "center",
+    flex: 1,
+    flexDirection: "row",
+    padding: SPACING.sm,
+    backgroundColor: TUBE_COLORS.recess,
+  },
   tubes: { flexDirection: "row" },
   accidental: { color: TUBE_COLORS.core, textShadowColor: TUBE_COLORS.glow, textShadowRadius: 8 },
+  nameColumn: { width: "42%", alignItems: "center", justifyContent: "center" },
   nameplate: {
     ...CORNERS.sm,
     position: "absolute",

@@ -39,10 +39,11 @@ export function createArcPath(dial: Dial, range: DeflectionRange, radius: number
   return `M${start.x} ${start.y}A${radius} ${radius} 0 0 1 ${end.x} ${end.y}`;
 }
 
-export function createScalePath(dial: Dial): string {
+export function createScalePath(dial: Dial, majorDeflections: number[]): string {
   const ticks = createRange(-TICKS_PER_SIDE, TICKS_PER_SIDE + 1).map((tickIndex) => {
-    const [inner, outer] = [0, tickIndex % 5 === 0 ? 17 : 9].map((length) =>
-      getDialPoint(dial, tickIndex / TICKS_PER_SIDE, DIAL.radius + length),
+    const deflection = tickIndex / TICKS_PER_SIDE;
+    const [inner, outer] = [0, majorDeflections.includes(deflection) ? 17 : 9].map((length) =>
+      getDialPoint(dial, deflection, DIAL.radius + length),
     );
     return `M${inner.x} ${inner.y}L${outer.x} ${outer.y}`;
   });

@@ -6,7 +6,7 @@ import type { Size } from "@/hooks/useLayoutSize";
 import { SPACING } from "@/themes";
 
 import type { ReadoutProps } from "../displayLayout";
-import { CentsMeter, LevelMeter } from "./meters";
+import { LevelMeter, OffsetMeter } from "./meters";
 import { TubePanel } from "./TubePanel";
 
 /** In a wider space the tubes and the meter are larger side by side than stacked. */
@@ -30,12 +30,12 @@ export function RetroDisplay({
       <View style={[styles.instruments, isSideBySide && styles.sideBySide]}>
         <TubePanel tuner={tuner} lockedTarget={lockedTarget} />
         <Card style={styles.bezel}>
-          <CentsMeter tuner={tuner} />
+          <OffsetMeter tuner={tuner} />
         </Card>
       </View>
       <Card style={styles.footer}>
         <View
-          style={[styles.levelMeter, { width: Math.min(0.27 * size.width, 0.4 * size.height) }]}
+          style={[styles.levelMeter, { width: Math.min(0.24 * size.width, 0.34 * size.height) }]}
         >
           <LevelMeter />
         </View>
@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: "row" },
   bezel: { flex: 1, padding: SPACING.sm },
   footer: { flexDirection: "row", alignItems: "center", gap: SPACING.sm, padding: SPACING.sm },
-  levelMeter: { aspectRatio: 1.9 },
+  levelMeter: { aspectRatio: 1.6 },
 });

@@ -3,27 +3,29 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useSampledReading } from "@/components/tuner/useSampledReading";
-import type { TunerProps } from "@/components/tuner/useTunerSelectors";
+import { type TunerProps, useScaleLabelFormat } from "@/components/tuner/useTunerSelectors";
 import { Card, HStack, SectionLabel, Text } from "@/components/ui";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useNumberFormat } from "@/hooks/useNumberFormat";
 import { useObservableSelector } from "@/hooks/useObservable";
+import { getRangeCents } from "@/lib/tuner/deflection";
 import { HISTORY_DURATION_MS } from "@/lib/tuner/pitchHistory";
 import { applyOpacity, createStylesHook, MAX_FONT_SCALE, SPACING } from "@/themes";
 
 import { PitchTrace } from "./PitchTrace";
 
-/** The graph's range as a multiple of the tolerance, so that the band keeps its height. */
-const RANGE_RATIO = 10;
+/** The graph magnifies this part of the display's scale: ±20 cents, or ±1 comma. */
+const MAX_DEFLECTION = 0.4;
 
 const INITIAL_PLOT_SIZE = { width: 300, height: 64 };
 
 export function PitchGraph({ tuner }: TunerProps): ReactElement {
   const { t } = useTranslation();
-  const { formatSigned } = useNumberFormat();
+  const formatScaleLabel = useScaleLabelFormat(tuner);
   const styles = useStyles();
   const [plotSize, handleLayout] = useLayoutSize(INITIAL_PLOT_SIZE);
-  const rangeCents = RANGE_RATIO * useObservableSelector(tuner, (state) => state.toleranceCents);
+  const rangeCents = MAX_DEFLECTION * useObservableSelector(tuner, getRangeCents);
+  const toleranceCents = useObservableSelector(tuner, (state) => state.toleranceCents);
 
   return (
     <Card style={styles.card}>
@@ -36,20 +38,20 @@ export function PitchGraph({ tuner }: TunerProps): ReactElement {
       <HStack aria-hidden gap="xs" align="stretch" style={styles.body}>
         <View onLayout={handleLayout} style={styles.plot}>
           <View style={styles.gridLine} />
-          <View style={styles.band} />
+          <View style={[styles.band, { height: `${(100 * toleranceCents) / rangeCents}%` }]} />
           <View style={styles.gridLine} />
           <PitchTrace tuner={tuner} size={plotSize} rangeCents={rangeCents} />
         </View>
         <View style={styles.axis}>
-          {[rangeCents, 0, -rangeCents].map((cents) => (
+          {[MAX_DEFLECTION, 0, -MAX_DEFLECTION].map((deflection) => (
             <Text
-              key={cents}
+              key={deflection}
               color="secondaryLabel"
               isTabular
               maxFontSizeMultiplier={1}
               style={styles.axisLabel}
             >
-              {formatSigned(cents)}
+              {formatScaleLabel(deflection)}
             </Text>
           ))}
         </View>
@@ -80,11 +82,7 @@ const useStyles = createStylesHook((palette) => ({
   body: { flexGrow: 1, minHeight: INITIAL_PLOT_SIZE.height },
   plot: { flex: 1, justifyContent: "space-between", paddingVertical: SPACING.xs },
   gridLine: { height: 1, backgroundColor: palette.separator },
-  band: {
-    height: `${100 / RANGE_RATIO}%`,
-    borderRadius: 3,
-    backgroundColor: applyOpacity(palette.inTune, 0.16),
-  },
+  band: { borderRadius: 3, backgroundColor: applyOpacity(palette.inTune, 0.16) },
   axis: { minWidth: 22, alignItems: "flex-end", justifyContent: "space-between" },
   axisLabel: { fontSize: 10 },
 }));

@@ -30,6 +30,18 @@ it.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+it.each([
+  [-14, 140],
+  [-120, 240],
+])("shows a string at %d cents within %d ms of the pluck", async (cents, durationMs) => {
+  const { playSignal } = await renderApp();
+  await playSignal(createSilence());
+
+  await playSignal(createPluck(shiftByCents(110, cents)), durationMs);
+
+  expect(screen.getByTestId("tuner-note")).toHaveTextContent("A2");
+});
+
 it("shows no note and no in-tune mark for 2 s of zeros", async () => {
   const { playSignal } = await renderApp();
 

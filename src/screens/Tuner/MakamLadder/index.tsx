@@ -3,30 +3,18 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { DegreeLabel } from "@/components/tuner/DegreeLabel";
-import { getDirectionColor, type TunerProps } from "@/components/tuner/useTunerSelectors";
 import { Card, HStack, SectionLabel, Text } from "@/components/ui";
 import { getPerde } from "@/data/makams";
 import { useSetting } from "@/hooks/useAppStore";
-import { useNumberFormat } from "@/hooks/useNumberFormat";
-import { useObservableSelector } from "@/hooks/useObservable";
-import { useTargetNames } from "@/hooks/useTargetNames";
-import {
-  calculateStepHz,
-  findLadderIndex,
-  listDegrees,
-  type MakamDegree,
-  type MakamScale,
-} from "@/lib/music/makam";
-import { applyOpacity, CORNERS, MAX_FONT_SCALE, SPACING, usePalette } from "@/themes";
+import { listDegrees } from "@/lib/music/makam";
+import { CORNERS, MAX_FONT_SCALE, SPACING } from "@/themes";
+
+import { type LadderProps, type RungProps, useRung } from "./useRung";
 
 const INTERVAL_LABEL = { width: 22, height: 20 };
 
-interface MakamLadderProps extends TunerProps {
-  scale: MakamScale;
-}
-
 /** The scale upward from its tonic. The distance between two rungs grows with their interval. */
-export function MakamLadder({ tuner, scale }: MakamLadderProps): ReactElement {
+export function MakamLadder({ tuner, scale }: LadderProps): ReactElement {
   const { t } = useTranslation();
   const { makam } = scale;
 
@@ -72,53 +60,26 @@ function Interval({ stepCount }: { stepCount: number }): ReactElement {
   );
 }
 
-function Rung({ tuner, scale, degree }: MakamLadderProps & { degree: MakamDegree }): ReactElement {
-  const { t } = useTranslation();
-  const { formatNumber } = useNumberFormat();
-  const { formatDegree } = useTargetNames();
-  const palette = usePalette();
+function Rung(props: RungProps): ReactElement {
+  const { degree } = props;
+  const { role, frequency, isSounding, color, lineColor, backgroundColor, accessibilityProps } =
+    useRung(props);
   const noteColumnWidth = useSetting("noteNames") === "solfege" ? 36 : 24;
-  const { makam } = scale;
-  const direction = useObservableSelector(tuner, ({ reading }) =>
-    reading?.target.degree && findLadderIndex(makam, reading.target.degree) === degree.degreeIndex
-      ? reading.direction
-      : undefined,
-  );
-
-  const roles: Partial<Record<number, string>> = {
-    0: t(`scale.${makam.tradition}.tonic`),
-    [makam.dominantDegreeIndex]: t(`scale.${makam.tradition}.dominant`),
-  };
-  const role = roles[degree.degreeIndex];
-  const frequency = formatNumber(calculateStepHz(degree.step, scale), 1);
-  const color = direction ? getDirectionColor(direction) : "label";
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE.fixedControl };
 
   return (
-    <HStack
-      accessible
-      aria-label={[formatDegree(degree), role, t("tuner.frequency", { value: frequency })]
-        .filter(Boolean)
-        .join(", ")}
-      aria-selected={direction !== undefined}
-      style={[styles.rung, direction && { backgroundColor: applyOpacity(palette[color], 0.1) }]}
-    >
+    <HStack {...accessibilityProps} style={[styles.rung, { backgroundColor }]}>
       <View style={{ minWidth: noteColumnWidth }}>
         <DegreeLabel degree={degree} fontSize={14} color={color} />
       </View>
-      {makam.tradition === "turkish" && (
+      {degree.tradition === "turkish" && (
         <Text variant={role ? "calloutStrong" : "callout"} color={color} {...textProps}>
           {getPerde(degree.step).name}
         </Text>
       )}
-      <View
-        style={[
-          styles.line,
-          { backgroundColor: direction || role ? palette[color] : palette.track },
-        ]}
-      />
+      <View style={[styles.line, { backgroundColor: lineColor }]} />
       {role && (
-        <View style={[styles.role, { backgroundColor: palette[color] }]}>
+        <View style={[styles.role, { backgroundColor: lineColor }]}>
           <Text variant="captionStrong" color="background" {...textProps}>
             {role}
           </Text>
@@ -126,7 +87,7 @@ function Rung({ tuner, scale, degree }: MakamLadderProps & { degree: MakamDegree
       )}
       <Text
         variant="caption"
-        color={direction ? color : "secondaryLabel"}
+        color={isSounding ? color : "secondaryLabel"}
         isTabular
         {...textProps}
         style={styles.frequency}
