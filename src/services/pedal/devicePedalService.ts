@@ -1,5 +1,5 @@
 import { useKeyEventListener } from "expo-key-event";
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { Platform } from "react-native";
 
 import type { KeyListenerProps, PedalService } from "./PedalService";
@@ -7,8 +7,15 @@ import type { KeyListenerProps, PedalService } from "./PedalService";
 /** `KeyEvent.KEYCODE_BACK`. Android delivers its back button as a key. */
 const ANDROID_BACK_KEY = "4";
 
+/**
+ * On iOS, `repeat` only means that no key-up has arrived, so it is also set on the first press
+ * after a cancelled one. A held key repeats sooner than this.
+ */
+const MAX_REPEAT_INTERVAL_MS = 3000;
+
 function KeyListener({ onKeyDown }: KeyListenerProps): null {
   const [focusRequestCount, setFocusRequestCount] = useState(0);
+  const lastKeyDownAtMsRef = useRef(-Infinity);
   const { startListening, stopListening } = useKeyEventListener(
     ({ key, repeat = false }) => {
       if (Platform.OS === "android") {
@@ -16,7 +23,10 @@ function KeyListener({ onKeyDown }: KeyListenerProps): null {
         // The library passes each key on, so an arrow can move the focus to a button for good.
         setFocusRequestCount((count) => count + 1);
       }
-      onKeyDown({ key, isRepeat: repeat });
+      const nowMs = performance.now();
+      const isRepeat = repeat && nowMs - lastKeyDownAtMsRef.current < MAX_REPEAT_INTERVAL_MS;
+      lastKeyDownAtMsRef.current = nowMs;
+      onKeyDown({ key, isRepeat });
     },
     // `repeat` is reported only with `captureModifiers`.
     { listenOnMount: false, captureModifiers: true, preventReload: true },

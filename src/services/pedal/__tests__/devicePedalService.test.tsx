@@ -39,6 +39,27 @@ it("reports a press and its repeat, and not its release", () => {
   ]);
 });
 
+it("reports a new press after a lost key-up", () => {
+  const onKeyDown = renderListener();
+  nativeModule.emit("onKeyPress", { key: PAGE_DOWN_USAGE, repeat: false });
+
+  jest.advanceTimersByTime(10_000);
+  nativeModule.emit("onKeyPress", { key: PAGE_DOWN_USAGE, repeat: true });
+
+  expect(onKeyDown).toHaveBeenLastCalledWith({ key: "PageDown", isRepeat: false });
+});
+
+it("reports one press for a key that is held for ten seconds", () => {
+  const onKeyDown = renderListener();
+
+  for (let count = 0; count <= 20; count++) {
+    nativeModule.emit("onKeyPress", { key: PAGE_DOWN_USAGE, repeat: count > 0 });
+    jest.advanceTimersByTime(500);
+  }
+
+  expect(onKeyDown.mock.calls.filter(([event]) => !event.isRepeat)).toHaveLength(1);
+});
+
 it("takes back the focus that a key moved on Android", () => {
   Platform.OS = "android";
   renderListener();
