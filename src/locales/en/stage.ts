@@ -6,6 +6,7 @@ export const stage = {
   next: "Next song",
   nextCaption: "Next",
   end: "End of the set",
+  inputWarning: { cable: "Cable unplugged", bluetooth: "Bluetooth lost" },
   pedal: {
     title: "Pedal",
     prompt: "Pair your pedal in the phone’s Bluetooth settings, then press it.",

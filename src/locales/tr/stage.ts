@@ -8,6 +8,7 @@ export const stage: typeof en.stage = {
   next: "Sonraki şarkı",
   nextCaption: "Sıradaki",
   end: "Setin sonu",
+  inputWarning: { cable: "Kablo çıktı", bluetooth: "Bluetooth koptu" },
   pedal: {
     title: "Pedal",
     prompt: "Pedalını telefonun Bluetooth ayarlarından eşleştir, sonra pedala bas.",

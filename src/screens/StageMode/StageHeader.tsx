@@ -10,6 +10,9 @@ import { HStack, IconButton, ProgressBar, Text } from "@/components/ui";
 import { createRange } from "@/lib/math";
 import { CORNERS, createStylesHook, MAX_FONT_SCALE, SPACING } from "@/themes";
 
+import { InputWarning } from "./InputWarning";
+import { useInputRemoval } from "./useInputRemoval";
+
 /** With more songs, a segment would be no wider than its gap on a small phone. */
 const MAX_SEGMENT_COUNT = 32;
 
@@ -26,6 +29,7 @@ interface StageHeaderProps {
   onOpenPedalSheet: () => void;
 }
 
+/** An input warning replaces the title, so that it takes no height from the tuner. */
 export function StageHeader({
   name,
   index,
@@ -35,6 +39,7 @@ export function StageHeader({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const removal = useInputRemoval();
   const position = t("stage.position", { number: index + 1, total: songCount });
 
   return (
@@ -45,12 +50,16 @@ export function StageHeader({
           accessibilityLabel={t("stage.leave")}
           onPress={navigation.goBack}
         />
-        <HStack accessible gap="xs" justify="center" isFlexible>
-          <Text {...TITLE_PROPS}>{name}</Text>
-          <Text {...TITLE_PROPS} isTabular style={styles.position}>
-            · {position}
-          </Text>
-        </HStack>
+        {removal ? (
+          <InputWarning removal={removal} />
+        ) : (
+          <HStack accessible gap="xs" justify="center" isFlexible>
+            <Text {...TITLE_PROPS}>{name}</Text>
+            <Text {...TITLE_PROPS} isTabular style={styles.position}>
+              · {position}
+            </Text>
+          </HStack>
+        )}
         <TourTarget name="pedal">
           <IconButton
             icon={KeyboardIcon}

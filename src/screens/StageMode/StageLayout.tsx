@@ -18,7 +18,6 @@ interface StageLayoutProps {
   isCovered: boolean;
   header: ReactNode;
   song: ReactNode;
-  warning: ReactNode;
   tuner: ReactNode;
   buttons: ReactNode;
 }
@@ -28,7 +27,6 @@ export function StageLayout({
   isCovered,
   header,
   song,
-  warning,
   tuner,
   buttons,
 }: StageLayoutProps): ReactElement {
@@ -64,10 +62,7 @@ export function StageLayout({
             <View style={isLandscape && styles.centeredSong}>{song}</View>
             {isLandscape && buttons}
           </View>
-          <View style={styles.tuner}>
-            {warning}
-            {tuner}
-          </View>
+          <View style={styles.tuner}>{tuner}</View>
           {!isLandscape && buttons}
         </View>
       </View>

@@ -12,7 +12,6 @@ import { selectEntries, selectSetlist } from "@/store/setlists/selectors";
 import type { RootStackParamList } from "@/types/routes";
 
 import { DarkTheme } from "./DarkTheme";
-import { InputWarning } from "./InputWarning";
 import { InterruptionGuard } from "./InterruptionGuard";
 import { Pedal } from "./Pedal";
 import { SongButtons } from "./SongButtons";
@@ -65,7 +64,6 @@ function Stage({ setlist }: { setlist: Setlist }): ReactElement {
           />
         }
         song={<SongPanel entry={entries[index]} earlierEntries={earlierEntries} />}
-        warning={<InputWarning />}
         tuner={<StageTuner entry={entries[index]} />}
         buttons={<SongButtons entries={entries} index={index} onStep={stepSong} />}
       />
