@@ -41,6 +41,7 @@ function createSampleSetlist(id: string, name: string, songs: Song[], day: numbe
     currentIndex: 0,
     createdAtMs: Date.UTC(2026, 0, day),
     playedAtMs: null,
+    isInStageMode: false,
   };
 }
 

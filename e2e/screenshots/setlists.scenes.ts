@@ -96,6 +96,23 @@ scene(
   },
 );
 
+scene(
+  "setlists, a restart during a set",
+  async ({ page, preview, captureScreen, pressButton, t }) => {
+    await preview.open("/setlists", { plan: "yearly", setlists: "sample" });
+    await pressButton(t("setlists.playLabel", { name: "Friday set" }));
+    for (let count = 0; count < 3; count++)
+      await page.getByRole("button", { name: t("stage.next") }).click();
+    await page.waitForFunction(() =>
+      Object.values(localStorage).join().includes('"currentIndex":3'),
+    );
+
+    await preview.open("/", { plan: "yearly" });
+    await page.getByRole("button", { name: t("setlists.resume.action") }).hover();
+    await captureScreen("setlists-resume-at-launch");
+  },
+);
+
 scene("setlists, a link to a deleted set", async ({ page, preview, captureScreen, t }) => {
   await preview.open("/setlists/deleted/stage", { plan: "yearly" });
   await page.getByText(t("setlists.missing.title")).waitFor();

@@ -12,6 +12,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { LockedSetlistsTab } from "@/components/pro/LockedSetlistsTab";
+import { ResumeSheet } from "@/components/setlists/ResumeSheet";
 import { MetronomeScreen } from "@/screens/Metronome";
 import { PracticeScreen } from "@/screens/Practice";
 import { SetlistsScreen } from "@/screens/Setlists";
@@ -49,15 +50,18 @@ export function Tabs(): ReactElement {
   }
 
   return (
-    <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={({ route }) => getTabOptions(route.name)}
-    >
-      <Tab.Screen name="Tuner" component={TunerScreen} />
-      <Tab.Screen name="Metronome" component={MetronomeScreen} />
-      <Tab.Screen name="Workshop" component={WorkshopScreen} />
-      <Tab.Screen name="Practice" component={PracticeScreen} />
-      <Tab.Screen name="Setlists" component={ProSetlistsScreen} />
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={({ route }) => getTabOptions(route.name)}
+      >
+        <Tab.Screen name="Tuner" component={TunerScreen} />
+        <Tab.Screen name="Metronome" component={MetronomeScreen} />
+        <Tab.Screen name="Workshop" component={WorkshopScreen} />
+        <Tab.Screen name="Practice" component={PracticeScreen} />
+        <Tab.Screen name="Setlists" component={ProSetlistsScreen} />
+      </Tab.Navigator>
+      <ResumeSheet />
+    </>
   );
 }

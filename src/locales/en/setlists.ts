@@ -21,6 +21,7 @@ export const setlists = {
     action: "Show my setlists",
   },
   resume: {
+    title: "Back to your set?",
     action: "Resume",
     label: "Resume {{name}}",
     position: "Stopped at {{number}} of {{total}}",

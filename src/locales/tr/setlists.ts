@@ -23,6 +23,7 @@ export const setlists: typeof en.setlists = {
     action: "Setlerimi göster",
   },
   resume: {
+    title: "Setin yarıda kaldı",
     action: "Devam et",
     label: "Devam et: {{name}}",
     position: "Kaldığın yer: {{number}} / {{total}}",
@@ -72,7 +73,7 @@ export const setlists: typeof en.setlists = {
   tour: {
     create: {
       title: "Her sahneye bir liste",
-      message: "Adını değiştirmek ya da çoğaltmak için sete basılı tut. Silmek için sola kaydır.",
+      message: "Adını değiştirmek ya da çoğaltmak için seti basılı tut. Silmek için sola kaydır.",
     },
     menu: {
       title: "Göstergeni seç",

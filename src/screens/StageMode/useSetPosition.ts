@@ -4,7 +4,12 @@ import { AccessibilityInfo } from "react-native";
 
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import type { PedalAction } from "@/store/pedal/slice";
-import { setCurrentIndex, stepCurrentSong } from "@/store/setlists/operations";
+import {
+  enterStageMode,
+  leaveStageMode,
+  setCurrentIndex,
+  stepCurrentSong,
+} from "@/store/setlists/operations";
 import type { Setlist } from "@/store/setlists/schema";
 import {
   selectCurrentEntryIndex,
@@ -33,6 +38,11 @@ export function useSetPosition(setlist: Setlist): SetPosition {
   if (history.at(-1)?.id !== entry.id) setHistory([...history, entry]);
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(entry.song.title), [entry]);
+
+  useEffect(() => {
+    dispatch(enterStageMode(setlist.id));
+    return () => dispatch(leaveStageMode(setlist.id));
+  }, [dispatch, setlist.id]);
 
   useEffect(() => {
     if (!isLastSong) return undefined;

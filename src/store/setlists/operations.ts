@@ -1,7 +1,7 @@
 import { createId } from "../createId";
 import type { AppThunk } from "../types";
 import type { Song } from "./schema";
-import { selectCurrentEntryIndex, selectEntries, selectSetlists } from "./selectors";
+import { selectCurrentEntryIndex, selectEntries, selectSetlist, selectSetlists } from "./selectors";
 import { deleteSetlistRecord, insertSongId, removeSongId, saveSetlist } from "./slice";
 import { deleteSongs, saveSongs } from "./songsSlice";
 
@@ -12,7 +12,17 @@ export function createSetlist(name: string, songIds: string[] = []): AppThunk<st
   return (dispatch, _getState, { clock }) => {
     const id = createId();
     const createdAtMs = clock.getNowMs();
-    dispatch(saveSetlist({ id, name, songIds, currentIndex: 0, createdAtMs, playedAtMs: null }));
+    dispatch(
+      saveSetlist({
+        id,
+        name,
+        songIds,
+        currentIndex: 0,
+        createdAtMs,
+        playedAtMs: null,
+        isInStageMode: false,
+      }),
+    );
     return id;
   };
 }
@@ -65,6 +75,21 @@ export function deleteSetlist(setlistId: string): AppThunk<Undo> {
       dispatch(saveSongs(orphans));
       dispatch(saveSetlist(setlist));
     };
+  };
+}
+
+export function enterStageMode(setlistId: string): AppThunk {
+  return (dispatch, getState, { clock }) => {
+    const setlist = getState().setlists[setlistId];
+    dispatch(saveSetlist({ ...setlist, isInStageMode: true, playedAtMs: clock.getNowMs() }));
+  };
+}
+
+/** Does nothing if the setlist has been deleted. */
+export function leaveStageMode(setlistId: string): AppThunk {
+  return (dispatch, getState) => {
+    const setlist = selectSetlist(getState(), setlistId);
+    if (setlist) dispatch(saveSetlist({ ...setlist, isInStageMode: false }));
   };
 }
 

@@ -23,8 +23,10 @@ export const SETLIST_SCHEMA = z.object({
   /** Stage Mode's position in `songIds`. One record holds both, so they are written together. */
   currentIndex: z.int().min(0),
   createdAtMs: z.number(),
-  /** When `currentIndex` was last set. */
+  /** When Stage Mode last opened the setlist or set `currentIndex`. */
   playedAtMs: z.number().nullable(),
+  /** True while Stage Mode shows the setlist, and still true if the process ends there. */
+  isInStageMode: z.boolean(),
 });
 
 export type Song = z.infer<typeof SONG_SCHEMA>;

@@ -1,10 +1,15 @@
 import { createSelector } from "@reduxjs/toolkit";
+import { millisecondsInHour } from "date-fns/constants";
 
 import { CHROMATIC, type Tuning } from "@/data/instruments";
 
+import { selectIsPro } from "../entitlement/selectors";
 import type { RootState } from "../rootReducer";
 import { selectTuningsById } from "../tuning/selectors";
 import type { Setlist, Song } from "./schema";
+
+/** Covers an interval or a recharge, and ends before the next day's practice. */
+const MAX_INTERRUPTION_MS = 6 * millisecondsInHour;
 
 /** One occurrence of a song in a setlist. */
 export interface SetlistEntry {
@@ -61,4 +66,12 @@ export function selectCurrentEntryIndex(state: RootState, setlist: Setlist): num
     ({ storedIndex }) => storedIndex >= setlist.currentIndex,
   );
   return Math.max(0, index);
+}
+
+/** At launch, returns the setlist that the previous process ended on, if it can resume. */
+export function selectInterruptedSetlist(state: RootState, nowMs: number): Setlist | undefined {
+  const setlist = selectLastPlayedSetlist(state);
+  if (!setlist?.isInStageMode || !selectIsPro(state)) return undefined;
+  const isRecent = nowMs - (setlist.playedAtMs ?? 0) < MAX_INTERRUPTION_MS;
+  return isRecent && selectEntries(state, setlist).length > 0 ? setlist : undefined;
 }

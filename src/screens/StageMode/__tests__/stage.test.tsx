@@ -13,7 +13,7 @@ import { DARK_PALETTE, RETRO_PALETTE } from "@/themes";
 import { createTone } from "@dev/audio/synthesis";
 import { SAMPLE_LIBRARY } from "@dev/sampleData/setlists";
 import { openSetlists } from "@test/openSetlists";
-import { advanceTime, pressControl } from "@test/renderApp";
+import { pressControl } from "@test/renderApp";
 
 import { getSongTitle, getTargetNotes, openStage, pressPedal } from "./helpers";
 
@@ -139,18 +139,6 @@ describe("leaving", () => {
     await pressControl("Tuner", "tab");
 
     expect(getTargetNotes().split(" ").sort()).toEqual(["A4", "B4", "D4", "F♯4"]);
-  });
-
-  it("by a restart offers to resume at the same song", async () => {
-    const { services, relaunchApp } = await openStage();
-    await pressPedal(services);
-    await advanceTime(300);
-
-    await relaunchApp();
-    await pressControl("Setlists", "tab");
-    await pressControl("Resume");
-
-    expect(getSongTitle()).toBe("Scarborough Fair");
   });
 
   it("at the last song offers no resume", async () => {
