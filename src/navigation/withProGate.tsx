@@ -1,14 +1,15 @@
-import { type ComponentType, useState } from "react";
+import { type ComponentType, useEffect } from "react";
 
-import { useAppSelector } from "@/hooks/useAppStore";
+import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { Paywall } from "@/screens/Paywall/Paywall";
+import { setIsLapseDeferred } from "@/store/entitlement/billingSlice";
 import { selectIsPro } from "@/store/entitlement/selectors";
 import type { ProFeature } from "@/types/proFeatures";
 
 interface GateOptions {
   /** Shows instead of the paywall. A tab needs one, because it cannot be closed. */
   LockedScreen?: ComponentType<{ feature: ProFeature }>;
-  /** Keeps the screen unlocked until it closes, also when Pro lapses. */
+  /** Defers a lapse of Pro until the screen closes, so that no Pro setting changes while it is open. */
   staysUnlockedWhileOpen?: boolean;
 }
 
@@ -22,11 +23,15 @@ export function withProGate<Props extends object>(
   { LockedScreen = Paywall, staysUnlockedWhileOpen = false }: GateOptions = {},
 ): ComponentType<Props> {
   return function ProGate(props) {
+    const dispatch = useAppDispatch();
     const isPro = useAppSelector(selectIsPro);
-    const [wasPro, setWasPro] = useState(isPro);
-    if (isPro && !wasPro) setWasPro(true);
 
-    const isUnlocked = isPro || (staysUnlockedWhileOpen && wasPro);
-    return isUnlocked ? <Screen {...props} /> : <LockedScreen feature={feature} />;
+    useEffect(() => {
+      if (!staysUnlockedWhileOpen || !isPro) return undefined;
+      dispatch(setIsLapseDeferred(true));
+      return () => void dispatch(setIsLapseDeferred(false));
+    }, [dispatch, isPro]);
+
+    return isPro ? <Screen {...props} /> : <LockedScreen feature={feature} />;
   };
 }

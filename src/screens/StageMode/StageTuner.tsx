@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useMemo } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { MicrophoneGate } from "@/components/MicrophoneGate";
@@ -20,10 +20,9 @@ import { PitchSystemCaption } from "./PitchSystemCaption";
 
 /** Takes its targets from `entry`, and never the Tuner tab's tuning, transposition, capo or makam. */
 export function StageTuner({ entry }: { entry: SetlistEntry }): ReactElement {
-  // Read once, because these selectors fall back to their free values when Pro lapses.
-  const [pitchSystem] = useState(useAppSelector(selectPitchSystem));
-  const [temperamentId] = useState(useAppSelector(selectTemperamentId));
-  const [toleranceCents] = useState(useAppSelector(selectToleranceCents));
+  const pitchSystem = useAppSelector(selectPitchSystem);
+  const temperamentId = useAppSelector(selectTemperamentId);
+  const toleranceCents = useAppSelector(selectToleranceCents);
   // Each entry has its own `notes`, so a lock ends with its song: no hand is free to release it.
   const notes = useMemo(() => getSoundingNotes(entry.tuning, { capo: entry.capo }), [entry]);
   const session = useStringTuner({ tuning: entry.tuning, notes, pitchSystem, toleranceCents });

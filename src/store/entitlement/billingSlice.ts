@@ -19,6 +19,8 @@ interface BillingState {
   revision: number;
   operation: BillingOperation | null;
   outcome: BillingOutcome | null;
+  /** Keeps Pro unlocked while a screen with `staysUnlockedWhileOpen` is open. */
+  isLapseDeferred: boolean;
 }
 
 const INITIAL_STATE: BillingState = {
@@ -26,6 +28,7 @@ const INITIAL_STATE: BillingState = {
   revision: 0,
   operation: null,
   outcome: null,
+  isLapseDeferred: false,
 };
 
 export const billingSlice = createSlice({
@@ -43,6 +46,9 @@ export const billingSlice = createSlice({
       state.operation = null;
       state.outcome = action.payload;
     },
+    setIsLapseDeferred(state, action: PayloadAction<boolean>) {
+      state.isLapseDeferred = action.payload;
+    },
     clearOutcome(state) {
       state.outcome = null;
     },
@@ -58,4 +64,5 @@ export const billingSlice = createSlice({
       }),
 });
 
-export const { clearOutcome, finishOperation, startOperation, startRefresh } = billingSlice.actions;
+export const { clearOutcome, finishOperation, setIsLapseDeferred, startOperation, startRefresh } =
+  billingSlice.actions;

@@ -14,7 +14,7 @@ export function selectOfflineDaysLeft({ entitlement: { cache } }: RootState): nu
 }
 
 export function selectIsPro(state: RootState): boolean {
-  return selectOfflineDaysLeft(state) > 0;
+  return selectOfflineDaysLeft(state) > 0 || state.billing.isLapseDeferred;
 }
 
 /** Also returns a plan that is locked offline, so gate with `selectIsPro`. */

@@ -1,5 +1,8 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { LedDisplay } from "@/components/tuner/LedDisplay";
+import { selectIsPro } from "@/store/entitlement/selectors";
+import { updateSettings } from "@/store/settings/slice";
 import { FAKE_INPUTS } from "@dev/audio-input-fake";
 import { openSetlists } from "@test/openSetlists";
 import { advanceTime, pressControl } from "@test/renderApp";
@@ -26,13 +29,32 @@ it("dismisses a toast from the previous screen", async () => {
   expect(screen.queryByText("Deleted Open mic")).toBeNull();
 });
 
-it("continues the set when Pro lapses", async () => {
-  const { services } = await openStage();
+describe("a lapse of Pro", () => {
+  it("does not stop the set", async () => {
+    const { services } = await openStage();
 
-  await act(async () => services.billing.setPlan(null));
-  await pressPedal(services);
+    await act(async () => services.billing.setPlan(null));
+    await pressPedal(services);
 
-  expect(getSongTitle()).toBe("Scarborough Fair");
+    expect(getSongTitle()).toBe("Scarborough Fair");
+  });
+
+  it("does not change the display", async () => {
+    const { services } = await openStage(updateSettings({ display: "led" }));
+
+    await act(async () => services.billing.setPlan(null));
+
+    expect(screen.getByTestId("stage").findAllByType(LedDisplay)).toHaveLength(1);
+  });
+
+  it("takes effect when Stage Mode closes", async () => {
+    const { services, store } = await openStage();
+    await act(async () => services.billing.setPlan(null));
+
+    await pressControl("Leave Stage Mode");
+
+    expect(selectIsPro(store.getState())).toBe(false);
+  });
 });
 
 it("ends the tour on a pedal press", async () => {

@@ -15,7 +15,7 @@ import { SAMPLE_LIBRARY } from "@dev/sampleData/setlists";
 import { openSetlists } from "@test/openSetlists";
 import { pressControl } from "@test/renderApp";
 
-import { getSongTitle, getTargetNotes, openStage, pressPedal } from "./helpers";
+import { getTargetNotes, openStage, pressPedal } from "./helpers";
 
 it("acceptance 9: the pedal's next key changes the tuner's targets and the capo", async () => {
   const { services, playSignal } = await openSetlists({ songs: [], setlists: [] });
