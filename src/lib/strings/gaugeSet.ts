@@ -16,6 +16,9 @@ type GaugeSetResult = { status: "parsed"; strings: GuitarString[] } | GaugeSetEr
 /** Includes a comma at the edge of a number, which cannot be a decimal comma. */
 const SEPARATOR_PATTERN = /[\s;/|·+\-‐-―−]+|,(?!\d)/;
 
+/** No string is a .005, so the comma before a lone 5 is a decimal comma. */
+const LIST_COMMA_PATTERN = /,(?!5(?!\d))/;
+
 /** `9,5` is one gauge and `10,13` two, so the reading that gives `stringCount` gauges applies. */
 function splitGauges(text: string, stringCount: number): string[] {
   const tokens = text
@@ -27,7 +30,7 @@ function splitGauges(text: string, stringCount: number): string[] {
     .split(SEPARATOR_PATTERN)
     .filter(Boolean);
   const commaTokens = tokens
-    .flatMap((token) => token.replace(/\b0,/g, "0.").split(","))
+    .flatMap((token) => token.replace(/\b0,/g, "0.").split(LIST_COMMA_PATTERN))
     .filter(Boolean);
   const isCommaSeparated =
     Math.abs(commaTokens.length - stringCount) < Math.abs(tokens.length - stringCount);

@@ -90,6 +90,7 @@ describe("parseGaugeSet", () => {
 
   it.each([
     ["", { status: "wrongCount", count: 0 }],
+    ["9,5 12 16 24 34", { status: "wrongCount", count: 5 }],
     ["10-46", { status: "wrongCount", count: 2 }],
     ["10 13 17 26 36 46 59", { status: "wrongCount", count: 7 }],
     ["10 13 17 26 36 heavy", { status: "notAGauge", text: "heavy" }],
