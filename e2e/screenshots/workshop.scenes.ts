@@ -81,6 +81,16 @@ scene("restringing", async ({ page, preview, captureScreen, captureTour, pressBu
   }
 });
 
+scene("left-handed restringing", async ({ page, preview, captureScreen, pressButton, t }) => {
+  await preview.open("/settings", { guitar: "electric" });
+  await page.getByRole("switch", { name: t("settings.switches.isLeftHanded.title") }).click();
+  await pressButton(t("common.back"));
+  await page.getByRole("tab", { name: t("tabs.Workshop") }).click();
+  await pressButton(t("restring.title"));
+  await pressButton(t("restring.next"));
+  await captureScreen("restring-left-handed");
+});
+
 scene("reminder of a deleted guitar", async ({ preview, captureScreen }) => {
   await preview.open("/restring", { guitar: "electric", profileId: "deleted" });
   await captureScreen("restring-deleted-guitar");
