@@ -1,4 +1,5 @@
-import { createSearch, normalizeSearchText, type SearchFunction } from "@/lib/text/search";
+import { createRankedSearch } from "@/lib/text/rankedSearch";
+import type { SearchFunction } from "@/lib/text/search";
 
 import { type Instrument, INSTRUMENTS } from ".";
 
@@ -6,22 +7,7 @@ function listNames({ name, turkishName = name, aliases }: Instrument): string[] 
   return [name, turkishName, ...aliases];
 }
 
-/** Searches both languages' names and the aliases. Exact matches rank first, then prefixes. */
+/** Searches both languages' names and the aliases. */
 export function createInstrumentSearch(): SearchFunction<Instrument> {
-  const entries = INSTRUMENTS.map((instrument) => ({
-    instrument,
-    names: listNames(instrument).map(normalizeSearchText),
-  }));
-  const searchEntries = createSearch(entries, ({ names }) => names.join(" "));
-
-  return (query) => {
-    const normalizedQuery = normalizeSearchText(query);
-    const matches = searchEntries(query);
-    const rankedMatches = new Set([
-      ...matches.filter(({ names }) => names.includes(normalizedQuery)),
-      ...matches.filter(({ names }) => names.some((name) => name.startsWith(normalizedQuery))),
-      ...matches,
-    ]);
-    return [...rankedMatches].map(({ instrument }) => instrument);
-  };
+  return createRankedSearch(INSTRUMENTS, listNames);
 }

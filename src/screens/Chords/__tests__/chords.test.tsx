@@ -1,4 +1,3 @@
-import "@test/flashListViewport";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { updateSettings } from "@/store/settings/slice";

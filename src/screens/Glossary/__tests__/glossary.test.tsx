@@ -1,4 +1,3 @@
-import "@test/flashListViewport";
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { glossary } from "@/locales/en";
