@@ -10,6 +10,7 @@ export interface FakeTickSchedulerService extends TickSchedulerService {
     isBusy: boolean;
     /** The audio clock stays at 0 for this long after `openOutput`. */
     startDelayMs: number;
+    latencyMs: number;
     openOutputCount: number;
   };
   /** Returns the ticks that the latest output has played, at the times when they sounded. */
@@ -22,7 +23,7 @@ export interface FakeTickSchedulerService extends TickSchedulerService {
 export function createFakeTickSchedulerService(
   audibleService?: TickSchedulerService,
 ): FakeTickSchedulerService {
-  const state = { isBusy: false, startDelayMs: 0, openOutputCount: 0 };
+  const state = { isBusy: false, startDelayMs: 0, latencyMs: 0, openOutputCount: 0 };
   const ticks = new Set<Tick>();
   let clockStartMs = 0;
   let stallEndMs = 0;
@@ -33,6 +34,7 @@ export function createFakeTickSchedulerService(
 
   const silentOutput: TickOutput = {
     getTimeS,
+    getLatencyS: () => state.latencyMs / 1000,
     scheduleTick({ sound, timeS }) {
       // As in Web Audio, an overdue tick sounds at once.
       const tick = { sound, timeS: Math.max(timeS, getTimeS()) };

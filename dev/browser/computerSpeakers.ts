@@ -15,9 +15,14 @@ const BROWSER_SESSION: PlaybackSession = {
   endPlayback: () => Promise.resolve(),
 };
 
+/** The library's Web Audio build does not expose the browser's `outputLatency`. */
+const BROWSER_LATENCY = { getLatencyMs: () => 0 };
+
 /** Plays through the phone's own adapter, on react-native-audio-api's Web Audio build. */
 export function createBrowserTickSchedulerService(): FakeTickSchedulerService {
-  return createFakeTickSchedulerService(createDeviceTickSchedulerService(BROWSER_SESSION));
+  return createFakeTickSchedulerService(
+    createDeviceTickSchedulerService(BROWSER_SESSION, BROWSER_LATENCY),
+  );
 }
 
 /** Plays all but loops through the phone's own adapter, on expo-audio's web build. */

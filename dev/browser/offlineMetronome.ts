@@ -35,7 +35,11 @@ function findOnsetFrames(samples: Float32Array): number[] {
 export async function renderMetronomeOnsets(bpm: number, durationS: number): Promise<number[]> {
   const context = new OfflineAudioContext(1, durationS * TICK_SAMPLE_RATE, TICK_SAMPLE_RATE);
   const pattern = createBasicPattern(bpm, createPlainSignature(4, 4));
-  const sequencer = startSequencer(createContextTickScheduler(context), pattern, () => {});
+  const sequencer = startSequencer(
+    createContextTickScheduler(context, () => 0),
+    pattern,
+    () => {},
+  );
 
   // Offline rendering outruns the main thread, so it waits each second for pending `onEnded` events.
   for (const timeS of createRange(1, durationS))

@@ -1,3 +1,4 @@
+import { requireOutputLatencyModule } from "../../modules/truepeg-output-latency";
 import { createDeviceAudioInputService } from "./audioInput/deviceAudioInputService";
 import { createAudioSession } from "./audioSession/audioSession";
 import { createDeviceBillingService } from "./billing/deviceBillingService";
@@ -28,7 +29,7 @@ export function createDeviceServices(): Services {
     pedal: createDevicePedalService(),
     storage: createDeviceStorageService(),
     system: createDeviceSystemService(),
-    tickScheduler: createDeviceTickSchedulerService(audioSession),
+    tickScheduler: createDeviceTickSchedulerService(audioSession, requireOutputLatencyModule()),
     tonePlayer: createDeviceTonePlayerService(audioSession),
     widget: createDeviceWidgetService(),
   };

@@ -22,7 +22,10 @@ function createSoundBuffer(context: BaseAudioContext, sound: TickSound): AudioBu
  * Schedules each tick as a source node of `context`. A cancelled source is stopped but stays
  * connected, because the library frees a source only after it has rendered to its end.
  */
-export function createContextTickScheduler(context: BaseAudioContext): TickScheduler {
+export function createContextTickScheduler(
+  context: BaseAudioContext,
+  getLatencyS: () => number,
+): TickScheduler {
   const silence = context.createBuffer(1, SILENCE_FRAME_COUNT, TICK_SAMPLE_RATE);
   const soundBuffers: Record<TickSound, AudioBuffer> = {
     bell: createSoundBuffer(context, "bell"),
@@ -40,6 +43,7 @@ export function createContextTickScheduler(context: BaseAudioContext): TickSched
 
   return {
     getTimeS: () => context.currentTime,
+    getLatencyS,
 
     scheduleTick({ sound, timeS }) {
       const source = createSource(soundBuffers[sound]);

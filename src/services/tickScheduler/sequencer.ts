@@ -32,7 +32,7 @@ export interface Sequencer {
   stop: () => void;
 }
 
-/** Plays `initialPattern` on `scheduler`, and calls `onBeat` at each beat's onset. It uses no timer. */
+/** Plays `initialPattern` on `scheduler`, and calls `onBeat` as each beat is heard. It uses no timer. */
 export function startSequencer(
   scheduler: TickScheduler,
   initialPattern: Pattern,
@@ -42,9 +42,12 @@ export function startSequencer(
   /** The sounding beat and the following ones, in order. Empty until the output renders. */
   let queue: ScheduledBeat[] = [];
   let cancelThrottle: Cancel | null = null;
+  /** A native call, so it is read once per beat. */
+  let outputLatencyS = 0;
 
   // The first callback proves that the output renders, however long it took to start.
   const cancelStart = scheduler.scheduleCallback(scheduler.getTimeS(), () => {
+    outputLatencyS = scheduler.getLatencyS();
     scheduleBeat(createFirstBeat(pattern, scheduler.getTimeS() + START_DELAY_S));
     fillQueue();
   });
@@ -59,13 +62,16 @@ export function startSequencer(
     const ticks = listTicks(beat).filter((tick) => tick.timeS >= nowS);
     const cancellations = [
       ...ticks.map((tick) => scheduler.scheduleTick(tick)),
-      scheduler.scheduleCallback(calculateBeatTimeS(beat), () => handleOnset(beat)),
+      scheduler.scheduleCallback(calculateBeatTimeS(beat) + outputLatencyS, () =>
+        handleOnset(beat),
+      ),
     ];
     queue.push({ beat, cancel: () => cancellations.forEach((cancel) => cancel()) });
   }
 
   function fillQueue(): void {
-    const endS = scheduler.getTimeS() + LOOKAHEAD_S;
+    // `outputLatencyS` delays the next refill, by about 2 s on AirPlay.
+    const endS = scheduler.getTimeS() + LOOKAHEAD_S + outputLatencyS;
     while (calculateBeatTimeS(getLastBeat()) < endS)
       scheduleBeat(createNextBeat(getLastBeat(), pattern));
   }
@@ -75,6 +81,7 @@ export function startSequencer(
     // Overdue callbacks end in one render quantum, and can arrive after a later beat's.
     if (index === -1) return;
     queue = queue.slice(index);
+    outputLatencyS = scheduler.getLatencyS();
     fillQueue();
     onBeat(beat);
   }

@@ -10,7 +10,8 @@ const mockContext = {
 jest.mock("react-native-audio-api", () => ({ AudioContext: jest.fn(() => mockContext) }));
 
 const session = { beginPlayback: jest.fn(), endPlayback: jest.fn() };
-const service = createDeviceTickSchedulerService(session);
+const outputLatency = { getLatencyMs: jest.fn() };
+const service = createDeviceTickSchedulerService(session, outputLatency);
 
 function getLastSource() {
   return mockContext.createBufferSource.mock.results.at(-1).value;
@@ -36,6 +37,18 @@ it("clears a callback's native listener once it has fired", async () => {
 
   expect(callback).toHaveBeenCalledTimes(1);
   expect(getLastSource().onEnded).toBeNull();
+});
+
+it("reports the route's latency in seconds", async () => {
+  outputLatency.getLatencyMs.mockReturnValue(180);
+
+  expect((await service.openOutput()).getLatencyS()).toBe(0.18);
+});
+
+it("treats an unknown latency as zero", async () => {
+  outputLatency.getLatencyMs.mockReturnValue(-1);
+
+  expect((await service.openOutput()).getLatencyS()).toBe(0);
 });
 
 it("releases the context and the session on close", async () => {

@@ -1,5 +1,6 @@
 import { createRange } from "@/lib/math";
 import { createBasicPattern } from "@/lib/metronome/pattern";
+import { calculateBeatTimeS } from "@/lib/metronome/timeline";
 import { createPlainSignature } from "@/lib/metronome/timeSignature";
 import { calculateSum } from "@/lib/statistics";
 import { createFakeMediaControlsService } from "@dev/media-controls-fake";
@@ -114,6 +115,47 @@ describe("timing", () => {
 
     // The next beat is beyond the lookahead, so each reschedule replaces one tick.
     expect(scheduleTick).toHaveBeenCalledTimes(7);
+  });
+});
+
+describe("output latency", () => {
+  /** Returns a list that receives, for each published beat, its delay on the audio clock. */
+  function recordBeatDelaysMs() {
+    const clockStartMs = Date.now();
+    const delaysMs = [];
+    metronome.beat.subscribe((beat) =>
+      delaysMs.push(Math.round(Date.now() - clockStartMs - calculateBeatTimeS(beat) * 1000)),
+    );
+    return delaysMs;
+  }
+
+  it("publishes each beat when it becomes audible", async () => {
+    tickScheduler.state.latencyMs = 200;
+    const delaysMs = recordBeatDelaysMs();
+
+    await playUntilFirstBeat(createPattern(120));
+    await advanceTime(1100);
+
+    expect(delaysMs).toEqual([200, 200, 200]);
+  });
+
+  it("follows a route that changes during playback", async () => {
+    const delaysMs = recordBeatDelaysMs();
+    await playUntilFirstBeat(createPattern(120));
+
+    tickScheduler.state.latencyMs = 200;
+    await advanceTime(3500);
+
+    expect(delaysMs.at(-1)).toBe(200);
+  });
+
+  it("loses no tick when the latency exceeds the lookahead", async () => {
+    tickScheduler.state.latencyMs = 3000;
+
+    await playUntilFirstBeat(createPattern(120));
+    await advanceTime(1100);
+
+    expect(getTickOffsetsMs()).toEqual(createGridMs(500, 9));
   });
 });
 
