@@ -6,7 +6,7 @@ export interface Signal {
 /** Keeps partials up to 14 kHz, and all files under 12 MB. */
 export const SAMPLE_RATE = 32_000;
 
-/** The length of a piano or guitar note, which is also the period at which it repeats. */
+/** The length of a decaying note, which is also the period at which it repeats. */
 export const DECAYING_FRAME_COUNT = 3 * SAMPLE_RATE;
 
 const KERNEL_RADIUS = 16;

@@ -1,7 +1,12 @@
 import type { Voice } from "@/lib/tones/voice";
 
-/** In the picker's order. */
-export const VOICE_IDS = ["piano", "guitar", "violin", "flute", "brass", "organ"] as const;
+/** The voices of the tone generator and the drone, in the picker's order. */
+export const TOOL_VOICE_IDS = ["piano", "guitar", "violin", "flute", "brass", "organ"] as const;
+
+/** The ukulele only plays chords. */
+export const VOICE_IDS = [...TOOL_VOICE_IDS, "ukulele"] as const;
+
+export type ToolVoiceId = (typeof TOOL_VOICE_IDS)[number];
 
 export type VoiceId = (typeof VOICE_IDS)[number];
 
@@ -36,6 +41,11 @@ export const VOICES: Record<VoiceId, Voice> = {
     isSustained: true,
     range: { lowestMidi: 36, highestMidi: 95 },
     sampleMidis: [39, 45, 51, 57, 63, 66, 72, 75, 81, 84, 93],
+  },
+  ukulele: {
+    isSustained: false,
+    range: { lowestMidi: 60, highestMidi: 84 },
+    sampleMidis: [62, 67, 72, 77, 82],
   },
 };
 

@@ -130,7 +130,7 @@ test.each(SUSTAINED_VOICE_IDS)("no %s loop bends more at its seam than elsewhere
   }
 });
 
-test.each(["piano", "guitar"])("%s notes begin and end in silence", (voiceId) => {
+test.each(["piano", "guitar", "ukulele"])("%s notes begin and end in silence", (voiceId) => {
   const edgeValues = readAllSamples(voiceId).flatMap((samples) => [samples[0], samples.at(-1)]);
 
   expect(findPeak(edgeValues)).toBeLessThan(0.005);

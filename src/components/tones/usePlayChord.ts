@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import useLatestCallback from "use-latest-callback";
 
 import { useShowToast } from "@/components/ui";
+import type { ChordInstrument } from "@/data/chords/instruments";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { useServices } from "@/hooks/useServices";
 import { calculateNoteHz } from "@/lib/music/note";
@@ -10,10 +11,10 @@ import { calculateNoteHz } from "@/lib/music/note";
 const STRUM_INTERVAL_MS = 45;
 
 /**
- * Returns a stable function that strums `midiNotes`, in their order, on the modelled guitar. Frets
+ * Returns a stable function that strums `midiNotes`, in their order, on `instrument`. Frets
  * are equal-tempered, so it follows the reference pitch and not the temperament.
  */
-export function usePlayChord(): (midiNotes: readonly number[]) => void {
+export function usePlayChord(instrument: ChordInstrument): (midiNotes: readonly number[]) => void {
   const { t } = useTranslation();
   const { chordSampler } = useServices();
   const referenceHz = useAppSelector((state) => state.settings.refHz);
@@ -21,7 +22,7 @@ export function usePlayChord(): (midiNotes: readonly number[]) => void {
 
   return useLatestCallback(async (midiNotes: readonly number[]) => {
     const result = await chordSampler.play({
-      voiceId: "guitar",
+      voiceId: instrument,
       tones: midiNotes.map((midi) => ({ midi, frequencyHz: calculateNoteHz(midi, referenceHz) })),
       volume: 1,
       strumIntervalMs: STRUM_INTERVAL_MS,
@@ -29,7 +30,9 @@ export function usePlayChord(): (midiNotes: readonly number[]) => void {
     if (result === "outputUnavailable")
       showToast({ icon: VolumeOffIcon, message: t("tones.playFailed") });
     if (result === "sampleMissing") {
-      const message = t("tones.missingSample.title", { voice: t("tones.voices.guitar") });
+      const message = t("tones.missingSample.title", {
+        voice: t(`tones.voices.${instrument}`),
+      });
       showToast({ icon: VolumeOffIcon, message });
     }
   });

@@ -11,7 +11,9 @@ export const tones = {
     flute: "Flute",
     brass: "Brass",
     organ: "Organ",
+    ukulele: "Ukulele",
   },
+  pitchSystem: { title: "Pitch and temperament", temperament: "Temperament" },
   missingSample: {
     title: "{{voice}} sound is missing",
     message: "Download it, or choose another instrument.",

@@ -13,7 +13,9 @@ export const tones: typeof en.tones = {
     flute: "Flüt",
     brass: "Bakır",
     organ: "Org",
+    ukulele: "Ukulele",
   },
+  pitchSystem: { title: "Akort sistemi", temperament: "Tamperaman" },
   missingSample: {
     title: "{{voice}} sesi eksik",
     message: "Sesi indir ya da başka bir çalgı seç.",

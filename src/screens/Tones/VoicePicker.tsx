@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 import Svg, { Path } from "react-native-svg";
 
 import { HStack, Text, Touchable } from "@/components/ui";
-import { VOICE_IDS, type VoiceId } from "@/data/voices";
+import { TOOL_VOICE_IDS, type ToolVoiceId, type VoiceId } from "@/data/voices";
 import { CORNERS, createStylesHook, MAX_FONT_SCALE, SPACING, usePalette } from "@/themes";
 
 /** Outlines around the origin of a 32-unit square. */
-const ICONS: Record<VoiceId, { path: string; angleDeg: number }> = {
+const ICONS: Record<ToolVoiceId, { path: string; angleDeg: number }> = {
   piano: {
     angleDeg: 0,
     path: "M-11 4V-7Q-11 -12 -5 -12C2 -12 0 -4 7 -3Q11 -2.5 11 2V10q0 2 -2 2H-9q-2 0 -2 -2V4H11M-6.6 4v4M-2.2 4v4M2.2 4v4M6.6 4v4",
@@ -36,7 +36,7 @@ const ICONS: Record<VoiceId, { path: string; angleDeg: number }> = {
 
 interface VoicePickerProps {
   value: VoiceId;
-  onChange: (voiceId: VoiceId) => void;
+  onChange: (voiceId: ToolVoiceId) => void;
 }
 
 export function VoicePicker({ value, onChange }: VoicePickerProps): ReactElement {
@@ -46,7 +46,7 @@ export function VoicePicker({ value, onChange }: VoicePickerProps): ReactElement
 
   return (
     <HStack role="radiogroup" gap="xs">
-      {VOICE_IDS.map((voiceId) => {
+      {TOOL_VOICE_IDS.map((voiceId) => {
         const isSelected = voiceId === value;
         const color = isSelected ? "background" : "label";
         const name = t(`tones.voices.${voiceId}`);

@@ -1,14 +1,14 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { z } from "zod";
 
-import { VOICE_IDS } from "@/data/voices";
+import { TOOL_VOICE_IDS } from "@/data/voices";
 import { DRONE_TYPES, INTERVAL_TUNINGS } from "@/lib/tones/drone";
 import type { ToneTool } from "@/types/toneTools";
 
 import { defineFieldsFormat } from "../persistence/format";
 
 const TOOL_SCHEMA = z.object({
-  voiceId: z.enum(VOICE_IDS),
+  voiceId: z.enum(TOOL_VOICE_IDS),
   /** A voice that cannot reach this note plays it in another octave. */
   midi: z.int().min(0).max(127),
   volume: z.number().min(0).max(1),

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { usePlayChord } from "@/components/tones/usePlayChord";
 import { HStack, Text, VStack } from "@/components/ui";
 import { type Chord, listChordTones } from "@/lib/chords/chord";
 import { getPitchClass } from "@/lib/music/note";
@@ -13,19 +12,19 @@ import { useChordNames } from "../useChordNames";
 interface ChordTonesProps {
   chord: Chord;
   soundingMidis: number[];
+  onPlayNote: (midi: number) => void;
 }
 
 /** The chord's notes above their degrees. A note plays when tapped, unless the voicing omits it. */
-export function ChordTones({ chord, soundingMidis }: ChordTonesProps): ReactElement {
+export function ChordTones({ chord, soundingMidis, onPlayNote }: ChordTonesProps): ReactElement {
   const { t } = useTranslation();
   const getChordNames = useChordNames();
   const { formatTone } = getChordNames(chord);
-  const playChord = usePlayChord();
   const [playedPitchClass, setPlayedPitchClass] = useState<number | null>(null);
 
   function playTone(midi: number): void {
     setPlayedPitchClass(getPitchClass(midi));
-    playChord([midi]);
+    onPlayNote(midi);
   }
 
   return (

@@ -43,7 +43,7 @@ function ChordDetails({
   chord: Chord;
 }): ReactElement {
   const { t } = useTranslation();
-  const playChord = usePlayChord();
+  const playChord = usePlayChord(instrument);
   const [voicingIndex, setVoicingIndex] = useState(0);
   const voicings = listVoicings(instrument, chord);
   const openMidis = OPEN_MIDIS[instrument];
@@ -64,7 +64,12 @@ function ChordDetails({
         />
       )}
       <Section title={t("chords.notes")}>
-        <ChordTones key={voicingIndex} chord={chord} soundingMidis={soundingMidis} />
+        <ChordTones
+          key={voicingIndex}
+          chord={chord}
+          soundingMidis={soundingMidis}
+          onPlayNote={(midi) => playChord([midi])}
+        />
       </Section>
     </SheetBody>
   );

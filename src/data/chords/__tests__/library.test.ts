@@ -114,7 +114,7 @@ describe.each(CHORD_INSTRUMENTS)("the %s library", (instrument) => {
 
   it("stays within the range of the voice that plays it", () => {
     const highestMidi = Math.max(...entries.flatMap(({ midis }) => midis));
-    expect(highestMidi).toBeLessThanOrEqual(VOICES.guitar.range.highestMidi);
+    expect(highestMidi).toBeLessThanOrEqual(VOICES[instrument].range.highestMidi);
   });
 
   it("shows every added voicing", () => {

@@ -97,6 +97,14 @@ describe("the chord sheet", () => {
     expect(listPlayedMidis(services)).toEqual([67, 60, 64, 72]);
   });
 
+  it("plays a ukulele chord with the ukulele voice", async () => {
+    const { services } = await openChords();
+    await selectUkulele();
+    await pressLabel("C major");
+    await pressLabel("Play");
+    expect(services.tonePlayer.state.players[0].sampleName).toBe("ukulele-67");
+  });
+
   it("plays one note of the chord", async () => {
     const { services } = await openChords();
     await pressLabel("C minor");

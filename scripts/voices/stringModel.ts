@@ -1,15 +1,7 @@
+import type { ModelledInstrument } from "./modelledInstruments";
 import { applyRelease, DECAYING_FRAME_COUNT, SAMPLE_RATE } from "./signal";
 
-/** The stiffness coefficient B of a steel string. */
-const INHARMONICITY = 1.5e-5;
-/** From the bridge, as a fraction of the string's length. */
-const PLUCK_POSITION = 0.18;
-/** The pick's width rounds the string's corner, which weakens the modes above this frequency. */
-const PICK_CUTOFF_HZ = 3500;
 const MAX_MODE_HZ = 9000;
-
-/** Decay rates per second: a constant loss to the air, and internal losses that rise with frequency. */
-const DAMPING = { constant: 0.5, perHz: 9e-4, perHzSquared: 1.5e-7 };
 
 /** Motion towards the top drives the bridge and fades fast. Motion along the top rings on. */
 const POLARIZATIONS = [
@@ -17,16 +9,7 @@ const POLARIZATIONS = [
   { amplitude: 0.4, dampingScale: 0.7 },
 ];
 
-/** The air and top resonances of a steel-string body. */
-const BODY_MODES = [
-  { frequencyHz: 100, quality: 10, gain: 1.2 },
-  { frequencyHz: 200, quality: 12, gain: 1.6 },
-  { frequencyHz: 390, quality: 12, gain: 1 },
-  { frequencyHz: 800, quality: 4, gain: 0.7 },
-  { frequencyHz: 2600, quality: 1.2, gain: 1.4 },
-];
-
-/** The time that the string takes to leave the pick. */
+/** The time that the string takes to leave the pick or finger. */
 const ATTACK_FRAME_COUNT = 0.002 * SAMPLE_RATE;
 
 function addDampedCosine(
@@ -48,15 +31,18 @@ function addDampedCosine(
 }
 
 /** Sums the modes of a stiff, damped string that is released from a triangular shape. */
-function calculateBridgeForce(fundamentalHz: number): Float32Array {
+function calculateBridgeForce(
+  { inharmonicity, pluckPosition, pluckCutoffHz, damping }: ModelledInstrument,
+  fundamentalHz: number,
+): Float32Array {
   const force = new Float32Array(DECAYING_FRAME_COUNT);
   for (let modeNumber = 1; modeNumber * fundamentalHz < MAX_MODE_HZ; modeNumber++) {
-    const stretch = Math.sqrt((1 + INHARMONICITY * modeNumber ** 2) / (1 + INHARMONICITY));
+    const stretch = Math.sqrt((1 + inharmonicity * modeNumber ** 2) / (1 + inharmonicity));
     const modeHz = modeNumber * fundamentalHz * stretch;
-    const pickGain = 1 / (1 + (modeHz / PICK_CUTOFF_HZ) ** 2);
-    const modeGain = (pickGain * Math.sin(Math.PI * modeNumber * PLUCK_POSITION)) / modeNumber;
+    const pluckGain = 1 / (1 + (modeHz / pluckCutoffHz) ** 2);
+    const modeGain = (pluckGain * Math.sin(Math.PI * modeNumber * pluckPosition)) / modeNumber;
     const decayPerS =
-      DAMPING.constant + DAMPING.perHz * modeHz + DAMPING.perHzSquared * modeHz ** 2;
+      damping.constant + damping.perHz * modeHz + damping.perHzSquared * modeHz ** 2;
     for (const { amplitude, dampingScale } of POLARIZATIONS)
       addDampedCosine(force, modeHz, modeGain * amplitude, decayPerS * dampingScale);
   }
@@ -64,9 +50,9 @@ function calculateBridgeForce(fundamentalHz: number): Float32Array {
 }
 
 /** Adds each body mode, as a two-pole band-pass filter, to the direct sound. */
-function applyBody(force: Float32Array): Float32Array {
+function applyBody({ bodyModes }: ModelledInstrument, force: Float32Array): Float32Array {
   const output = force.slice();
-  for (const { frequencyHz, quality, gain } of BODY_MODES) {
+  for (const { frequencyHz, quality, gain } of bodyModes) {
     const radius = Math.exp((-Math.PI * frequencyHz) / (quality * SAMPLE_RATE));
     const feedback = 2 * radius * Math.cos((2 * Math.PI * frequencyHz) / SAMPLE_RATE);
     let current = 0;
@@ -82,6 +68,9 @@ function applyBody(force: Float32Array): Float32Array {
   return output;
 }
 
-export function renderGuitarNote(frequencyHz: number): Float32Array {
-  return applyRelease(applyBody(calculateBridgeForce(frequencyHz)));
+export function renderPluckedNote(
+  instrument: ModelledInstrument,
+  frequencyHz: number,
+): Float32Array {
+  return applyRelease(applyBody(instrument, calculateBridgeForce(instrument, frequencyHz)));
 }
