@@ -10,6 +10,12 @@ export function normalizeSearchText(text: string): string {
     .trim();
 }
 
+/** Returns a predicate for whether a normalized text contains every word of `query`. */
+export function createQueryMatcher(query: string): (normalizedText: string) => boolean {
+  const words = normalizeSearchText(query).split(" ");
+  return (normalizedText) => words.every((word) => normalizedText.includes(word));
+}
+
 /** Returns the items that contain every word of `query`, in their original order. */
 export type SearchFunction<Item> = (query: string) => Item[];
 
@@ -21,7 +27,7 @@ export function createSearch<Item>(
   const texts = items.map((item) => normalizeSearchText(getText(item)));
 
   return (query) => {
-    const words = normalizeSearchText(query).split(" ");
-    return items.filter((_, index) => words.every((word) => texts[index].includes(word)));
+    const matchesQuery = createQueryMatcher(query);
+    return items.filter((_, index) => matchesQuery(texts[index]));
   };
 }
