@@ -41,7 +41,7 @@ scene("chords", async ({ page, preview, captureScreen, captureTour, pressButton,
   await captureScreen("chords-recent");
 });
 
-scene("left-handed ukulele chords", async ({ page, preview, captureScreen, pressButton, t }) => {
+scene("left-handed chords in solfège", async ({ page, preview, captureScreen, pressButton, t }) => {
   await preview.open("/settings");
   await page.getByRole("switch", { name: t("settings.switches.isLeftHanded.title") }).click();
   await page.getByText(t("settings.choices.noteNames.solfege")).click();
@@ -52,12 +52,23 @@ scene("left-handed ukulele chords", async ({ page, preview, captureScreen, press
   await captureScreen("chords-ukulele");
   await pressButton(`Do ${t("chords.types.minor")}`);
   await captureScreen("chords-ukulele-sheet");
+  await pressButton(t("common.close"));
+
+  await page.getByText(t("chords.instruments.guitar"), { exact: true }).last().click();
+  await page.getByRole("searchbox").fill("sol#m");
+  await captureScreen("chords-longest-symbols");
+  await pressButton(`Sol♯ ${t("chords.types.minor")}`);
+  await preview.setControls({ missingVoice: "guitar" });
+  await pressButton(t("tones.play"));
+  await captureScreen("chords-sample-missing");
 });
 
-scene("glossary", async ({ page, preview, captureScreen, captureTour }) => {
+scene("glossary", async ({ page, preview, captureScreen, captureTour, pressButton, t }) => {
   await preview.open("/glossary");
   await captureScreen("glossary");
   await captureTour("glossary", 2);
+  await pressButton(t("glossary.topics.harmony"));
+  await captureScreen("glossary-topic");
   await page.getByRole("searchbox").fill("xyz");
   await captureScreen("glossary-no-results");
   await page.getByRole("searchbox").fill("fret");

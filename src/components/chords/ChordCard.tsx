@@ -3,10 +3,11 @@ import type { ReactElement } from "react";
 import type { ChordInstrument } from "@/data/chords/instruments";
 import { listVoicings } from "@/data/chords/library";
 import type { Chord } from "@/lib/chords/chord";
-import { createStylesHook, MAX_FONT_SCALE, SPACING } from "@/themes";
+import { createStylesHook, SPACING } from "@/themes";
 
-import { createCardSurface, Text, Touchable } from "../ui";
+import { createCardSurface, Touchable } from "../ui";
 import { ChordDiagram } from "./ChordDiagram";
+import { ChordSymbol } from "./ChordSymbol";
 import { useChordNames } from "./useChordNames";
 
 interface ChordCardProps {
@@ -28,15 +29,7 @@ export function ChordCard({ instrument, chord, onPress }: ChordCardProps): React
       onPress={() => onPress(chord)}
       style={styles.card}
     >
-      <Text
-        variant="bodyStrong"
-        isCentered
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={MAX_FONT_SCALE.fixedControl}
-      >
-        {symbol}
-      </Text>
+      <ChordSymbol symbol={symbol} />
       <ChordDiagram variant="compact" voicing={listVoicings(instrument, chord)[0]} />
     </Touchable>
   );
@@ -46,9 +39,8 @@ const useStyles = createStylesHook((palette) => ({
   card: {
     ...createCardSurface(palette),
     flex: 1,
-    gap: SPACING.xs + 2,
-    paddingTop: SPACING.sm + 2,
-    paddingBottom: SPACING.xs + 2,
+    gap: SPACING.xxs,
+    paddingVertical: SPACING.xs + 2,
     paddingHorizontal: SPACING.sm,
   },
 }));
