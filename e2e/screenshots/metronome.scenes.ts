@@ -1,5 +1,7 @@
 import { scene } from "./scene";
 
+const LONG_PRESS_MS = 800;
+
 scene("metronome, free", async ({ page, preview, captureScreen, pressButton, t }) => {
   await preview.open("/metronome");
   await captureScreen("metronome-stopped");
@@ -60,6 +62,30 @@ scene("metronome, Pro", async ({ page, preview, captureScreen, pressButton, t })
   await page.getByRole("textbox", { name: t("metronome.trainer.fields.end") }).fill("400");
   await pressButton(t("metronome.trainer.start"));
   await captureScreen("metronome-trainer-error");
+
+  await page.getByRole("textbox", { name: t("metronome.trainer.fields.end") }).fill("108");
+  await page.getByRole("textbox", { name: t("metronome.trainer.fields.bars") }).fill("1");
+  await pressButton(t("metronome.trainer.start"));
+  await page.getByText(t("metronome.trainer.holding")).scrollIntoViewIfNeeded();
+  await captureScreen("metronome-trainer-holding");
+  await pressButton(t("metronome.stop"));
+  await captureScreen("metronome-trainer-ready");
+});
+
+scene("metronome, editing presets", async ({ page, preview, captureScreen, pressButton, t }) => {
+  await preview.open("/metronome", { plan: "yearly", presets: "sample" });
+  await pressButton(t("metronome.presets.title"));
+  await page.getByText("Slow blues").click({ delay: LONG_PRESS_MS });
+  await captureScreen("metronome-preset-actions");
+  await pressButton(t("common.delete"));
+  await page.getByText(t("common.undo")).waitFor();
+  await captureScreen("metronome-preset-deleted");
+
+  await page.getByText("Alternate picking").click({ delay: LONG_PRESS_MS });
+  await pressButton(t("metronome.presets.rename"));
+  await page.getByRole("textbox").fill("Karşılama");
+  await pressButton(t("common.save"));
+  await captureScreen("metronome-preset-name-error");
 });
 
 scene("metronome tour", async ({ preview, captureTour, pressButton, t }) => {

@@ -19,6 +19,8 @@ import { Touchable } from "./Touchable";
 interface ChipProps {
   label: string;
   onPress: () => void;
+  /** From `usePressInAction`, whose haptic replaces that of the chip. */
+  onPressIn?: () => void;
   accessibilityLabel?: string;
   icon?: LucideIcon;
   isSelected?: boolean;
@@ -31,6 +33,7 @@ interface ChipProps {
 export function Chip({
   label,
   onPress,
+  onPressIn,
   accessibilityLabel = label,
   icon: Icon,
   isSelected,
@@ -49,7 +52,8 @@ export function Chip({
       accessibilityHint={proHint}
       aria-selected={isSelected}
       disabled={isDisabled}
-      hasHaptic
+      hasHaptic={onPressIn === undefined}
+      onPressIn={onPressIn}
       onPress={() => onPress()}
       style={[styles.chip, isSelected && styles.selected]}
     >

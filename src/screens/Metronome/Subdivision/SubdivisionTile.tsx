@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { ProBadge, Text, useProHint } from "@/components/ui";
 import type { Subdivision } from "@/lib/metronome/pattern";
 import type { BeatUnit } from "@/lib/metronome/timeSignature";
-import { SPACING, usePalette } from "@/themes";
+import { MAX_FONT_SCALE, SPACING, usePalette } from "@/themes";
 
 import { getSubdivisionName } from "../labels";
 import { OptionTile } from "../OptionTile";
@@ -42,7 +42,12 @@ export function SubdivisionTile({
       <Text variant="bodyStrong" color={color} isCentered>
         {name}
       </Text>
-      <Text variant="caption" color={tileProps.isSelected ? color : "secondaryLabel"} isCentered>
+      <Text
+        variant="caption"
+        color={tileProps.isSelected ? color : "secondaryLabel"}
+        isCentered
+        maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+      >
         {t("metronome.subdivision.tickCount", { count: subdivision })}
       </Text>
       {hasProBadge && (

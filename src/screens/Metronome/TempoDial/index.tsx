@@ -14,7 +14,8 @@ import { TempoForm } from "./TempoForm";
 import { TempoReadout } from "./TempoReadout";
 import { useDialGesture } from "./useDialGesture";
 
-const MIN_HEIGHT = 184;
+/** Keeps the option chips above the tab bar on a screen 568 points high. */
+const MIN_HEIGHT = 164;
 const MAX_DIAMETER = 520;
 
 /** The scale is open at the bottom, so the dial is less high than wide. */

@@ -31,9 +31,10 @@ describe("tempo", () => {
   });
 
   it("follows a quarter turn of the dial", () => {
+    // Without a layout, the dial has its minimum diameter of 182.
     const [top, right] = [
-      { x: 102, y: 0 },
-      { x: 204, y: 102 },
+      { x: 91, y: 0 },
+      { x: 182, y: 91 },
     ];
 
     act(() =>
@@ -58,6 +59,19 @@ describe("tempo", () => {
     await pressControl("Tap tempo");
 
     expect(getDial()).toHaveAccessibilityValue({ text: "200 BPM" });
+  });
+
+  it("times a tap from the touch, however long it is held", async () => {
+    const chip = screen.getByRole("button", { name: "Tap tempo" });
+
+    for (const holdMs of [40, 160]) {
+      fireEvent(chip, "pressIn");
+      await advanceTime(holdMs);
+      fireEvent.press(chip);
+      await advanceTime(500 - holdMs);
+    }
+
+    expect(getDial()).toHaveAccessibilityValue({ text: "120 BPM" });
   });
 
   it("accepts a typed value", async () => {

@@ -1,9 +1,9 @@
-import { selectionAsync } from "expo-haptics";
-import { type ReactElement, useRef } from "react";
+import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
 import { Text } from "@/components/ui";
 import { useNoteNames } from "@/hooks/useNoteNames";
+import { usePressInAction } from "@/hooks/usePressInAction";
 import { getPitchClass } from "@/lib/music/note";
 import {
   type ColorName,
@@ -60,28 +60,12 @@ export function Key({
   const palette = usePalette();
   const styles = useStyles();
   const { formatNote, formatPitchClass } = useNoteNames();
-  const hasSoundedRef = useRef(false);
+  const pressHandlers = usePressInAction(() => onPress(midi));
   const pitchClass = getPitchClass(midi);
   const kind = BLACK_PITCH_CLASSES.includes(pitchClass) ? "black" : "white";
   const silentColors = isDisabled ? DISABLED_COLORS : RESTING_COLORS[palette.colorScheme];
   const colors = isPlaying && isInChord ? SOUNDING_COLORS : silentColors[kind];
   const name = formatPitchClass({ midi });
-
-  function pressKey(): void {
-    void selectionAsync();
-    onPress(midi);
-  }
-
-  function handlePressIn(): void {
-    hasSoundedRef.current = true;
-    pressKey();
-  }
-
-  /** A screen reader's press has no press-in before it. */
-  function handlePress(): void {
-    if (!hasSoundedRef.current) pressKey();
-    hasSoundedRef.current = false;
-  }
 
   return (
     <Pressable
@@ -89,8 +73,7 @@ export function Key({
       accessibilityLabel={formatNote({ midi })}
       aria-selected={isSelected}
       disabled={isDisabled}
-      onPressIn={handlePressIn}
-      onPress={handlePress}
+      {...pressHandlers}
       style={({ pressed }) => [
         styles.target,
         pressed && styles.pressed,
