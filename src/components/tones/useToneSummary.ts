@@ -19,6 +19,8 @@ interface ToneSummary {
   title: string;
   /** `Piano · A4`, `D · Fifth`. */
   detail: string;
+  /** The selected note: `A4`. */
+  shortDetail: string;
   icon: LucideIcon;
   routeName: "ToneGenerator" | "Drone";
   isPlaying: boolean;
@@ -31,10 +33,11 @@ export function useToneSummary(tool: ToneTool): ToneSummary {
   const { voiceId, tones } = useAppSelector((state) => selectToolSound(state, tool));
   const droneType = useAppSelector((state) => state.tones.drone.type);
   const isPlaying = useObservableSelector(toneSampler.sound, (sound) => sound?.tool === tool);
+  const shortDetail = formatNote(tones[0]);
   const detail =
     tool === "drone"
       ? `${formatPitchClass(tones[0])} · ${t(`tones.drone.types.${droneType}`)}`
-      : `${t(`tones.voices.${voiceId}`)} · ${formatNote(tones[0])}`;
+      : `${t(`tones.voices.${voiceId}`)} · ${shortDetail}`;
 
-  return { ...TOOLS[tool], title: t(`tones.${tool}.title`), detail, isPlaying };
+  return { ...TOOLS[tool], title: t(`tones.${tool}.title`), detail, shortDetail, isPlaying };
 }

@@ -11,13 +11,20 @@ import type { PlayingSource } from "./usePlayingSources";
 const CAPSULE_HEIGHT = 48;
 const SINGLE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE.fixedControl };
 
+interface SourceCapsuleProps extends PlayingSource {
+  /** Set when it shares the row with another capsule. */
+  isCompact: boolean;
+}
+
 export function SourceCapsule({
   title,
   detail,
+  shortDetail,
+  isCompact,
   icon: Icon,
   open,
   stop,
-}: PlayingSource): ReactElement {
+}: SourceCapsuleProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const styles = useStyles();
@@ -27,17 +34,27 @@ export function SourceCapsule({
       <Touchable
         accessibilityLabel={t("nowPlaying.open", { title, detail })}
         onPress={() => open()}
-        style={styles.summary}
+        style={[styles.summary, isCompact && styles.compactSummary]}
       >
         <Icon size={20} color={palette.inTune} />
-        <View style={styles.text}>
-          <Text variant="calloutStrong" {...SINGLE_LINE}>
-            {title}
+        {isCompact ? (
+          <Text
+            variant="captionStrong"
+            isTabular
+            maxFontSizeMultiplier={MAX_FONT_SCALE.fixedControl}
+          >
+            {shortDetail}
           </Text>
-          <Text variant="caption" color="secondaryLabel" isTabular {...SINGLE_LINE}>
-            {detail}
-          </Text>
-        </View>
+        ) : (
+          <View style={styles.text}>
+            <Text variant="calloutStrong" {...SINGLE_LINE}>
+              {title}
+            </Text>
+            <Text variant="caption" color="secondaryLabel" isTabular {...SINGLE_LINE}>
+              {detail}
+            </Text>
+          </View>
+        )}
       </Touchable>
       <Touchable
         accessibilityLabel={t("nowPlaying.stop", { title })}
@@ -69,6 +86,7 @@ const useStyles = createStylesHook((palette) => ({
     gap: SPACING.sm + 2,
     paddingLeft: SPACING.lg,
   },
+  compactSummary: { gap: SPACING.xs + 2, paddingLeft: SPACING.md },
   text: { flex: 1 },
   stopButton: { width: MIN_TARGET_SIZE + 2, alignItems: "center", justifyContent: "center" },
   stopDisc: { padding: 9.5, borderRadius: 16, backgroundColor: palette.label },

@@ -18,7 +18,7 @@ export function NowPlaying({ focusedTabName }: { focusedTabName: string }): Reac
   return (
     <HStack justify="center" style={styles.row}>
       {visibleSources.map((source) => (
-        <SourceCapsule key={source.title} {...source} />
+        <SourceCapsule key={source.title} {...source} isCompact={visibleSources.length > 1} />
       ))}
     </HStack>
   );

@@ -15,6 +15,8 @@ import type { TabParamList } from "@/types/routes";
 import type { ToneTool } from "@/types/toneTools";
 
 export interface PlayingSource extends NowPlayingInfo {
+  /** Replaces the title and the detail in a capsule of half width. */
+  shortDetail: string;
   icon: LucideIcon;
   /** The tab that has the source's own controls, and so needs no bar. */
   tabName?: keyof TabParamList;
@@ -31,9 +33,11 @@ function useMetronomeSource(): PlayingSource | null {
   const signature = useAppSelector((state) => formatTimeSignature(selectPattern(state)));
   if (!isPlaying) return null;
 
+  const tempo = t("metronome.bpmValue", { bpm });
   return {
     title: t("tabs.Metronome"),
-    detail: `${t("metronome.bpmValue", { bpm })} · ${signature}`,
+    detail: `${tempo} · ${signature}`,
+    shortDetail: tempo,
     icon: MetronomeIcon,
     tabName: "Metronome",
     open: () => navigation.navigate("Tabs", { screen: "Metronome" }),
