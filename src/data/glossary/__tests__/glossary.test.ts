@@ -43,7 +43,7 @@ describe.each([
   });
 
   it("explains the technical labels of the other screens", () => {
-    const { advanced, guitars, metronome, neck, scale, tones, workshop } = locale;
+    const { advanced, guitars, metronome, neck, scale, tones, units, workshop } = locale;
     const labels = [
       ...[
         advanced.capo,
@@ -62,6 +62,8 @@ describe.each([
       ...Object.values(scale.arabic),
       ...Object.values(guitars.bridges).map(({ name }) => name),
       ...Object.values(guitars.materials),
+      ...Object.values(units.tension),
+      advanced.precision,
       guitars.scale.label,
       neck.result.shapes.concave,
       neck.result.shapes.convex,

@@ -21,7 +21,7 @@ export const pitch = {
     name: "Cent",
     summary: "One hundredth of a semitone",
     detail:
-      "A tuner shows how far off you are in cents: minus is too low, and plus is too high. Most people hear a note within about 5 cents as in tune.",
+      "A tuner shows how far off you are in cents: minus is too low, and plus is too high. Most people hear a note within about 5 cents as in tune. Precision mode aims for half a cent.",
   },
   sharp: {
     name: "Sharp (♯)",

@@ -9,7 +9,7 @@ export const strings = {
     name: "Tension",
     summary: "How hard a tuned string pulls",
     detail:
-      "A thicker string, a longer scale or a higher note means more tension. Too little feels slack and buzzes. Too much feels stiff, and can break the string or strain the guitar.",
+      "A thicker string, a longer scale or a higher note means more tension. Too little feels slack and buzzes. Too much feels stiff, and can break the string or strain the guitar. It is given in kilograms (kg) or pounds (lb).",
   },
   scaleLength: {
     name: "Scale length",

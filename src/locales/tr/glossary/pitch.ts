@@ -23,7 +23,7 @@ export const pitch: typeof en.pitch = {
     name: "Sent",
     summary: "Yarım sesin yüzde biri",
     detail:
-      "Akort aleti sapmayı sentle gösterir: eksi pes, artı tiz demektir. Çoğu kulak yaklaşık 5 sente kadar sapmayı akortlu duyar.",
+      "Akort aleti sapmayı sentle gösterir: eksi pes, artı tiz demektir. Çoğu kulak yaklaşık 5 sente kadar sapmayı akortlu duyar. Hassas mod yarım senti hedefler.",
   },
   sharp: {
     name: "Tiz ve diyez (♯)",

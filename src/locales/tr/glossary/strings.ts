@@ -11,7 +11,7 @@ export const strings: typeof en.strings = {
     name: "Tel gerilimi",
     summary: "Akortlu telin çekme kuvveti",
     detail:
-      "Tel kalınlaştıkça, boyu uzadıkça ya da nota tizleştikçe gerilim artar. Azı teli gevşek bırakır ve cızırdatır. Fazlası sert gelir; teli koparabilir ya da gitarı zorlayabilir.",
+      "Tel kalınlaştıkça, boyu uzadıkça ya da nota tizleştikçe gerilim artar. Azı teli gevşek bırakır ve cızırdatır. Fazlası sert gelir; teli koparabilir ya da gitarı zorlayabilir. Kilogram (kg) ya da libre (lb) ile ölçülür.",
   },
   scaleLength: {
     name: "Tel boyu",
