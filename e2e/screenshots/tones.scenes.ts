@@ -27,4 +27,28 @@ scene("drone", async ({ page, preview, captureScreen, captureTour, pressButton, 
   await pressButton(t("common.back"));
   await page.getByRole("tab", { name: t("tabs.Practice") }).click();
   await captureScreen("drone-now-playing");
+
+  await page.getByRole("tab", { name: t("tabs.Metronome") }).click();
+  await pressButton(t("metronome.start"));
+  await captureScreen("drone-under-metronome");
+  await page.getByRole("tab", { name: t("tabs.Practice") }).click();
+  await captureScreen("drone-and-metronome-now-playing");
+});
+
+scene("drone tuning and failures", async ({ page, preview, captureScreen, pressButton, t }) => {
+  await preview.open("/drone", { plan: "yearly" });
+  await page.getByRole("button", { name: /^A4 = / }).click();
+  await pressButton("415");
+  await pressButton(t("scale.temperaments.pythagorean.shortName"));
+  await captureScreen("drone-pitch-system");
+  await pressButton(t("common.close"));
+  await pressButton(t("tones.drone.types.octave"));
+  await captureScreen("drone-octave");
+
+  await preview.setControls({ missingVoice: "organ" });
+  await pressButton(t("tones.play"));
+  await captureScreen("drone-sample-missing");
+  await preview.setControls({ missingVoice: "none", phoneCall: "active" });
+  await pressButton(t("tones.play"));
+  await captureScreen("drone-start-failed");
 });

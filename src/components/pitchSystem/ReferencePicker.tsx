@@ -1,6 +1,6 @@
 import MinusIcon from "lucide-react-native/icons/minus";
 import PlusIcon from "lucide-react-native/icons/plus";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
@@ -24,7 +24,8 @@ import { REFERENCE_RANGE_HZ, updateSettings } from "@/store/settings/slice";
 const STEP_HZ = 0.1;
 const COMMON_REFERENCES_HZ = [415, 432, 442, 443];
 
-export function ReferencePicker(): ReactElement {
+/** The body of a sheet. `children` are further sections. */
+export function ReferencePicker({ children }: { children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber, formatSigned } = useNumberFormat();
   const dispatch = useAppDispatch();
@@ -109,6 +110,7 @@ export function ReferencePicker(): ReactElement {
           onChange={setReference}
         />
       </Section>
+      {children}
     </SheetBody>
   );
 }

@@ -1,5 +1,6 @@
 export * from "./ActionSheet";
 export * from "./Button";
+export * from "./CaptionedChip";
 export * from "./Card";
 export * from "./Chip";
 export * from "./ConfirmSheet";

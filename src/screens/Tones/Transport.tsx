@@ -10,9 +10,10 @@ import { useAppDispatch } from "@/hooks/useAppStore";
 import { updateTool } from "@/store/tones/slice";
 import { CORNERS, createStylesHook, SPACING, usePalette } from "@/themes";
 
+import { useIsShortScreen } from "./useIsShortScreen";
 import type { TonePlayback } from "./useTonePlayback";
 
-const HEIGHT = 60;
+const HEIGHT = { tall: 60, short: 46 };
 
 export function Transport({ playback }: { playback: TonePlayback }): ReactElement {
   const { t } = useTranslation();
@@ -20,12 +21,13 @@ export function Transport({ playback }: { playback: TonePlayback }): ReactElemen
   const palette = usePalette();
   const styles = useStyles();
   const { sound, isPlaying, playSound, stopSound } = playback;
+  const height = useIsShortScreen() ? HEIGHT.short : HEIGHT.tall;
   const ButtonIcon = isPlaying ? SquareIcon : PlayIcon;
   const SpeakerIcon = sound.volume === 0 ? MutedIcon : VolumeIcon;
 
   return (
     <HStack gap="md">
-      <HStack isFlexible style={styles.volume}>
+      <HStack isFlexible style={[styles.volume, { height }]}>
         <SpeakerIcon size={20} color={palette.secondaryLabel} />
         <Slider
           accessibilityLabel={t("tones.volume")}
@@ -42,7 +44,7 @@ export function Transport({ playback }: { playback: TonePlayback }): ReactElemen
         accessibilityLabel={isPlaying ? t("tones.stop") : t("tones.play")}
         hasHaptic
         onPress={isPlaying ? stopSound : playSound}
-        style={styles.button}
+        style={[styles.button, { width: height, height }]}
       >
         <ButtonIcon size={22} color={palette.background} fill={palette.background} />
       </Touchable>
@@ -53,7 +55,6 @@ export function Transport({ playback }: { playback: TonePlayback }): ReactElemen
 const useStyles = createStylesHook((palette) => ({
   volume: {
     ...CORNERS.full,
-    height: HEIGHT,
     paddingHorizontal: SPACING.lg,
     borderWidth: 1,
     borderColor: palette.separator,
@@ -61,8 +62,6 @@ const useStyles = createStylesHook((palette) => ({
   },
   button: {
     ...CORNERS.full,
-    width: HEIGHT,
-    height: HEIGHT,
     alignItems: "center",
     justifyContent: "center",
     backgroundColor: palette.label,

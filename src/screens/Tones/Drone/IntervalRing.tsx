@@ -20,6 +20,8 @@ const VIEW_BOX = `0 0 ${DIAMETER} ${DIAMETER}`;
 const CENTER = { x: DIAMETER / 2, y: DIAMETER / 2 };
 const RING_RADIUS = 101;
 const MARKER_RADIUS = 19;
+/** Keeps the names legible on a small ring. */
+const MIN_MARKER_SCALE = 0.66;
 const HALO_RADII = [82, 68];
 const HALO_PERIOD_MS = 3600;
 const TICKS_PER_SEMITONE = 5;
@@ -57,11 +59,9 @@ export function IntervalRing({ tones, isPlaying }: IntervalRingProps): ReactElem
   function renderMarker(tone: Tone, scale: number): ReactElement {
     const { x, y } = getRingPoint(RING_RADIUS, tone.midi - rootMidi);
     const name = formatPitchClass(tone);
-    const frame = {
-      left: (x - MARKER_RADIUS) * scale,
-      top: (y - MARKER_RADIUS) * scale,
-      width: 2 * MARKER_RADIUS * scale,
-    };
+    const markerScale = Math.max(scale, MIN_MARKER_SCALE);
+    const radius = MARKER_RADIUS * markerScale;
+    const frame = { left: x * scale - radius, top: y * scale - radius, width: 2 * radius };
     return (
       <View
         key={tone.midi}
@@ -71,7 +71,7 @@ export function IntervalRing({ tones, isPlaying }: IntervalRingProps): ReactElem
           variant="bodyStrong"
           color="background"
           maxFontSizeMultiplier={1}
-          style={{ fontSize: (name.length > 2 ? 13 : 17) * scale }}
+          style={{ fontSize: (name.length > 2 ? 13 : 17) * markerScale }}
         >
           {name}
         </Text>
@@ -80,7 +80,7 @@ export function IntervalRing({ tones, isPlaying }: IntervalRingProps): ReactElem
   }
 
   return (
-    <FittedDrawing size={SIZE} style={styles.frame}>
+    <FittedDrawing size={SIZE}>
       {(scale) => (
         <View
           accessible
@@ -130,7 +130,6 @@ export function IntervalRing({ tones, isPlaying }: IntervalRingProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  frame: { minHeight: 170 },
   centered: { alignItems: "center", justifyContent: "center" },
   marker: { ...CORNERS.full, position: "absolute", aspectRatio: 1 },
 });

@@ -7,17 +7,14 @@ import { useAppSelector } from "@/hooks/useAppStore";
 import { DRONE_TYPES } from "@/lib/tones/drone";
 import { updateIntervals } from "@/store/tones/slice";
 
-import { PitchSystemChips } from "../PitchSystemChips";
 import { ToneScreen } from "../ToneScreen";
 import { useTonePlayback } from "../useTonePlayback";
-import { IntervalRing } from "./IntervalRing";
-import { IntervalTuningRow } from "./IntervalTuningRow";
+import { TuningPanel } from "./TuningPanel";
 
 export function DroneScreen(): ReactElement {
   const { t } = useTranslation();
   const playback = useTonePlayback("drone");
   const droneType = useAppSelector((state) => state.tones.drone.type);
-  const { tones } = playback.sound;
 
   return (
     <ToneScreen
@@ -31,11 +28,7 @@ export function DroneScreen(): ReactElement {
           onChange={(type) => playback.changeSound(updateIntervals({ type }))}
         />
       </TourTarget>
-      <IntervalRing tones={tones} isPlaying={playback.isPlaying} />
-      <TourTarget name="intervals">
-        <IntervalTuningRow tones={tones} />
-      </TourTarget>
-      <PitchSystemChips />
+      <TuningPanel tones={playback.sound.tones} isPlaying={playback.isPlaying} />
     </ToneScreen>
   );
 }

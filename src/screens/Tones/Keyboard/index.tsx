@@ -6,8 +6,11 @@ import { PITCH_CLASSES } from "@/lib/music/pitchSystem";
 import { isInRange, type MidiRange, type Tone } from "@/lib/tones/voice";
 import { MIN_TARGET_SIZE } from "@/themes";
 
+import { useIsShortScreen } from "../useIsShortScreen";
 import { Key, KEY_INSET } from "./Key";
 import { WHITE_PITCH_CLASSES } from "./layout";
+
+const ASPECT_RATIO = { tall: 2.45, short: 3.05 };
 
 interface KeyboardProps {
   /** The first is the selected note, whose octave the keyboard shows. */
@@ -18,12 +21,13 @@ interface KeyboardProps {
 }
 
 export function Keyboard({ tones, range, isPlaying, onKeyPress }: KeyboardProps): ReactElement {
+  const aspectRatio = useIsShortScreen() ? ASPECT_RATIO.short : ASPECT_RATIO.tall;
   const selectedMidi = tones[0].midi;
   const firstMidi = selectedMidi - getPitchClass(selectedMidi);
 
   return (
     <View style={styles.frame}>
-      <View style={styles.keyboard}>
+      <View style={[styles.keyboard, { aspectRatio }]}>
         {PITCH_CLASSES.map((pitchClass) => {
           const midi = firstMidi + pitchClass;
           const isOffered = isInRange(midi, range);
@@ -50,6 +54,5 @@ const styles = StyleSheet.create({
   keyboard: {
     width: "100%",
     minWidth: WHITE_PITCH_CLASSES.length * MIN_TARGET_SIZE,
-    aspectRatio: 2.45,
   },
 });

@@ -3,8 +3,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { TourTarget } from "@/components/tour";
+import { HStack } from "@/components/ui";
 
-import { PitchSystemChips } from "../PitchSystemChips";
+import { PitchSystemChip } from "../PitchSystemChip";
 import { ToneScreen } from "../ToneScreen";
 import { useTonePlayback } from "../useTonePlayback";
 import { ToneDisplay } from "./ToneDisplay";
@@ -21,7 +22,9 @@ export function ToneGeneratorScreen(): ReactElement {
       <TourTarget name="display" style={styles.display}>
         <ToneDisplay tone={playback.sound.tones[0]} isPlaying={playback.isPlaying} />
       </TourTarget>
-      <PitchSystemChips />
+      <HStack justify="center">
+        <PitchSystemChip />
+      </HStack>
     </ToneScreen>
   );
 }

@@ -148,20 +148,20 @@ test("a start during a call says why it failed", async () => {
   expect(screen.getByText(/could not start/)).toBeOnTheScreen();
 });
 
-test("the reference pitch chip retunes a playing tone", async () => {
+test("a reference pitch from the sheet retunes a playing tone", async () => {
   const { getSoundingHz } = await openTool("Tone generator");
   await pressKey("A4");
 
-  await pressControl("A4 = 440 Hz");
+  await pressControl("A4 = 440 Hz, Equal");
   await pressControl("432");
 
   expect(getSoundingHz()).toEqual(["432.00"]);
 });
 
-test("the drone's temperament chip changes the temperament", async () => {
+test("the drone's sheet changes the temperament", async () => {
   const { store } = await openTool("Drone");
 
-  await pressControl("Equal");
+  await pressControl("A4 = 440 Hz, Equal");
   await pressControl("Vallotti");
 
   expect(store.getState().scale.temperamentId).toBe("vallotti");
