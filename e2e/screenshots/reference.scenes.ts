@@ -18,6 +18,9 @@ scene("chords", async ({ page, preview, captureScreen, captureTour, pressButton,
   await pressButton("m7");
   await captureScreen("chords-by-type");
 
+  // The empty list unmounts the cards. A recycled one would keep its emulated font scale.
+  await page.getByRole("searchbox").fill("xyz");
+  await captureScreen("chords-no-results");
   await page.getByRole("searchbox").fill("Bbm");
   await captureScreen("chords-search");
   await openChord(t("chords.types.m7"));
@@ -31,8 +34,6 @@ scene("chords", async ({ page, preview, captureScreen, captureTour, pressButton,
   await page.getByRole("searchbox").fill("G7");
   await openChord(t("chords.types.7"));
   await pressButton(t("common.close"));
-  await page.getByRole("searchbox").fill("xyz");
-  await captureScreen("chords-no-results");
 
   await pressButton(t("common.back"));
   await page
