@@ -48,6 +48,17 @@ export function ShiftingCell({ drag, index, children }: ShiftingCellProps): Reac
   );
 }
 
+interface CellSeparatorProps {
+  drag: Observable<Drag | null>;
+  children: ReactNode;
+}
+
+/** Describes the order before a drag, so it is invisible during one. It keeps its height. */
+export function CellSeparator({ drag, children }: CellSeparatorProps): ReactElement {
+  const isDragging = useObservableSelector(drag, (value) => value !== null);
+  return <View style={{ opacity: isDragging ? 0 : 1 }}>{children}</View>;
+}
+
 interface DraggedCellProps {
   drag: Observable<Drag | null>;
   top: Animated.Value;

@@ -1,19 +1,27 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { type ReactElement, type ReactNode, useCallback, useEffect, useState } from "react";
+import { Animated, type ScrollViewProps, StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector, type NativeGesture } from "react-native-gesture-handler";
 
 import type { Move } from "@/lib/setlists/reorder";
 
-import { DraggedCell, ShiftingCell } from "./cells";
+import { CellSeparator, DraggedCell, ShiftingCell } from "./cells";
 import { createDragController } from "./dragController";
 
 /** The strip at the right of the list in which the rows draw their handles. */
 const HANDLE_COLUMN_WIDTH = 52;
-/** Less than a scroll view's own threshold, so that the drag activates first. */
+/** A vertical movement of this length starts a drag. */
 const DRAG_THRESHOLD = 3;
 /** A horizontal movement of this length is a row's swipe. */
 const SWIPE_THRESHOLD = 8;
+
+/**
+ * Has the options of the library's own `ScrollView`. Without them, Android ends a scroll when the
+ * finger leaves the list, or drifts far enough sideways to start a row's swipe.
+ */
+function createScrollGesture(): NativeGesture {
+  return Gesture.Native().disallowInterruption(true).shouldCancelWhenOutside(false);
+}
 
 interface ReorderableListProps<Item> {
   items: Item[];
@@ -23,7 +31,7 @@ interface ReorderableListProps<Item> {
   onMove: (move: Move) => void;
 }
 
-/** The gesture belongs to the list, because a row's own would end when the row is recycled. */
+/** The drag gesture belongs to the list, because a row's own would end when the row is recycled. */
 export function ReorderableList<Item extends { id: string }>({
   items,
   renderRow,
@@ -34,7 +42,20 @@ export function ReorderableList<Item extends { id: string }>({
   const [{ drag, cellTop, startDrag, movePointer, endDrag }] = useState(createDragController);
   useEffect(() => () => void endDrag(), [endDrag]);
 
-  const gesture = Gesture.Pan()
+  const [scrollGesture] = useState(createScrollGesture);
+  // FlashList mounts a new scroll view whenever this function changes.
+  const renderScrollView = useCallback(
+    (props: ScrollViewProps) => (
+      <GestureDetector gesture={scrollGesture}>
+        <Animated.ScrollView {...props} />
+      </GestureDetector>
+    ),
+    [scrollGesture],
+  );
+
+  const dragGesture = Gesture.Pan()
+    // Otherwise the scroll view can win on iOS, when one touch event passes both thresholds.
+    .blocksExternalGesture(scrollGesture)
     .runOnJS(true)
     .hitSlop({ right: 0, width: HANDLE_COLUMN_WIDTH })
     .activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
@@ -58,19 +79,20 @@ export function ReorderableList<Item extends { id: string }>({
     });
 
   return (
-    <GestureDetector gesture={gesture}>
+    <GestureDetector gesture={dragGesture}>
       <View collapsable={false} style={styles.viewport}>
         <FlashList
           ref={setList}
           data={items}
           keyExtractor={(item) => item.id}
+          renderScrollComponent={renderScrollView}
           // By default the list would scroll after its first visible row when that row moves.
           maintainVisibleContentPosition={{ disabled: true }}
           // iOS lets a finger drag the indicator, which lies over the handles.
           showsVerticalScrollIndicator={false}
           renderItem={({ item, index }) => (
             <ShiftingCell drag={drag} index={index}>
-              {renderSeparator(item, index)}
+              <CellSeparator drag={drag}>{renderSeparator(item, index)}</CellSeparator>
               {renderRow(item, index)}
             </ShiftingCell>
           )}

@@ -1,9 +1,10 @@
-import { act, render } from "@testing-library/react-native";
+import { act, render, screen } from "@testing-library/react-native";
 import { Profiler } from "react";
+import { Text } from "react-native";
 
 import { createRange } from "@/lib/math";
 
-import { ShiftingCell } from "../ReorderableList/cells";
+import { CellSeparator, ShiftingCell } from "../ReorderableList/cells";
 import { createDragController } from "../ReorderableList/dragController";
 
 /** Starts a drag in a viewport 600 high, whose cells are 100 high. */
@@ -69,4 +70,18 @@ it("renders only the cell that the dragged row passes", () => {
   for (const pointerY of createRange(150, 250)) act(() => movePointer(pointerY));
 
   expect([...renderedIds]).toEqual(["2"]);
+});
+
+it("hides a separator until the drag ends", () => {
+  const { drag, endDrag } = startDrag(150);
+  render(
+    <CellSeparator drag={drag}>
+      <Text>Capo off</Text>
+    </CellSeparator>,
+  );
+  expect(screen.getByText("Capo off")).not.toBeVisible();
+
+  act(() => void endDrag());
+
+  expect(screen.getByText("Capo off")).toBeVisible();
 });
