@@ -4,6 +4,7 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native";
 
 import { TourTarget } from "@/components/tour";
 import { useAppDispatch } from "@/hooks/useAppStore";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import type { Move } from "@/lib/setlists/reorder";
 import type { SetlistEntry } from "@/store/setlists/selectors";
 import { moveSong } from "@/store/setlists/slice";
@@ -26,6 +27,7 @@ export const SongList = memo(function SongList({
 }: SongListProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const [firstRowSize, handleFirstRowLayout] = useLayoutSize();
 
   function moveEntry({ fromIndex, toIndex }: Move): void {
     const { song, storedIndex } = entries[fromIndex];
@@ -39,7 +41,7 @@ export const SongList = memo(function SongList({
 
   return (
     <View style={styles.container}>
-      <TourTarget name="songs" style={styles.tourTarget} />
+      <TourTarget name="songs" style={[styles.tourTarget, { height: firstRowSize.height }]} />
       <ReorderableList
         items={entries}
         onMove={moveEntry}
@@ -47,15 +49,19 @@ export const SongList = memo(function SongList({
           <ChangeoverMark earlierEntries={entries.slice(0, index)} entry={entry} />
         )}
         renderRow={(entry, index) => (
-          <SongRow
-            key={entry.id}
-            setlistId={setlistId}
-            entry={entry}
-            index={index}
-            isLast={index === entries.length - 1}
-            onEdit={() => onEdit(entry)}
-            onMoveTo={(toIndex) => moveEntry({ fromIndex: index, toIndex })}
-          />
+          <View key={entry.id}>
+            {index === 0 && (
+              <View onLayout={handleFirstRowLayout} style={StyleSheet.absoluteFill} />
+            )}
+            <SongRow
+              setlistId={setlistId}
+              entry={entry}
+              index={index}
+              isLast={index === entries.length - 1}
+              onEdit={() => onEdit(entry)}
+              onMoveTo={(toIndex) => moveEntry({ fromIndex: index, toIndex })}
+            />
+          </View>
         )}
       />
     </View>
@@ -65,5 +71,5 @@ export const SongList = memo(function SongList({
 const styles = StyleSheet.create({
   container: { flex: 1 },
   // Covers the top row. The rows are recycled, so none of them can be the target.
-  tourTarget: { position: "absolute", top: 0, left: 0, right: 0, height: 66 },
+  tourTarget: { position: "absolute", top: 0, left: 0, right: 0 },
 });
