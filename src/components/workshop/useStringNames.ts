@@ -5,7 +5,7 @@ import { useSetting } from "@/hooks/useAppStore";
 import { getPitchClass, type Note } from "@/lib/music/note";
 import { getNoteName, type NoteNameStyle } from "@/lib/music/noteName";
 
-/** Returns the shortest name that tells each string apart: "B", "low E", "D3" or "2nd B3". */
+/** Returns the shortest name that tells each string apart: "B", "low E", "middle D" or "2nd B3". */
 export function listStringNames(notes: Note[], style: NoteNameStyle, t: TFunction): string[] {
   return notes.map((note, stringIndex) => {
     const { base, accidental, octave } = getNoteName(note, style);
@@ -17,9 +17,11 @@ export function listStringNames(notes: Note[], style: NoteNameStyle, t: TFunctio
       const count = notes.slice(0, stringIndex + 1).filter(({ midi }) => midi === note.midi).length;
       return t("pluck.string.unison", { name: name + octave, count, ordinal: true });
     }
-    if (octaves.length > 2) return name + octave;
-    const isLow = octaves.some(({ midi }) => midi > note.midi);
-    return t(isLow ? "pluck.string.low" : "pluck.string.high", { name });
+    if (octaves.length > 3) return name + octave;
+    const hasHigherOctave = octaves.some(({ midi }) => midi > note.midi);
+    const hasLowerOctave = octaves.some(({ midi }) => midi < note.midi);
+    if (hasHigherOctave && hasLowerOctave) return t("pluck.string.middle", { name });
+    return t(hasHigherOctave ? "pluck.string.low" : "pluck.string.high", { name });
   });
 }
 

@@ -1,6 +1,7 @@
 export const pluck = {
   string: {
     low: "low {{name}}",
+    middle: "middle {{name}}",
     high: "high {{name}}",
     unison_ordinal_one: "{{count}}st {{name}}",
     unison_ordinal_two: "{{count}}nd {{name}}",

@@ -3,6 +3,7 @@ import type * as en from "../en";
 export const pluck: typeof en.pluck = {
   string: {
     low: "kalın {{name}}",
+    middle: "orta {{name}}",
     high: "ince {{name}}",
     unison_ordinal_one: "{{count}}. {{name}}",
     unison_ordinal_two: "{{count}}. {{name}}",
