@@ -12,8 +12,10 @@ import type { SetlistEntry } from "@/store/setlists/selectors";
 interface SongFormat {
   /** `Drop D`, or the instrument's name if it has no strings. */
   formatTuning: (tuning: Tuning) => string;
-  /** `Guitar · Drop D · capo 2`. The instrument is left out when `previousEntry` has the same. */
-  formatSetup: (entry: SetlistEntry, previousEntry?: SetlistEntry) => string;
+  /** `Drop D · capo 2`. */
+  formatTuningAndCapo: (entry: SetlistEntry) => string;
+  /** `Guitar · Drop D · capo 2`. */
+  formatSetup: (entry: SetlistEntry) => string;
   /** `Low E down to D · capo on fret 2`, or an empty string when nothing changes. */
   formatChangeover: (earlierEntries: SetlistEntry[], entry: SetlistEntry) => string;
 }
@@ -27,6 +29,10 @@ export function useSongFormat(): SongFormat {
 
   function formatTuning(tuning: Tuning): string {
     return tuning.notes.length === 0 ? formatInstrumentAndTuning(tuning) : getTuningName(tuning);
+  }
+
+  function appendCapo(text: string, capo: number): string {
+    return capo === 0 ? text : `${text} · ${t("setlists.song.capoFret", { fret: capo })}`;
   }
 
   function listRetuneSteps(retune: Retune, tuning: Tuning): string[] {
@@ -55,11 +61,8 @@ export function useSongFormat(): SongFormat {
 
   return {
     formatTuning,
-    formatSetup({ tuning, capo }, previousEntry) {
-      const isSameInstrument = previousEntry?.tuning.instrumentId === tuning.instrumentId;
-      const name = isSameInstrument ? formatTuning(tuning) : formatInstrumentAndTuning(tuning);
-      return capo === 0 ? name : `${name} · ${t("setlists.song.capoFret", { fret: capo })}`;
-    },
+    formatTuningAndCapo: ({ tuning, capo }) => appendCapo(formatTuning(tuning), capo),
+    formatSetup: ({ tuning, capo }) => appendCapo(formatInstrumentAndTuning(tuning), capo),
     formatChangeover(earlierEntries, entry) {
       const { tuning, capo } = entry;
       const changeover = calculateChangeover(earlierEntries, entry);

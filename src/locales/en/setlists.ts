@@ -58,14 +58,14 @@ export const setlists = {
   },
   changeover: {
     instrument: "switch to {{name}}",
-    stringUp: "{{string}} up to {{note}}",
-    stringDown: "{{string}} down to {{note}}",
+    stringUp: "{{string}} up to\u00a0{{note}}",
+    stringDown: "{{string}} down to\u00a0{{note}}",
     allUp_one: "all strings up a semitone",
     allUp_other: "all strings up {{count}} semitones",
     allDown_one: "all strings down a semitone",
     allDown_other: "all strings down {{count}} semitones",
     full: "retune to {{notes}}",
-    capoOn: "capo on fret {{fret}}",
+    capoOn: "capo on fret\u00a0{{fret}}",
     capoOff: "capo off",
   },
   tour: {

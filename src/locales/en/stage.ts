@@ -2,6 +2,7 @@ export const stage = {
   position: "{{number}} of {{total}}",
   leave: "Leave Stage Mode",
   capo: "Capo {{fret}}",
+  capoPrompt: "Play with the capo on",
   previous: "Previous song",
   next: "Next song",
   nextCaption: "Next",

@@ -67,7 +67,7 @@ export const setlists: typeof en.setlists = {
     allDown_one: "bütün telleri yarım ses indir",
     allDown_other: "bütün telleri {{count}} yarım ses indir",
     full: "yeni akort: {{notes}}",
-    capoOn: "kapo {{fret}}. perdeye",
+    capoOn: "kapo\u00a0{{fret}}.\u00a0perdeye",
     capoOff: "kapoyu çıkar",
   },
   tour: {

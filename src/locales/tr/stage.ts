@@ -4,6 +4,7 @@ export const stage: typeof en.stage = {
   position: "{{number}} / {{total}}",
   leave: "Sahne Modu’ndan çık",
   capo: "Kapo {{fret}}",
+  capoPrompt: "Kapo takılıyken çal",
   previous: "Önceki şarkı",
   next: "Sonraki şarkı",
   nextCaption: "Sıradaki",

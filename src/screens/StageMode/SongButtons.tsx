@@ -6,11 +6,12 @@ import { View } from "react-native";
 
 import { useSongFormat } from "@/components/setlists/useSongFormat";
 import { TourTarget } from "@/components/tour";
-import { SectionLabel, Touchable, VStack } from "@/components/ui";
+import { Touchable } from "@/components/ui";
 import type { PedalAction } from "@/store/pedal/slice";
 import type { SetlistEntry } from "@/store/setlists/selectors";
-import { CORNERS, createStylesHook, MAX_FONT_SCALE, SPACING, usePalette } from "@/themes";
+import { CORNERS, createStylesHook, SPACING, usePalette } from "@/themes";
 
+import { NextSongSummary } from "./NextSongSummary";
 import { StageScaleContext, StageText } from "./StageText";
 
 const BUTTON_HEIGHT = { preferred: 108, minimum: 76 };
@@ -29,7 +30,6 @@ export function SongButtons({ entries, index, onStep }: SongButtonsProps): React
   const scale = use(StageScaleContext);
   const { formatSetup } = useSongFormat();
   const nextEntry = entries.at(index + 1);
-  const nextSetup = nextEntry && formatSetup(nextEntry, entries[index]);
   const iconProps = { size: 36 * scale, strokeWidth: 2.4, color: palette.label };
 
   return (
@@ -51,27 +51,12 @@ export function SongButtons({ entries, index, onStep }: SongButtonsProps): React
       </Touchable>
       {nextEntry ? (
         <Touchable
-          accessibilityLabel={`${t("stage.next")}, ${nextEntry.song.title}, ${nextSetup}`}
+          accessibilityLabel={`${t("stage.next")}, ${nextEntry.song.title}, ${formatSetup(nextEntry)}`}
           hasHaptic
           onPress={() => onStep("next")}
           style={[styles.button, styles.next]}
         >
-          <VStack gap="xxs" isFlexible>
-            <SectionLabel maxFontSizeMultiplier={MAX_FONT_SCALE.fixedControl}>
-              {t("stage.nextCaption")}
-            </SectionLabel>
-            <StageText fontSize={20} numberOfLines={1}>
-              {nextEntry.song.title}
-            </StageText>
-            <StageText
-              variant="calloutStrong"
-              fontSize={16}
-              color="secondaryLabel"
-              numberOfLines={1}
-            >
-              {nextSetup}
-            </StageText>
-          </VStack>
+          <NextSongSummary currentEntry={entries[index]} nextEntry={nextEntry} />
           <ChevronRightIcon {...iconProps} />
         </Touchable>
       ) : (

@@ -13,11 +13,19 @@ import { StageScaleContext, StageText } from "./StageText";
 /** Holds a two-line title and a changeover, so that the tuner keeps its size from song to song. */
 const MIN_HEIGHT = 190;
 
+/** A longer changeover takes two lines or more, for which the title must shrink. */
+const MAX_SHORT_CHANGEOVER_LENGTH = 48;
+
 /** Returns the largest size at which `title` fits two lines, or three for the longest. */
-function getTitleFontSize(title: string): number {
+function getTitleFontSize(title: string, changeover: string): number {
   if (title.length <= 11) return 56;
-  if (title.length <= 26) return 44;
-  return title.length <= 40 ? 34 : 25;
+  if (title.length <= 26 && changeover.length <= MAX_SHORT_CHANGEOVER_LENGTH) return 44;
+  return title.length <= 36 ? 34 : 25;
+}
+
+/** Returns a size at which `changeover` fits three lines. */
+function getChangeoverFontSize(changeover: string): number {
+  return changeover.length <= 80 ? 19 : 17;
 }
 
 interface SongPanelProps {
@@ -39,7 +47,7 @@ export function SongPanel({ entry, earlierEntries }: SongPanelProps): ReactEleme
       <StageText
         role="heading"
         variant="largeTitle"
-        fontSize={getTitleFontSize(song.title)}
+        fontSize={getTitleFontSize(song.title, changeover)}
         numberOfLines={3}
         adjustsFontSizeToFit
       >
@@ -60,7 +68,12 @@ export function SongPanel({ entry, earlierEntries }: SongPanelProps): ReactEleme
         )}
       </HStack>
       {changeover !== "" && (
-        <StageText fontSize={19} color="warning" numberOfLines={3} adjustsFontSizeToFit>
+        <StageText
+          fontSize={getChangeoverFontSize(changeover)}
+          color="warning"
+          numberOfLines={3}
+          adjustsFontSizeToFit
+        >
           {changeover}
         </StageText>
       )}

@@ -6,12 +6,14 @@ import { useBottomClearance } from "@/components/ui";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useOrientation } from "@/hooks/useOrientation";
 import { clamp } from "@/lib/math";
-import { createStylesHook, SPACING } from "@/themes";
+import { createStylesHook, MIN_TARGET_SIZE, SPACING } from "@/themes";
 
 import { StageScaleContext } from "./StageText";
 
 const REFERENCE_SIZE = { shortSide: 390, longSide: 844 };
 const SCALE_RANGE = { minimum: 0.74, maximum: 1.7 };
+/** Fits six string buttons and their gaps. */
+const MIN_TUNER_WIDTH = 6 * MIN_TARGET_SIZE + 5 * SPACING.xs;
 
 interface StageLayoutProps {
   /** Hides the content from screen readers, which an inline sheet cannot do on Android. */
@@ -73,8 +75,8 @@ export function StageLayout({
 const useStyles = createStylesHook((palette) => ({
   screen: { flex: 1, backgroundColor: palette.background },
   body: { flex: 1, gap: SPACING.md, paddingTop: SPACING.md },
-  landscapeBody: { flexDirection: "row", gap: SPACING.xl, paddingTop: SPACING.sm },
+  landscapeBody: { flexDirection: "row", gap: SPACING.lg, paddingTop: SPACING.sm },
   songColumn: { flex: 1, gap: SPACING.sm },
   centeredSong: { flexGrow: 1, flexShrink: 1, justifyContent: "center" },
-  tuner: { flex: 1 },
+  tuner: { flex: 1, minWidth: MIN_TUNER_WIDTH },
 }));

@@ -1,5 +1,6 @@
 import { type ReactElement, useMemo } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 
 import { MicrophoneGate } from "@/components/MicrophoneGate";
 import { StringRow } from "@/components/tuner/strings";
@@ -8,6 +9,7 @@ import { TunerFeedback } from "@/components/tuner/TunerFeedback";
 import { useStringTuner } from "@/components/tuner/useStringTuner";
 import { getSoundingNotes } from "@/data/instruments/soundingNotes";
 import { useAppSelector } from "@/hooks/useAppStore";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import {
   selectPitchSystem,
   selectTemperamentId,
@@ -18,23 +20,32 @@ import { SPACING } from "@/themes";
 
 import { PitchSystemCaption } from "./PitchSystemCaption";
 
+/** Fits the microphone gate with its picture, at the default text size. */
+const MIN_HEIGHT_FOR_PICTURE = 350;
+
 /** Takes its targets from `entry`, and never the Tuner tab's tuning, transposition, capo or makam. */
 export function StageTuner({ entry }: { entry: SetlistEntry }): ReactElement {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const [{ height }, handleLayout] = useLayoutSize();
   const pitchSystem = useAppSelector(selectPitchSystem);
   const temperamentId = useAppSelector(selectTemperamentId);
   const toleranceCents = useAppSelector(selectToleranceCents);
   // Each entry has its own `notes`, so a lock ends with its song: no hand is free to release it.
   const notes = useMemo(() => getSoundingNotes(entry.tuning, { capo: entry.capo }), [entry]);
   const session = useStringTuner({ tuning: entry.tuning, notes, pitchSystem, toleranceCents });
-  const { tuner, lockedTarget, prompt } = session;
+  const { tuner, lockedTarget } = session;
+  // The targets include the capo: without it, a low E reads as in tune for Drop D at capo 2.
+  const prompt = entry.capo > 0 && !lockedTarget ? t("stage.capoPrompt") : session.prompt;
 
   return (
     <ScrollView
       alwaysBounceVertical={false}
+      onLayout={handleLayout}
       style={styles.viewport}
       contentContainerStyle={styles.content}
     >
-      <MicrophoneGate hasPicture={false}>
+      <MicrophoneGate hasPicture={height >= MIN_HEIGHT_FOR_PICTURE * fontScale}>
         <PitchSystemCaption referenceHz={pitchSystem.referenceHz} temperamentId={temperamentId} />
         <TunerDisplay tuner={tuner} lockedTarget={lockedTarget} prompt={prompt} />
         <StringRow {...session} />

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { addDays } from "date-fns/addDays";
+import { Linking } from "react-native";
 
 import { advanceTime, pressControl } from "@test/renderApp";
 
@@ -45,6 +46,16 @@ it("makes no offer a day later", async () => {
   await relaunchAfterWrite(app);
 
   expect(screen.queryByText(OFFER_TITLE)).toBeNull();
+});
+
+it("makes no offer when the launch link opens Stage Mode", async () => {
+  const app = await openStage();
+  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce("truepeg://setlists/friday/stage");
+
+  await relaunchAfterWrite(app);
+
+  expect(getSongTitle()).toBe("The Water Is Wide");
+  expect(screen.queryByText(OFFER_TITLE, { includeHiddenElements: true })).toBeNull();
 });
 
 describe("a declined offer", () => {

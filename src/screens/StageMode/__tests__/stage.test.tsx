@@ -47,7 +47,7 @@ describe("the song", () => {
   it("shows what changed since the last one", async () => {
     await openStage(setCurrentIndex("friday", 2));
 
-    await pressControl("Next song, Wayfaring Stranger, Drop D · capo 2");
+    await pressControl("Next song, Wayfaring Stranger, Guitar · Drop D · capo 2");
 
     expect(screen.getByText("Low E down to D · capo on fret 2")).toBeOnTheScreen();
   });
@@ -58,6 +58,15 @@ describe("the song", () => {
     await pressControl("Previous song");
 
     expect(screen.getByText("Low D up to E · capo off")).toBeOnTheScreen();
+  });
+
+  it.each([
+    [0, "NEXT"],
+    [7, "NEXT · BAĞLAMA"],
+  ])("at index %d captions the next one %s", async (index, expectedCaption) => {
+    await openStage(setCurrentIndex("friday", index));
+
+    expect(screen.getByText(expectedCaption)).toBeOnTheScreen();
   });
 
   it("keeps the targets of a deleted custom tuning", async () => {
@@ -96,9 +105,15 @@ describe("the tuner", () => {
     expect(screen.getByTestId("stage").findAllByType(LedDisplay)).toHaveLength(1);
   });
 
-  it("releases a locked string at the next song", async () => {
-    const { services } = await openStage();
-    await pressControl("String 6, E2");
+  it("asks for the capo that its targets include", async () => {
+    await openStage(setCurrentIndex("friday", 3));
+
+    expect(screen.getByText("Play with the capo on")).toBeOnTheScreen();
+  });
+
+  it("releases a locked string at a next song with the same tuning", async () => {
+    const { services } = await openStage(setCurrentIndex("friday", 6));
+    await pressControl("String 6, D2");
 
     await pressPedal(services);
 
