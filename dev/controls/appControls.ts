@@ -27,6 +27,14 @@ export function createAppControls({ services, store }: DevContext): DevControl[]
       },
     }),
     createChoiceControl({
+      name: "display",
+      label: "Display",
+      options: ["unchanged", "needle", "led", "wave"],
+      applyValue(display) {
+        if (display !== "unchanged") store.dispatch(updateSettings({ display }));
+      },
+    }),
+    createChoiceControl({
       name: "tours",
       label: "Tours",
       options: ["unchanged", "off", "replay"],

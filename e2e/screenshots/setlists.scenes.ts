@@ -1,6 +1,8 @@
 import { dragSong } from "../setlists";
 import { scene } from "./scene";
 
+const LONG_PRESS_MS = 700;
+
 scene(
   "setlists, editing",
   async ({ page, preview, captureScreen, captureTour, pressButton, t }) => {
@@ -32,7 +34,7 @@ scene(
     await dragSong(page, 0, 330);
     await captureScreen("setlist-dragging");
     await page.mouse.up();
-    await page.getByRole("button", { name: /^Scarborough/ }).click({ delay: 700 });
+    await page.getByRole("button", { name: /^Scarborough/ }).click({ delay: LONG_PRESS_MS });
     await captureScreen("setlist-song-menu");
     await pressButton(t("common.edit"));
     await page.getByRole("textbox").hover();
@@ -49,52 +51,56 @@ scene(
 );
 
 scene(
-  "setlists, on stage",
+  "setlists, a setlist's actions",
   async ({ page, preview, captureScreen, captureTour, pressButton, t }) => {
-    const { width, height } = page.viewportSize()!;
+    const row = page.getByRole("button", { name: /^Garden wedding,/ });
+    await preview.open("/setlists", { plan: "yearly", setlists: "sample" });
+    await pressButton(t("menu.title"));
+    await captureTour("setlists", 2);
 
-    async function pressKey(key: string, count = 1) {
-      for (let index = 0; index < count; index++) await page.keyboard.press(key);
-    }
-
-    await preview.open("/setlists", { plan: "yearly", setlists: "sample", usb: "connected" });
-    await pressButton(t("setlists.playLabel", { name: "Friday set" }));
-    await captureScreen("stage-first-song");
-    await pressButton(t("stage.pedal.title"));
-    await captureScreen("stage-pedal-waiting");
-    await pressKey("Space");
-    await pressButton(t("stage.next"));
-    await captureScreen("stage-pedal-learned");
-    await captureTour("stage", 3);
-
-    await pressKey("PageDown", 3);
-    await preview.setControls({ toneHz: "82.41", sound: "tone" });
-    await page.getByText(t("tuner.direction.inTune")).waitFor();
-    await captureScreen("stage");
-    await preview.setControls({ usb: "disconnected" });
-    await page.getByRole("alert").waitFor();
-    await captureScreen("stage-unplugged");
-    await pressKey("PageDown", 7);
-    await captureScreen("stage-long-title");
-    await pressKey("PageDown");
-    const session = await page.context().newCDPSession(page);
-    await page.setViewportSize({ width: Math.min(height, 899), height: Math.min(width, 640) });
-    const sideInset = width < 390 ? 0 : 47;
-    await session.send("Emulation.setSafeAreaInsetsOverride", {
-      insets: { top: 0, bottom: 21, left: sideInset, right: sideInset },
-    });
-    await pressKey("PageUp");
-    await captureScreen("stage-landscape-long-title");
-    await pressKey("PageUp", 7);
-    await preview.setControls({ toneHz: "81.7", usb: "connected" });
-    await page.getByText(t("tuner.direction.up")).last().waitFor();
-    await captureScreen("stage-landscape");
-    await pressKey("PageDown", 8);
-    await preview.setControls({ microphone: "denied" });
-    await page.getByRole("button", { name: t("common.openSettings") }).waitFor();
-    await captureScreen("stage-last-song-denied");
+    await row.click({ delay: LONG_PRESS_MS });
+    await captureScreen("setlists-menu");
+    await pressButton(t("setlists.rename"));
+    await page.getByRole("textbox").hover();
+    await captureScreen("setlists-rename");
+    await pressButton(t("common.close"));
+    await row.click({ delay: LONG_PRESS_MS });
+    await pressButton(t("common.duplicate"));
+    await page.getByRole("textbox").hover();
+    await captureScreen("setlists-duplicate");
+    await pressButton(t("common.close"));
+    await row.click({ delay: LONG_PRESS_MS });
+    await pressButton(t("common.delete"));
+    await captureScreen("setlists-deleted");
   },
 );
+
+scene("setlists, the song form", async ({ page, preview, captureScreen, pressButton, t }) => {
+  await preview.open("/setlists/wedding", { plan: "yearly", setlists: "sample" });
+  await pressButton(t("setlists.song.add"));
+  await page.getByRole("button", { name: new RegExp(`^${t("instruments.tuning")},`) }).click();
+  await captureScreen("setlist-song-tuning");
+  await page.getByRole("radio", { name: /^DADGAD/ }).click();
+  await page.getByRole("textbox").fill("La ".repeat(30));
+  await captureScreen("setlist-song-title-error");
+  await pressButton(t("common.close"));
+  await page.getByText(t("common.discard.title")).waitFor();
+  await captureScreen("setlist-song-discard");
+});
+
+scene("setlists, removing a song", async ({ page, preview, captureScreen, t }) => {
+  await preview.open("/setlists/open-mic", { plan: "yearly", setlists: "sample" });
+  const handle = page.getByTestId("drag-handle-1");
+  await handle.hover();
+  const { x, y } = (await handle.boundingBox())!;
+  await page.mouse.down();
+  await page.mouse.move(x - 100, y + 10, { steps: 8 });
+  await page.mouse.up();
+  await captureScreen("setlist-song-swiped");
+  await page.mouse.click(x, y);
+  await page.getByRole("button", { name: t("common.undo") }).waitFor();
+  await captureScreen("setlist-song-removed");
+});
 
 scene(
   "setlists, a restart during a set",
