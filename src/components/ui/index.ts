@@ -15,6 +15,7 @@ export { useIsAnySheetOpen } from "./openSheets";
 export * from "./pickerRows";
 export * from "./ProBadge";
 export * from "./ProgressBar";
+export { RecordCard } from "./RecordCard";
 export * from "./rows";
 export * from "./Screen";
 export * from "./ScreenHeader";
