@@ -98,7 +98,8 @@ scene("makam mode", async ({ page, preview, captureScreen, pressButton, t }) => 
 
 scene("the longest names", async ({ page, preview, captureScreen, pressButton, t }) => {
   await preview.open("/settings", { plan: "yearly", toneHz: "830.6", sound: "tone" });
-  await pressButton(t("settings.choices.noteNames.solfege"));
+  await page.getByRole("button", { name: t("settings.choices.noteNames.title") }).click();
+  await page.getByRole("radio", { name: t("settings.choices.noteNames.solfege") }).click();
   await pressButton(t("common.back"));
   await page.getByText(`${t("tuner.direction.inTune")} ·`).waitFor();
   await captureScreen("names-solfege");

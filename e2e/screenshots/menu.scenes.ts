@@ -1,34 +1,50 @@
 import { scene } from "./scene";
 
-scene("menu", async ({ page, preview, captureScreen, captureTour, pressButton, t }) => {
+scene("menu", async ({ preview, captureScreen, captureTour, pressButton, t }) => {
   await preview.open();
   await pressButton(t("menu.title"));
   await captureScreen("menu");
   await captureTour("tuner", 4);
+});
 
-  await pressButton(t("menu.title"));
-  await pressButton(t("settings.title"));
+scene("settings", async ({ page, preview, captureScreen, captureTour, pressButton, t }) => {
+  await preview.open("/settings");
   await captureScreen("settings");
-  await captureTour("settings", 3);
-  await pressButton(t("common.back"));
 
-  await pressButton(t("menu.title"));
-  await pressButton(t("about.title"));
-  await captureScreen("about");
-  for (const name of ["privacy", "terms"] as const) {
-    await pressButton(t(`legal.${name}.title`));
-    await captureScreen(name);
-    await pressButton(t("common.back"));
+  await preview.setControls({ plan: "yearly", display: "led" });
+  await page.getByRole("radio", { name: t("tuner.displays.led"), checked: true }).waitFor();
+  await captureScreen("settings-pro");
+  await captureTour("settings", 3);
+  await page.getByText(t("about.version", { version: "" })).scrollIntoViewIfNeeded();
+  await captureScreen("settings-end");
+
+  for (const name of ["noteNames", "spelling", "language", "units"] as const) {
+    await page.getByRole("button", { name: t(`settings.choices.${name}.title`) }).click();
+    await captureScreen(`settings-${name}`);
+    await pressButton(t("common.close"));
   }
 
-  await pressButton(t("about.licenses.title"));
-  await captureScreen("licenses");
+  await page.getByRole("button", { name: t("settings.resetTours.title") }).click();
+  await page.getByText(t("settings.resetTours.confirmation")).waitFor();
+  await captureScreen("settings-tours-reset");
+});
+
+for (const name of ["about", "privacy", "terms", "licenses"]) {
+  scene(`${name} page`, async ({ preview, captureScreen, captureTour }) => {
+    await preview.open(`/${name}`);
+    await captureScreen(name);
+    await captureTour(name, 2);
+  });
+}
+
+scene("a licence", async ({ preview, captureScreen, pressButton }) => {
+  await preview.open("/licenses");
   await pressButton("@babel/runtime, MIT");
   await captureScreen("license");
-  for (const name of [t("common.close"), t("common.back"), t("common.back")])
-    await pressButton(name);
+});
 
-  await preview.setControls({ renderError: "on" });
+scene("render error", async ({ page, preview, captureScreen, pressButton, t }) => {
+  await preview.open("/", { renderError: "on" });
   await pressButton(t("menu.title"));
   await pressButton(t("about.title"));
   await page.getByText(t("error.title")).waitFor();

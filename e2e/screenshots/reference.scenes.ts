@@ -45,7 +45,8 @@ scene("chords", async ({ page, preview, captureScreen, captureTour, pressButton,
 scene("left-handed chords in solfège", async ({ page, preview, captureScreen, pressButton, t }) => {
   await preview.open("/settings");
   await page.getByRole("switch", { name: t("settings.switches.isLeftHanded.title") }).click();
-  await page.getByText(t("settings.choices.noteNames.solfege")).click();
+  await page.getByRole("button", { name: t("settings.choices.noteNames.title") }).click();
+  await page.getByRole("radio", { name: t("settings.choices.noteNames.solfege") }).click();
   await pressButton(t("common.back"));
   await page.getByRole("tab", { name: t("tabs.Practice") }).click();
   await pressButton(`${t("chords.title")}, ${t("chords.summary")}`);

@@ -1,3 +1,4 @@
+import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -6,13 +7,14 @@ import { updateSettings } from "@/store/settings/slice";
 
 import { SwitchRow } from "../ui";
 
-export function InputPreferenceRow(): ReactElement {
+export function InputPreferenceRow({ icon }: { icon?: LucideIcon }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const inputPref = useSetting("inputPref");
 
   return (
     <SwitchRow
+      icon={icon}
       title={t("microphone.preference.title")}
       subtitle={t(`microphone.preference.${inputPref}`)}
       isOn={inputPref === "auto"}

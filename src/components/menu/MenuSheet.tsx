@@ -7,7 +7,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ActionRow, RowGroup, Sheet, SheetBody } from "../ui";
-import { AppearanceRow, ChoiceSettingRow, SwitchSettingRow } from "./settingRows";
+import { AppearanceRow, SpellingRow, SwitchSettingRow } from "./settingRows";
 import { SubscriptionRows } from "./SubscriptionRows";
 
 interface MenuSheetProps {
@@ -31,7 +31,7 @@ export function MenuSheet({ isOpen, onClose, onReplayTour }: MenuSheetProps): Re
       <SheetBody>
         <RowGroup>
           <AppearanceRow />
-          <ChoiceSettingRow name="spelling" />
+          <SpellingRow />
           <SwitchSettingRow name="isLeftHanded" />
         </RowGroup>
         <SubscriptionRows onCloseMenu={onClose} />

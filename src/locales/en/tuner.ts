@@ -9,13 +9,7 @@ export const tuner = {
   semitones_other: "{{count}} semitones",
   commas: "{{value}} commas",
   frequency: "{{value}} Hz",
-  displays: {
-    title: "Display",
-    needle: "Needle",
-    led: "LED",
-    wave: "Wave",
-    proHint: "LED and Wave come with Pro",
-  },
+  displays: { needle: "Needle", led: "LED", wave: "Wave" },
   meters: { cent: "CENTS", comma: "COMMAS", level: "LEVEL" },
   tooTight: "Too tight! The string may break",
   string: {

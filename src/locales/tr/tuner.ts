@@ -11,13 +11,7 @@ export const tuner: typeof en.tuner = {
   semitones_other: "{{count}} yarım ses",
   commas: "{{value}} koma",
   frequency: "{{value}} Hz",
-  displays: {
-    title: "Gösterge",
-    needle: "İbre",
-    led: "LED",
-    wave: "Dalga",
-    proHint: "LED ve Dalga, Pro ile açılır",
-  },
+  displays: { needle: "İbre", led: "LED", wave: "Dalga" },
   meters: { cent: "SENT", comma: "KOMA", level: "SEVİYE" },
   tooTight: "Çok gergin! Tel kopabilir",
   string: {

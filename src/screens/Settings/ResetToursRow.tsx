@@ -19,6 +19,7 @@ export function ResetToursRow(): ReactElement {
 
   return (
     <ActionRow
+      icon={RotateCcwIcon}
       title={t("settings.resetTours.title")}
       subtitle={t("settings.resetTours.subtitle")}
       onPress={resetTours}

@@ -1,15 +1,24 @@
+import CableIcon from "lucide-react-native/icons/cable";
+import CircleQuestionMarkIcon from "lucide-react-native/icons/circle-question-mark";
+import HandIcon from "lucide-react-native/icons/hand";
+import HashIcon from "lucide-react-native/icons/hash";
+import LanguagesIcon from "lucide-react-native/icons/languages";
+import MusicIcon from "lucide-react-native/icons/music";
+import RulerIcon from "lucide-react-native/icons/ruler";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AppVersion } from "@/components/AppVersion";
 import { InputPreferenceRow } from "@/components/input/InputPreferenceRow";
-import { AppearanceRow, ChoiceSettingRow, SwitchSettingRow } from "@/components/menu/settingRows";
+import { SwitchSettingRow } from "@/components/menu/settingRows";
 import { StackScreen } from "@/components/StackScreen";
 import { TourTarget } from "@/components/tour";
 import { RowGroup, Section } from "@/components/ui";
 
-import { DisplayRow } from "./DisplayRow";
+import { ChoiceSheetRow } from "./ChoiceSheetRow";
+import { DisplayPicker } from "./DisplayPicker";
 import { ResetToursRow } from "./ResetToursRow";
+import { ThemePicker } from "./ThemePicker";
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -19,39 +28,38 @@ export function SettingsScreen(): ReactElement {
       title={t("settings.title")}
       tour={{ id: "Settings", steps: t("settings.tour", { returnObjects: true }) }}
     >
-      <Section title={t("settings.sections.look")}>
-        <TourTarget name="look">
-          <RowGroup>
-            <ChoiceSettingRow name="theme" />
-            <AppearanceRow />
-            <DisplayRow />
-          </RowGroup>
+      <Section title={t("settings.sections.theme")}>
+        <TourTarget name="theme">
+          <ThemePicker />
         </TourTarget>
       </Section>
+      <Section title={t("settings.sections.display")}>
+        <DisplayPicker />
+      </Section>
       <Section title={t("settings.sections.playing")}>
-        <TourTarget name="playing">
-          <RowGroup>
-            <ChoiceSettingRow name="noteNames" />
-            <ChoiceSettingRow name="spelling" />
-            <SwitchSettingRow name="isLeftHanded" />
-          </RowGroup>
-        </TourTarget>
+        <RowGroup>
+          <TourTarget name="notes">
+            <ChoiceSheetRow name="noteNames" icon={MusicIcon} />
+            <ChoiceSheetRow name="spelling" icon={HashIcon} />
+          </TourTarget>
+          <SwitchSettingRow name="isLeftHanded" icon={HandIcon} />
+        </RowGroup>
       </Section>
       <Section title={t("microphone.picker.title")}>
         <RowGroup>
-          <InputPreferenceRow />
+          <InputPreferenceRow icon={CableIcon} />
         </RowGroup>
       </Section>
       <Section title={t("settings.sections.region")}>
         <RowGroup>
-          <ChoiceSettingRow name="language" />
-          <ChoiceSettingRow name="units" />
+          <ChoiceSheetRow name="language" icon={LanguagesIcon} />
+          <ChoiceSheetRow name="units" icon={RulerIcon} />
         </RowGroup>
       </Section>
       <Section title={t("settings.sections.tours")}>
         <TourTarget name="tours">
           <RowGroup>
-            <SwitchSettingRow name="areToursEnabled" />
+            <SwitchSettingRow name="areToursEnabled" icon={CircleQuestionMarkIcon} />
             <ResetToursRow />
           </RowGroup>
         </TourTarget>

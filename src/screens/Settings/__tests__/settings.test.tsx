@@ -11,7 +11,8 @@ it("renames the tuner's notes at once", async () => {
   await renderApp();
   await openSettings();
 
-  await pressControl("Solfège");
+  await pressControl("Note names, Letters");
+  await pressControl(/^Solfège/, "radio");
   await pressControl("Back");
 
   expect(screen.getByRole("button", { name: "String 6, Mi2" })).toBeOnTheScreen();
@@ -21,7 +22,8 @@ it("changes the language at once", async () => {
   await renderApp();
   await openSettings();
 
-  await pressControl("Türkçe");
+  await pressControl("Language, System");
+  await pressControl("Türkçe", "radio");
 
   expect(screen.getByRole("heading", { name: "Ayarlar" })).toBeOnTheScreen();
 });
@@ -33,9 +35,38 @@ it.each([
   const { services } = await renderApp();
   await openSettings();
 
-  await pressControl(option);
+  await pressControl(option, "radio");
 
   expect(services.system.state.colorScheme).toBe(expectedScheme);
+});
+
+it("leaves the retro theme when Light is chosen", async () => {
+  const { store } = await renderApp();
+  await openSettings();
+  await pressControl("Retro", "radio");
+
+  await pressControl("Light", "radio");
+
+  expect(store.getState().settings).toMatchObject({ theme: "default", appearance: "light" });
+});
+
+it("shows the paywall to a free player who chooses Wave", async () => {
+  await renderApp();
+  await openSettings();
+
+  await pressControl("Wave", "radio");
+
+  expect(screen.getByText("Watch the wave stand still when you’re in tune.")).toBeOnTheScreen();
+});
+
+it("shows a chosen option in its row", async () => {
+  await renderApp();
+  await openSettings();
+  await pressControl("Units, Metric");
+
+  await pressControl(/^Imperial/, "radio");
+
+  expect(screen.getByRole("button", { name: "Units, Imperial" })).toBeOnTheScreen();
 });
 
 it("keeps a switch of the menu after a relaunch", async () => {

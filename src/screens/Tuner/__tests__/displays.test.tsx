@@ -15,7 +15,9 @@ async function renderWithSettings(settings) {
 
 it("lights three LEDs at 15 cents after LED is chosen in Settings", async () => {
   const { playSignal } = await renderApp(createProServices());
-  for (const name of ["Menu", "Settings", "LED", "Back"]) await pressControl(name);
+  for (const name of ["Menu", "Settings"]) await pressControl(name);
+  await pressControl("LED", "radio");
+  await pressControl("Back");
 
   await playSignal(createTone(shiftByCents(110, 15)));
 
