@@ -1,16 +1,16 @@
 import { createContext, type ReactElement, type RefObject, useRef } from "react";
-import { ScrollView, type ScrollViewProps, type View } from "react-native";
+import type { ScrollView, View } from "react-native";
 import useLatestCallback from "use-latest-callback";
 
 import { useReducedMotion } from "@/hooks/useReducedMotion";
-import { SPACING } from "@/themes";
 
+import { FadingScrollView, type FadingScrollViewProps, MAX_FADE_HEIGHT } from "./FadingScrollView";
 import { measureView } from "./measureView";
 
 /** Scrolls a descendant into view. Null outside a `ScreenScrollView`. */
 export const ScrollIntoViewContext = createContext<((view: View) => Promise<void>) | null>(null);
 
-interface ScreenScrollViewProps extends Omit<ScrollViewProps, "onScroll"> {
+interface ScreenScrollViewProps extends Omit<FadingScrollViewProps, "onScroll"> {
   /** The height at the bottom that the tab bar or the home bar covers. */
   bottomClearance: number;
   ref?: RefObject<ScrollView | null>;
@@ -33,21 +33,22 @@ export function ScreenScrollView({
 
     const [viewport, target] = await Promise.all([measureView(viewportView), measureView(view)]);
     const targetTop = target.y - viewport.y;
-    if (targetTop >= 0 && targetTop + target.height <= viewport.height - bottomClearance) return;
+    const visibleTop = Math.min(scrollOffsetRef.current, MAX_FADE_HEIGHT.top);
+    const visibleBottom = viewport.height - Math.max(bottomClearance, MAX_FADE_HEIGHT.bottom);
+    if (targetTop >= visibleTop && targetTop + target.height <= visibleBottom) return;
 
     scrollViewRef.current?.scrollTo({
-      y: Math.max(0, scrollOffsetRef.current + targetTop - SPACING.md),
+      y: Math.max(0, scrollOffsetRef.current + targetTop - MAX_FADE_HEIGHT.top),
       animated: !isMotionReduced,
     });
   });
 
   return (
     <ScrollIntoViewContext value={scrollIntoView}>
-      <ScrollView
+      <FadingScrollView
         ref={scrollViewRef}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={16}
         onScroll={(event) => {
           scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
         }}

@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SPACING } from "@/themes";
+
+import { FadingScrollView } from "./FadingScrollView";
 
 interface SheetBodyProps {
   children: ReactNode;
@@ -16,7 +18,8 @@ export function SheetBody({ children, footer }: SheetBodyProps): ReactElement {
 
   return (
     <>
-      <ScrollView
+      <FadingScrollView
+        fadeColor="sheet"
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
@@ -25,7 +28,7 @@ export function SheetBody({ children, footer }: SheetBodyProps): ReactElement {
         ]}
       >
         {children}
-      </ScrollView>
+      </FadingScrollView>
       {footer && <View style={[styles.footer, { paddingBottom: bottomClearance }]}>{footer}</View>}
     </>
   );

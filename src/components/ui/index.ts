@@ -4,6 +4,7 @@ export * from "./CaptionedChip";
 export * from "./Card";
 export * from "./Chip";
 export * from "./ConfirmSheet";
+export * from "./FadingScrollView";
 export * from "./Glass";
 export * from "./IconButton";
 export * from "./IconWell";

@@ -1,8 +1,8 @@
 import { Fragment, type PropsWithChildren, type ReactElement, useEffect, useRef } from "react";
-import { ScrollView, View } from "react-native";
+import { type ScrollView, View } from "react-native";
 
 import { NoteLabel } from "@/components/tuner/NoteLabel";
-import { HStack, Text } from "@/components/ui";
+import { FadingScrollView, HStack, Text } from "@/components/ui";
 import { StringOrderRow } from "@/components/workshop/StringOrderRow";
 import { useStringNames } from "@/components/workshop/useStringNames";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
@@ -92,7 +92,11 @@ export function MapGrid({
           </View>
         ))}
       </StringOrderRow>
-      <ScrollView ref={scrollViewRef} onLayout={handleLayout} showsVerticalScrollIndicator={false}>
+      <FadingScrollView
+        ref={scrollViewRef}
+        onLayout={handleLayout}
+        showsVerticalScrollIndicator={false}
+      >
         {createRange(0, getFretCount(map) + 1).map((fret) => (
           <Fragment key={fret}>
             <HStack style={styles.row}>
@@ -105,7 +109,7 @@ export function MapGrid({
           </Fragment>
         ))}
         {children}
-      </ScrollView>
+      </FadingScrollView>
     </>
   );
 }
