@@ -9,6 +9,15 @@ import { readShippedPackageNames } from "./release/shippedPackages";
 const PROJECT_DIRECTORY = join(__dirname, "..");
 const OUTPUT_PATH = join(PROJECT_DIRECTORY, "src/data/licenses/packages.json");
 
+/** MIT packages that publish no license file. Each holder is from its repository or package.json. */
+const COPYRIGHT_NOTICES: Partial<Record<string, string>> = {
+  "@react-native-community/slider": "Copyright (c) 2019 callstack",
+  "expo-key-event": "Copyright (c) Thilo Reiner",
+  "fast-base64-decode": "Copyright (c) Linus Unnebäck",
+  "fft.js": "Copyright Fedor Indutny, 2017.",
+  "react-native-audio-api": "Copyright (c) Software Mansion",
+};
+
 /** The scanner reports the README of a package that has no license file. */
 function hasLicenseFile({ licenseFile }: ModuleInfo): boolean {
   return licenseFile !== undefined && !/^readme/i.test(basename(licenseFile));
@@ -30,6 +39,13 @@ function readParagraphs(filePath: string): string[] {
     .map((paragraph) => paragraph.replace(/\s+/g, " ").trim());
 }
 
+function createMitParagraphs(packageName: string): string[] {
+  const notice = COPYRIGHT_NOTICES[packageName];
+  if (notice === undefined)
+    throw new Error(`Package "${packageName}" has no license file and no COPYRIGHT_NOTICES entry`);
+  return [notice, ...readParagraphs(join(__dirname, "MIT.txt"))];
+}
+
 async function generateLicenses(): Promise<void> {
   const shippedNames = readShippedPackageNames();
   const installedPackages = Object.values(
@@ -41,7 +57,7 @@ async function generateLicenses(): Promise<void> {
     const info = packagesByName.get(name);
     if (info === undefined) throw new Error(`Package "${name}" is shipped but not installed`);
     const licenseFile = findLicenseFile(info, installedPackages);
-    const texts = licenseFile ? readParagraphs(licenseFile) : [];
+    const texts = licenseFile ? readParagraphs(licenseFile) : createMitParagraphs(name);
     return { name, license: String(info.licenses), source: info.repository ?? "", texts };
   });
 

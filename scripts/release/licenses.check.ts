@@ -9,3 +9,10 @@ it("lists every shipped package on the Licences screen", () => {
   const missingNames = [...readShippedPackageNames()].filter((name) => !listedNames.has(name));
   assert.deepEqual(missingNames, [], `Run "npm run licenses" to add ${missingNames.join(", ")}`);
 });
+
+it("has a license text for every package", () => {
+  const packagesWithoutText = packages.filter(
+    ({ paragraphIndexes }) => paragraphIndexes.length === 0,
+  );
+  assert.deepEqual(packagesWithoutText, []);
+});

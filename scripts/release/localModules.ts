@@ -1,4 +1,3 @@
-import { execFileSync } from "node:child_process";
 import { readdirSync } from "node:fs";
 import { join } from "node:path";
 
@@ -16,18 +15,6 @@ interface NativePlatform {
   fileExtension: string;
   /** Returns the subclasses of `Module` in `source`, named as autolinking names them. */
   findModuleClasses: (source: string) => string[];
-}
-
-interface ClassReference {
-  class?: string;
-  classifier?: string;
-}
-
-/** Autolinking lists Swift classes in `modules`, and Kotlin classes per Gradle project. */
-interface LinkedPackage {
-  packageName: string;
-  modules?: ClassReference[];
-  projects?: { modules: ClassReference[] }[];
 }
 
 function findClassNames(source: string): string[] {
@@ -75,24 +62,5 @@ function findInvalidNodes(node: SgNode): SgNode[] {
 export function findSyntaxErrors(platform: NativePlatform, source: string): string[] {
   return findInvalidNodes(parse(platform.language, source).root()).map(
     (node) => `line ${node.range().start.line + 1}: ${node.kind()} ${node.text().split("\n")[0]}`,
-  );
-}
-
-/** Returns the module classes that Expo's autolinking registers, by package name. */
-export function resolveAutolinking(platform: NativePlatform): Map<string, (string | undefined)[]> {
-  const output = execFileSync(
-    process.execPath,
-    [require.resolve("expo/bin/autolinking"), "resolve", "--platform", platform.name, "--json"],
-    { cwd: PROJECT_DIRECTORY, encoding: "utf8" },
-  );
-  const packages: LinkedPackage[] = JSON.parse(output).modules;
-
-  return new Map(
-    packages.map(({ packageName, modules = [], projects = [] }) => [
-      packageName,
-      [...modules, ...projects.flatMap((project) => project.modules)].map(
-        (reference) => reference.class ?? reference.classifier,
-      ),
-    ]),
   );
 }

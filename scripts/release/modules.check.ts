@@ -1,12 +1,12 @@
 import assert from "node:assert/strict";
 import { describe, it } from "node:test";
 
+import { listLinkedClasses } from "./autolinking";
 import {
   findSyntaxErrors,
   listLocalModules,
   listSourceFiles,
   NATIVE_PLATFORMS,
-  resolveAutolinking,
 } from "./localModules";
 import { readProjectFile } from "./outputs";
 
@@ -17,7 +17,7 @@ for (const platform of NATIVE_PLATFORMS) {
     });
   });
 
-  const linkedClassNames = resolveAutolinking(platform);
+  const linkedClassNames = listLinkedClasses(platform.name);
 
   for (const moduleName of listLocalModules()) {
     const sourcePaths = listSourceFiles(moduleName, platform);

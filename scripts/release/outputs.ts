@@ -1,10 +1,12 @@
-import { readdirSync, readFileSync } from "node:fs";
+import { readdirSync, readFileSync, statSync } from "node:fs";
 import { join } from "node:path";
 
 import plist from "@expo/plist";
 import { AndroidConfig, type AndroidManifest } from "expo/config-plugins";
 
 export const PLATFORMS = ["ios", "android"] as const;
+
+type Platform = (typeof PLATFORMS)[number];
 
 export const PROJECT_DIRECTORY = join(__dirname, "../..");
 
@@ -13,38 +15,40 @@ export function readProjectFile(relativePath: string): string {
   return readFileSync(join(PROJECT_DIRECTORY, relativePath), "utf8");
 }
 
+/** The clone gives each dictionary the prototype that `assert.deepEqual` expects of an object. */
+export function readPlist(relativePath: string): Record<string, unknown> {
+  return structuredClone(plist.parse(readProjectFile(relativePath)));
+}
+
 export function readInfoPlist(): Record<string, unknown> {
-  return plist.parse(readProjectFile("ios/Truepeg/Info.plist"));
+  return readPlist("ios/Truepeg/Info.plist");
 }
 
 export function readEntitlements(): Record<string, unknown> {
-  return plist.parse(readProjectFile("ios/Truepeg/Truepeg.entitlements"));
+  return readPlist("ios/Truepeg/Truepeg.entitlements");
 }
 
-export function readAndroidManifest(sourceSet: "main" | "release"): Promise<AndroidManifest> {
+export function readMainManifest(): Promise<AndroidManifest> {
   return AndroidConfig.Manifest.readAndroidManifestAsync(
-    join(PROJECT_DIRECTORY, "android/app/src", sourceSet, "AndroidManifest.xml"),
+    join(PROJECT_DIRECTORY, "android/app/src/main/AndroidManifest.xml"),
   );
 }
 
-/** Returns the permissions that one manifest requests, and those that it removes from the merge. */
-export async function readAndroidPermissions(
-  sourceSet: "main" | "release",
-): Promise<{ requested: string[]; removed: string[] }> {
-  const { manifest } = await readAndroidManifest(sourceSet);
-  const requested: string[] = [];
-  const removed: string[] = [];
-  for (const { $: attributes } of manifest["uses-permission"] ?? []) {
-    const names = attributes["tools:node"] === "remove" ? removed : requested;
-    names.push(attributes["android:name"]);
-  }
-  return { requested, removed };
+/** Returns the paths of the exported bundle and its source map, from the project root. */
+function listBundleFiles(platform: Platform): string[] {
+  const directory = `dist/_expo/static/js/${platform}`;
+  return readdirSync(join(PROJECT_DIRECTORY, directory)).map((name) => join(directory, name));
 }
 
 /** Returns the path of every module in the exported bundle, such as `/src/App.tsx`. */
-export function readBundledModulePaths(platform: (typeof PLATFORMS)[number]): string[] {
-  const bundleDirectory = `dist/_expo/static/js/${platform}`;
-  return readdirSync(join(PROJECT_DIRECTORY, bundleDirectory))
-    .filter((fileName) => fileName.endsWith(".map"))
-    .flatMap((fileName) => JSON.parse(readProjectFile(join(bundleDirectory, fileName))).sources);
+export function readBundledModulePaths(platform: Platform): string[] {
+  return listBundleFiles(platform)
+    .filter((path) => path.endsWith(".map"))
+    .flatMap((path) => JSON.parse(readProjectFile(path)).sources);
+}
+
+export function readBundleByteCount(platform: Platform): number {
+  return listBundleFiles(platform)
+    .filter((path) => !path.endsWith(".map"))
+    .reduce((byteCount, path) => byteCount + statSync(join(PROJECT_DIRECTORY, path)).size, 0);
 }

@@ -3,26 +3,21 @@ import { readdirSync } from "node:fs";
 import { basename, dirname, join } from "node:path";
 import { describe, it } from "node:test";
 
-import plist from "@expo/plist";
 import { AndroidConfig } from "expo/config-plugins";
 
 import { DARK_PALETTE, LIGHT_PALETTE } from "../../src/themes/palettes";
-import {
-  findSyntaxErrors,
-  listSourceFiles,
-  NATIVE_PLATFORMS,
-  resolveAutolinking,
-} from "./localModules";
+import { listLinkedClasses } from "./autolinking";
+import { findSyntaxErrors, listSourceFiles, NATIVE_PLATFORMS } from "./localModules";
 import {
   PROJECT_DIRECTORY,
-  readAndroidManifest,
   readEntitlements,
   readInfoPlist,
+  readMainManifest,
+  readPlist,
   readProjectFile,
 } from "./outputs";
 
 const [APPLE, ANDROID] = NATIVE_PLATFORMS;
-const APP_GROUPS_KEY = "com.apple.security.application-groups";
 const SOURCE_SET_DIRECTORY = "modules/truepeg-widget/android/src/main";
 
 function findCaptures(text: string, pattern: RegExp): string[] {
@@ -41,10 +36,9 @@ describe("iOS widget", () => {
     assert.match(project, /PRODUCT_BUNDLE_IDENTIFIER = "?app\.truepeg\.widget/);
   });
 
-  it("shares an app group with the app", () => {
+  it("has the app's entitlements, which name the shared app group", () => {
     const path = "ios/ExpoWidgetsTarget/ExpoWidgetsTarget.entitlements";
-    assert.deepEqual(plist.parse(readProjectFile(path))[APP_GROUPS_KEY], ["group.app.truepeg"]);
-    assert.deepEqual(readEntitlements()[APP_GROUPS_KEY], ["group.app.truepeg"]);
+    assert.deepEqual(readPlist(path), readEntitlements());
   });
 
   it("builds the source that has the default view", () => {
@@ -69,7 +63,7 @@ describe("Android widget", () => {
   }).filter((path) => path.endsWith(".xml"));
 
   it("links the local module instead of expo-widgets", () => {
-    const packageNames = [...resolveAutolinking(ANDROID).keys()];
+    const packageNames = [...listLinkedClasses("android").keys()];
     assert.deepEqual(
       packageNames.filter((name) => name.includes("widget")),
       ["truepeg-widget"],
@@ -89,7 +83,7 @@ describe("Android widget", () => {
   });
 
   it("opens a scheme that the app handles", async () => {
-    assert.ok(AndroidConfig.Scheme.hasScheme("truepeg", await readAndroidManifest("main")));
+    assert.ok(AndroidConfig.Scheme.hasScheme("truepeg", await readMainManifest()));
   });
 
   it("defines every resource that it refers to", () => {
