@@ -46,7 +46,7 @@ scene(
     await pressButton(t("stage.leave"));
     await captureScreen("setlist-resume");
     await pressButton(t("common.back"));
-    await captureScreen("setlists");
+    await captureScreen("setlists-stopped");
   },
 );
 
@@ -74,6 +74,25 @@ scene(
     await captureScreen("setlists-deleted");
   },
 );
+
+scene("setlists, the tab", async ({ page, preview, captureScreen, pressButton, t }) => {
+  await preview.open("/setlists", { plan: "yearly", setlists: "sample" });
+  await captureScreen("setlists");
+
+  for (const name of [/^Garden wedding,/, /^Open mic,/]) {
+    await page.getByRole("button", { name }).click({ delay: LONG_PRESS_MS });
+    await pressButton(t("common.delete"));
+  }
+  await page.getByRole("button", { name: t("common.undo") }).waitFor({ state: "detached" });
+  await captureScreen("setlists-single");
+
+  await pressButton(t("setlists.create"));
+  await page.getByRole("textbox").fill("Harbour festival, the late set on the main stage");
+  await pressButton(t("common.save"));
+  await pressButton(t("common.back"));
+  await preview.setControls({ setlists: "large" });
+  await captureScreen("setlists-empty-and-long");
+});
 
 scene("setlists, the song form", async ({ page, preview, captureScreen, pressButton, t }) => {
   await preview.open("/setlists/wedding", { plan: "yearly", setlists: "sample" });

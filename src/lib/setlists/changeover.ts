@@ -37,6 +37,7 @@ export interface Changeover {
 const MAX_LISTED_COURSE_COUNT = 3;
 
 function calculateRetune(from: StringTuning, to: StringTuning): Retune {
+  if (from === to) return { type: "none" };
   if (from.courseSizes.join() !== to.courseSizes.join()) return { type: "full" };
 
   const fromNotes = from.notes.map(parseNote);
@@ -70,4 +71,16 @@ export function calculateChangeover(earlierSetups: SongSetup[], setup: SongSetup
     retune: lastSetup ? calculateRetune(lastSetup.tuning, setup.tuning) : { type: "none" },
     hasCapoChange: setup.capo !== (lastSetup?.capo ?? 0),
   };
+}
+
+/** Returns the index of each song whose instrument was last played in another tuning. */
+export function findRetuneIndexes(setups: SongSetup[]): Set<number> {
+  const lastTunings = new Map<string, StringTuning>();
+  const indexes = new Set<number>();
+  setups.forEach(({ tuning }, index) => {
+    const lastTuning = lastTunings.get(tuning.instrumentId) ?? tuning;
+    if (calculateRetune(lastTuning, tuning).type !== "none") indexes.add(index);
+    lastTunings.set(tuning.instrumentId, tuning);
+  });
+  return indexes;
 }

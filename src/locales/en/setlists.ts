@@ -11,6 +11,14 @@ export const setlists = {
   songCount_other: "{{count}} songs",
   play: "Play set",
   playLabel: "Play {{name}}",
+  overview: {
+    noRetunes: "No retunes",
+    retuneCount_one: "{{count}} retune",
+    retuneCount_other: "{{count}} retunes",
+    capoFrets: "Capo on {{frets}}",
+    otherTunings: "{{total}} others",
+    laterSongs: "+{{total}} more",
+  },
   empty: {
     title: "Plan your next gig",
     message: "List your songs with their tuning and capo. On stage, the tuner follows along.",

@@ -13,6 +13,14 @@ export const setlists: typeof en.setlists = {
   songCount_other: "{{count}} şarkı",
   play: "Seti çal",
   playLabel: "Çal: {{name}}",
+  overview: {
+    noRetunes: "Akort değişmiyor",
+    retuneCount_one: "{{count}} akort değişimi",
+    retuneCount_other: "{{count}} akort değişimi",
+    capoFrets: "Kapo: {{frets}}",
+    otherTunings: "Diğer {{total}} akort",
+    laterSongs: "+{{total}} şarkı",
+  },
   empty: {
     title: "Sıradaki sahneni planla",
     message: "Şarkılarını akort ve kapolarıyla sırala. Sahnede akort cihazı seni izlesin.",

@@ -6,23 +6,40 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { FeaturePicture } from "@/components/pro/FeaturePicture";
-import { ResumeNotice } from "@/components/setlists/ResumeNotice";
 import { SetlistNameSheet } from "@/components/setlists/SetlistNameSheet";
 import { TabScreen } from "@/components/TabScreen";
 import { TourTarget } from "@/components/tour";
 import { Button, StateView } from "@/components/ui";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { createSetlist } from "@/store/setlists/operations";
-import { selectLastPlayedSetlist, selectSetlists } from "@/store/setlists/selectors";
+import type { Setlist } from "@/store/setlists/schema";
+import { selectSetlists } from "@/store/setlists/selectors";
 
-import { SetlistRow } from "./SetlistRow";
+import { SetlistCard } from "./SetlistCard";
+
+/** Estimates at the default text size. `expandedCard` is without its songs. */
+const HEIGHT = { expandedCard: 250, compactCard: 150, song: 25 };
+const MIN_LISTED_SONG_COUNT = 3;
+
+/** The expanded card lists as many songs as the other cards leave room for. */
+function calculateMaxSongCount(listHeight: number, setlistCount: number): number {
+  const freeHeight = listHeight - HEIGHT.expandedCard - (setlistCount - 1) * HEIGHT.compactCard;
+  return Math.max(MIN_LISTED_SONG_COUNT, Math.floor(freeHeight / HEIGHT.song));
+}
+
+function sortByLastUse(setlists: Setlist[]): Setlist[] {
+  const getLastUseMs = (setlist: Setlist): number => setlist.playedAtMs ?? setlist.createdAtMs;
+  return [...setlists].sort((first, second) => getLastUseMs(second) - getLastUseMs(first));
+}
 
 export function SetlistsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const setlists = useAppSelector(selectSetlists);
-  const lastPlayedSetlist = useAppSelector(selectLastPlayedSetlist);
+  const setlists = sortByLastUse(useAppSelector(selectSetlists));
+  const expandedSetlist = setlists.find(({ songIds }) => songIds.length > 0);
+  const [{ height }, handleLayout] = useLayoutSize();
   const [isCreating, setIsCreating] = useState(false);
   const isEmpty = setlists.length === 0;
 
@@ -32,7 +49,12 @@ export function SetlistsScreen(): ReactElement {
 
   const createButton = (
     <TourTarget name="create">
-      <Button label={t("setlists.create")} icon={PlusIcon} onPress={() => setIsCreating(true)} />
+      <Button
+        label={t("setlists.create")}
+        icon={PlusIcon}
+        variant={expandedSetlist ? "secondary" : "primary"}
+        onPress={() => setIsCreating(true)}
+      />
     </TourTarget>
   );
 
@@ -44,7 +66,6 @@ export function SetlistsScreen(): ReactElement {
         footer={createButton}
         hasOwnScrollView={!isEmpty}
       >
-        {lastPlayedSetlist && <ResumeNotice setlist={lastPlayedSetlist} />}
         {isEmpty ? (
           <StateView
             picture={
@@ -56,14 +77,23 @@ export function SetlistsScreen(): ReactElement {
             message={t("setlists.empty.message")}
           />
         ) : (
-          <FlashList
-            data={setlists}
-            keyExtractor={(setlist) => setlist.id}
-            renderItem={({ item }) => <SetlistRow key={item.id} setlist={item} />}
-            maintainVisibleContentPosition={{ disabled: true }}
-            // A row's name sheet is a React descendant of this list, which sees its taps first.
-            keyboardShouldPersistTaps="handled"
-          />
+          <View onLayout={handleLayout} style={styles.list}>
+            <FlashList
+              data={setlists}
+              keyExtractor={(setlist) => setlist.id}
+              renderItem={({ item }) => (
+                <SetlistCard
+                  key={item.id}
+                  setlist={item}
+                  isExpanded={item === expandedSetlist}
+                  maxSongCount={calculateMaxSongCount(height, setlists.length)}
+                />
+              )}
+              maintainVisibleContentPosition={{ disabled: true }}
+              // A row's name sheet is a React descendant of this list, which sees its taps first.
+              keyboardShouldPersistTaps="handled"
+            />
+          </View>
         )}
       </TabScreen>
       <SetlistNameSheet
@@ -78,5 +108,6 @@ export function SetlistsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  list: { flex: 1 },
   picture: { alignSelf: "stretch" },
 });

@@ -1,4 +1,4 @@
-import { calculateChangeover } from "../changeover";
+import { calculateChangeover, findRetuneIndexes } from "../changeover";
 
 /** Calculates the retune between two tunings, each given as its courses. */
 function calculateRetune(fromCourses, toCourses) {
@@ -29,4 +29,18 @@ it("reports a full retune when the string count differs", () => {
 
 it("reports no retune between two spellings of the same pitches", () => {
   expect(calculateRetune(["F#2", "D3"], ["Gb2", "D3"]).type).toBe("none");
+});
+
+it("finds retunes against each instrument's own last tuning", () => {
+  const setups = [
+    ["guitar", "E2"],
+    ["bass", "E1"],
+    ["guitar", "E2"],
+    ["bass", "D1"],
+  ].map(([instrumentId, note]) => ({
+    capo: 0,
+    tuning: { instrumentId, notes: [note], courseSizes: [1] },
+  }));
+
+  expect(findRetuneIndexes(setups)).toEqual(new Set([3]));
 });

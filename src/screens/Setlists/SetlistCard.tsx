@@ -1,43 +1,44 @@
 import { useNavigation } from "@react-navigation/native";
 import CopyIcon from "lucide-react-native/icons/copy";
-import ListMusicIcon from "lucide-react-native/icons/list-music";
 import PencilIcon from "lucide-react-native/icons/pencil";
-import PlayIcon from "lucide-react-native/icons/play";
 import TrashIcon from "lucide-react-native/icons/trash";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { SetlistNameSheet } from "@/components/setlists/SetlistNameSheet";
-import { IconButton, IconWell, ListRow, useShowToast } from "@/components/ui";
-import { getTuningInstrument } from "@/data/instruments";
-import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
-import { useInstrumentNames } from "@/hooks/useInstrumentNames";
+import { RecordCard, Text, useShowToast, VStack } from "@/components/ui";
+import { useAppDispatch } from "@/hooks/useAppStore";
 import { createSetlist, deleteSetlist } from "@/store/setlists/operations";
 import type { Setlist } from "@/store/setlists/schema";
-import { selectCurrentEntryIndex, selectEntries } from "@/store/setlists/selectors";
 import { saveSetlist } from "@/store/setlists/slice";
-import { SPACING } from "@/themes";
+import { MAX_FONT_SCALE, SPACING } from "@/themes";
 
-export function SetlistRow({ setlist }: { setlist: Setlist }): ReactElement {
+import { CompactOverview } from "./CompactOverview";
+import { ExpandedOverview } from "./ExpandedOverview";
+import { PLAY_BUTTON_SIZE, PlayButton } from "./PlayButton";
+import { useSetOverview } from "./useSetOverview";
+
+interface SetlistCardProps {
+  setlist: Setlist;
+  isExpanded: boolean;
+  /** How many songs an expanded card lists. */
+  maxSongCount: number;
+}
+
+export function SetlistCard({ setlist, isExpanded, maxSongCount }: SetlistCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
-  const { getInstrumentName } = useInstrumentNames();
-  const entries = useAppSelector((state) => selectEntries(state, setlist));
-  const currentIndex = useAppSelector((state) => selectCurrentEntryIndex(state, setlist));
+  const overview = useSetOverview(setlist);
   const [openSheet, setOpenSheet] = useState<"rename" | "duplicate" | null>(null);
   const { id: setlistId, name } = setlist;
-
-  function formatSummary(): string {
-    if (entries.length === 0) return t("setlists.noSongs");
-    if (currentIndex > 0)
-      return t("setlists.resume.position", { number: currentIndex + 1, total: entries.length });
-    const instruments = new Set(entries.map(({ tuning }) => getTuningInstrument(tuning)));
-    const instrumentNames = [...instruments].map(getInstrumentName).join(", ");
-    return `${t("setlists.songCount", { count: entries.length })} · ${instrumentNames}`;
-  }
+  const hasSongs = overview.entries.length > 0;
+  const canResume = overview.currentIndex > 0;
+  const spokenDetails = hasSongs
+    ? [...overview.tunings.map((tuning) => tuning.name), overview.retuneSummary]
+    : [];
 
   function handleDelete(): void {
     const undoDeletion = dispatch(deleteSetlist(setlistId));
@@ -48,23 +49,15 @@ export function SetlistRow({ setlist }: { setlist: Setlist }): ReactElement {
     });
   }
 
-  const playButton = entries.length > 0 && (
-    <IconButton
-      icon={PlayIcon}
-      accessibilityLabel={t(currentIndex > 0 ? "setlists.resume.label" : "setlists.playLabel", {
-        name,
-      })}
-      onPress={() => navigation.navigate("StageMode", { setlistId })}
-    />
-  );
-
   return (
     <View style={styles.cell}>
-      <ListRow
+      <RecordCard
         title={name}
-        subtitle={formatSummary()}
-        leading={<IconWell icon={ListMusicIcon} />}
-        trailing={playButton}
+        accessibilityLabel={[name, overview.summary, ...spokenDetails].join(", ")}
+        contentStyle={styles.content}
+        control={
+          hasSongs && <PlayButton setlist={setlist} canResume={canResume} isPrimary={isExpanded} />
+        }
         onPress={() => navigation.navigate("Setlist", { setlistId })}
         onDelete={handleDelete}
         actions={[
@@ -75,7 +68,29 @@ export function SetlistRow({ setlist }: { setlist: Setlist }): ReactElement {
             onPress: () => setOpenSheet("duplicate"),
           },
         ]}
-      />
+      >
+        <VStack gap="xxs" style={styles.heading}>
+          <Text
+            variant={isExpanded ? "title" : "headline"}
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+          >
+            {name}
+          </Text>
+          <Text
+            variant="callout"
+            color={canResume ? "inTune" : "secondaryLabel"}
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+          >
+            {overview.summary}
+          </Text>
+        </VStack>
+        {hasSongs && isExpanded && (
+          <ExpandedOverview overview={overview} maxSongCount={maxSongCount} />
+        )}
+        {hasSongs && !isExpanded && <CompactOverview overview={overview} />}
+      </RecordCard>
       <SetlistNameSheet
         isOpen={openSheet === "rename"}
         title={t("setlists.rename")}
@@ -95,5 +110,7 @@ export function SetlistRow({ setlist }: { setlist: Setlist }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  cell: { paddingBottom: SPACING.sm },
+  cell: { paddingBottom: SPACING.md },
+  content: { gap: SPACING.md, padding: SPACING.lg },
+  heading: { paddingRight: PLAY_BUTTON_SIZE + SPACING.xs },
 });
