@@ -27,7 +27,7 @@ export type RootStackParamList = {
   ToneGenerator: undefined;
   Drone: undefined;
   Chords: undefined;
-  Glossary: undefined;
+  Glossary: { topic?: string } | undefined;
   Paywall: { feature?: ProFeature } | undefined;
   Subscription: undefined;
   Guitars: undefined;

@@ -1,35 +1,61 @@
-import { type ReactElement, useState } from "react";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import { TermSheet } from "@/components/glossary/TermSheet";
-import { GroupedList } from "@/components/instruments/GroupedList";
-import { NoSearchResults } from "@/components/NoSearchResults";
 import { StackScreen } from "@/components/StackScreen";
 import { TourTarget } from "@/components/tour";
-import { ActionRow, SearchField } from "@/components/ui";
-import type { TermId, Topic } from "@/data/glossary/terms";
+import { SearchField } from "@/components/ui";
+import { createGlossarySearch } from "@/data/glossary/search";
+import { type TermId, type Topic, TOPICS } from "@/data/glossary/terms";
 import { SPACING } from "@/themes";
+import type { RootStackParamList } from "@/types/routes";
 
-import { TopicStrip } from "./TopicStrip";
-import { useTermGroups } from "./useTermGroups";
+import { Overview } from "./Overview";
+import { SearchResults } from "./SearchResults";
+import { TopicTerms } from "./TopicTerms";
 
-export function GlossaryScreen(): ReactElement {
-  const { t } = useTranslation();
-  const [topic, setTopic] = useState<Topic | null>(null);
+/** Shows the route's topic, or the overview without a known one. The search covers all topics. */
+export function GlossaryScreen({
+  navigation,
+  route,
+}: NativeStackScreenProps<RootStackParamList, "Glossary">): ReactElement {
+  const { t, i18n } = useTranslation();
+  const language = i18n.language === "tr" ? "tr" : "en";
+  const searchTerms = useMemo(() => createGlossarySearch(language), [language]);
   const [searchText, setSearchText] = useState("");
   const [history, setHistory] = useState<TermId[]>([]);
   const query = searchText.trim();
-  const groups = useTermGroups(topic, query);
+  const selectedTopic = TOPICS.find((topic) => topic === route.params?.topic);
 
   function openTerm(termId: TermId): void {
     Keyboard.dismiss();
     setHistory([termId]);
   }
 
+  function openTopic(topic: Topic): void {
+    navigation.push("Glossary", { topic });
+  }
+
+  function renderContent(): ReactElement {
+    if (query !== "")
+      return (
+        <SearchResults
+          termIds={searchTerms(query)}
+          onOpenTerm={openTerm}
+          onClear={() => setSearchText("")}
+        />
+      );
+    if (selectedTopic) return <TopicTerms topic={selectedTopic} onOpenTerm={openTerm} />;
+    return <Overview onOpenTerm={openTerm} onOpenTopic={openTopic} />;
+  }
+
   return (
     <StackScreen
-      title={t("glossary.title")}
+      title={
+        selectedTopic && query === "" ? t(`glossary.topics.${selectedTopic}`) : t("glossary.title")
+      }
       tour={{ id: "Glossary", steps: t("glossary.tour", { returnObjects: true }) }}
       hasOwnScrollView
     >
@@ -40,34 +66,13 @@ export function GlossaryScreen(): ReactElement {
           onChangeText={setSearchText}
         />
       </TourTarget>
-      {query === "" && <TopicStrip selectedTopic={topic} onSelect={setTopic} />}
-      <View style={styles.list}>
-        <GroupedList
-          // Each topic and the search results start at the top.
-          key={query === "" ? topic : "results"}
-          groups={groups}
-          renderRow={({ id }) => (
-            <ActionRow
-              title={t(`glossary.terms.${id}.name`)}
-              subtitle={t(`glossary.terms.${id}.summary`)}
-              hasChevron
-              onPress={() => openTerm(id)}
-            />
-          )}
-          emptyState={
-            <NoSearchResults
-              {...t("glossary.search.empty", { returnObjects: true })}
-              onClear={() => setSearchText("")}
-            />
-          }
-        />
-      </View>
+      <View style={styles.content}>{renderContent()}</View>
       <TermSheet history={history} onHistoryChange={setHistory} />
     </StackScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  // The list pads its own sides and its first heading.
-  list: { flex: 1, marginTop: -SPACING.sm, marginHorizontal: -SPACING.lg },
+  // The content scrolls, and pads its own sides and top.
+  content: { flex: 1, marginTop: -SPACING.sm, marginHorizontal: -SPACING.lg },
 });

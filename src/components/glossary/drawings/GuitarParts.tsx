@@ -19,7 +19,7 @@ type GuitarPart =
   | "capo"
   | "scaleLength";
 
-const HEIGHT = 132;
+export const GUITAR_HEIGHT = 132;
 const NUT_X = 56;
 const SADDLE_X = 292;
 const FRET_COUNT = 20;
@@ -48,12 +48,21 @@ const SADDLES_PATH = createRange(0, 6)
 
 /** An electric guitar from the front, with one part highlighted. */
 export function GuitarParts({ part }: { part: GuitarPart }): ReactElement {
+  return (
+    <HandedCanvas height={GUITAR_HEIGHT} labels={[]}>
+      <GuitarShapes part={part} />
+    </HandedCanvas>
+  );
+}
+
+/** The guitar's SVG elements, for a canvas of `GUITAR_HEIGHT`. */
+export function GuitarShapes({ part }: { part?: GuitarPart }): ReactElement {
   const palette = usePalette();
   const getColor = (drawnPart: GuitarPart, color: ColorName): string =>
     palette[drawnPart === part ? "inTune" : color];
 
   return (
-    <HandedCanvas height={HEIGHT} labels={[]}>
+    <>
       <Path d={BODY_PATH} fill={getColor("body", "wood")} stroke={palette.track} />
       <Path d={HEADSTOCK_PATH} fill={getColor("headstock", "wood")} stroke={palette.track} />
       <Path d={NECK_PATH} fill={getColor("neck", "woodShade")} stroke={palette.track} />
@@ -121,6 +130,6 @@ export function GuitarParts({ part }: { part: GuitarPart }): ReactElement {
           strokeLinecap="round"
         />
       )}
-    </HandedCanvas>
+    </>
   );
 }

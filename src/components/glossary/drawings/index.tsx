@@ -10,7 +10,15 @@ import { PianoKeys } from "./PianoKeys";
 import { PitchRuler } from "./PitchRuler";
 import { RhythmBar } from "./RhythmBar";
 import { StringCloseUp } from "./StringCloseUp";
-import { BeatingWave, ClippedWave, DecayingWave, HarmonicString, LowAndHighWaves } from "./waves";
+import {
+  AmplifiedWave,
+  BeatingWave,
+  ClippedWave,
+  DecayingWave,
+  HarmonicString,
+  LowAndHighWaves,
+  PureFifthWaves,
+} from "./waves";
 
 export const TERM_DRAWINGS: Partial<Record<TermId, ReactElement>> = {
   pitch: <LowAndHighWaves />,
@@ -18,10 +26,15 @@ export const TERM_DRAWINGS: Partial<Record<TermId, ReactElement>> = {
   beating: <BeatingWave />,
   harmonic: <HarmonicString />,
   sustain: <DecayingWave />,
+  pluck: <DecayingWave />,
+  gain: <AmplifiedWave />,
+  pureInterval: <PureFifthWaves />,
+  wolf: <BeatingWave />,
   clipping: <ClippedWave />,
 
   cent: <PitchRuler semitoneCount={1} stepCount={10} unitsPerStep={10} />,
   quarterTone: <PitchRuler semitoneCount={1} stepCount={2} unitsPerStep={50} />,
+  equalTemperament: <PitchRuler semitoneCount={12} stepCount={12} unitsPerStep={1} />,
   comma: <PitchRuler semitoneCount={2} stepCount={9} unitsPerStep={1} />,
 
   sharp: <PianoKeys notes="F4 F#4" />,
@@ -29,6 +42,7 @@ export const TERM_DRAWINGS: Partial<Record<TermId, ReactElement>> = {
   semitone: <PianoKeys notes="C4 C#4" />,
   wholeTone: <PianoKeys notes="C4 D4" />,
   octave: <PianoKeys notes="C4 C5" />,
+  interval: <PianoKeys notes="C4 G4" />,
   third: <PianoKeys notes="C4 E4" />,
   fifth: <PianoKeys notes="C4 G4" />,
   scale: <PianoKeys notes="C4 D4 E4 F4 G4 A4 B4 C5" />,

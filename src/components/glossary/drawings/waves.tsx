@@ -93,6 +93,25 @@ export function ClippedWave(): ReactElement {
   );
 }
 
+export function AmplifiedWave(): ReactElement {
+  return (
+    <Canvas>
+      <Wave color="secondaryLabel" getHeight={(ratio) => 16 * calculateSine(3 * ratio)} />
+      <Wave getHeight={(ratio) => 50 * calculateSine(3 * ratio)} />
+    </Canvas>
+  );
+}
+
+/** Two frequencies in the ratio 3 to 2, whose cycles meet at regular intervals. */
+export function PureFifthWaves(): ReactElement {
+  return (
+    <Canvas>
+      <Wave color="label" getHeight={(ratio) => 40 * calculateSine(4 * ratio)} />
+      <Wave getHeight={(ratio) => 40 * calculateSine(6 * ratio)} />
+    </Canvas>
+  );
+}
+
 export function HarmonicString(): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();

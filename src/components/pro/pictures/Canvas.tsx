@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { createContext, type ReactElement, type ReactNode, use } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 
@@ -9,6 +9,9 @@ import type { ColorName } from "@/themes";
 /** Every picture is drawn in these units. */
 export const CANVAS = { width: 340, height: 116 };
 export const CANVAS_CENTER = { x: CANVAS.width / 2, y: CANVAS.height / 2 };
+
+/** False around a thumbnail, whose labels would be too small to read. */
+export const HasCanvasLabelsContext = createContext(true);
 
 export interface CanvasLabel {
   text: string;
@@ -32,13 +35,14 @@ export function Canvas({
   children,
 }: CanvasProps): ReactElement {
   const [size, handleLayout] = useLayoutSize(CANVAS);
+  const visibleLabels = use(HasCanvasLabelsContext) ? labels : [];
 
   return (
     <View onLayout={handleLayout} style={[styles.canvas, { aspectRatio: CANVAS.width / height }]}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${CANVAS.width} ${height}`}>
         {children}
       </Svg>
-      {labels.map((label) => (
+      {visibleLabels.map((label) => (
         <Label key={`${label.x},${label.y}`} {...label} scale={size.width / CANVAS.width} />
       ))}
     </View>

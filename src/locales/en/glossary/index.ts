@@ -11,11 +11,13 @@ export const glossary = {
   title: "Glossary",
   summary: "Terms explained",
   search: {
-    placeholder: "Search terms",
+    placeholder: "Search all terms",
     results: "Results",
     empty: { title: "No term by that name", message: "Try a shorter word, or browse by topic." },
   },
-  allTopics: "All",
+  guitarMap: "What’s this part called?",
+  byTopic: "Learn by topic",
+  termCount: "{{total}} terms",
   topics: {
     pitch: "Tuning",
     harmony: "Chords and scales",
@@ -45,9 +47,14 @@ export const glossary = {
       title: "Look up a word",
       message: "Type it in English or Turkish. The explanations are searched too.",
     },
-    topics: {
-      title: "Or read by topic",
-      message: "Each topic starts with the basics. Tap a term for more.",
+    pitchTopic: { title: "Or read by topic", message: "Each topic starts with the basics." },
+    guitar: {
+      title: "New to the guitar?",
+      message: "Start here: tap a part to learn what it does.",
+    },
+    pictures: {
+      title: "See it drawn",
+      message: "Swipe through the pictures, and tap one to read more.",
     },
   },
 };

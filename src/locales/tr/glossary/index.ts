@@ -12,14 +12,16 @@ export const glossary: typeof en.glossary = {
   title: "Sözlük",
   summary: "Terimlerin anlamı",
   search: {
-    placeholder: "Terim ara",
+    placeholder: "Tüm terimlerde ara",
     results: "Sonuçlar",
     empty: {
       title: "Böyle bir terim yok",
       message: "Daha kısa bir sözcük dene ya da konulara göz at.",
     },
   },
-  allTopics: "Tümü",
+  guitarMap: "Bu parçanın adı ne?",
+  byTopic: "Konu konu öğren",
+  termCount: "{{total}} terim",
   topics: {
     pitch: "Akort",
     harmony: "Akorlar ve diziler",
@@ -49,9 +51,11 @@ export const glossary: typeof en.glossary = {
       title: "Bir sözcük ara",
       message: "Türkçe ya da İngilizce yazabilirsin. Açıklamalarda da aranır.",
     },
-    topics: {
-      title: "Ya da konu konu oku",
-      message: "Her konu temel terimlerle başlar. Ayrıntı için terime dokun.",
+    pitchTopic: { title: "Ya da konu konu oku", message: "Her konu temel terimlerle başlar." },
+    guitar: {
+      title: "Gitarda yeni misin?",
+      message: "Buradan başla: ne işe yaradığını öğrenmek için bir parçaya dokun.",
     },
+    pictures: { title: "Çizimle gör", message: "Çizimleri kaydır, ayrıntı için birine dokun." },
   },
 };

@@ -15,16 +15,29 @@ async function typeQuery(query) {
   await advanceTime(100);
 }
 
+it("opens a part's term from the guitar", async () => {
+  await openGlossary();
+  await pressControl("Nut");
+  expect(screen.getByText(glossary.terms.nut.detail)).toBeOnTheScreen();
+});
+
+it("goes back from a topic to the overview", async () => {
+  await openGlossary();
+  await pressControl("Rhythm, 13 terms");
+  await pressControl("Back");
+  expect(screen.getByText(glossary.guitarMap)).toBeOnTheScreen();
+});
+
 it("lists only the terms of the chosen topic", async () => {
   await openGlossary();
-  await pressLabel("Rhythm");
-  expect(screen.getByText(glossary.terms.beat.summary)).toBeOnTheScreen();
+  await pressControl("Rhythm, 13 terms");
+  expect(screen.getByText(glossary.terms.tempo.summary)).toBeOnTheScreen();
   expect(screen.queryByText(glossary.terms.pitch.summary)).toBeNull();
 });
 
 it("searches outside the chosen topic", async () => {
   await openGlossary();
-  await pressLabel("Rhythm");
+  await pressControl("Rhythm, 13 terms");
   await typeQuery("truss");
   await pressLabel(/^Truss rod,/);
   expect(screen.getByText(glossary.terms.trussRod.detail)).toBeOnTheScreen();
@@ -38,6 +51,7 @@ it("says when no term matches", async () => {
 
 it("follows a related term and returns from it", async () => {
   await openGlossary();
+  await typeQuery("cent");
   await pressLabel(/^Cent,/);
   await pressLabel("Semitone");
   expect(screen.getByText(glossary.terms.semitone.detail)).toBeOnTheScreen();

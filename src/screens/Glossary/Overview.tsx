@@ -1,0 +1,71 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { TERM_DRAWINGS } from "@/components/glossary/drawings";
+import { HasCanvasLabelsContext } from "@/components/pro/pictures/Canvas";
+import { TourTarget } from "@/components/tour";
+import { HStack, ScreenScrollView, Section, useBottomClearance } from "@/components/ui";
+import { TERM_IDS_BY_TOPIC, type TermId, type Topic, TOPICS } from "@/data/glossary/terms";
+import { SPACING } from "@/themes";
+
+import { GuitarMap } from "./GuitarMap";
+import { PictureCard } from "./PictureCard";
+
+/** The term whose drawing stands for the topic. */
+const COVER_TERM_IDS: Record<Topic, TermId> = {
+  pitch: "cent",
+  harmony: "chord",
+  parts: "pickup",
+  strings: "woundString",
+  setup: "trussRod",
+  rhythm: "subdivision",
+  temperaments: "pureInterval",
+  playing: "pluck",
+};
+
+interface OverviewProps {
+  onOpenTerm: (termId: TermId) => void;
+  onOpenTopic: (topic: Topic) => void;
+}
+
+export function Overview({ onOpenTerm, onOpenTopic }: OverviewProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <ScreenScrollView
+      bottomClearance={useBottomClearance()}
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+    >
+      <TourTarget name="guitar">
+        <GuitarMap onOpenTerm={onOpenTerm} />
+      </TourTarget>
+      <Section title={t("glossary.byTopic")}>
+        <HasCanvasLabelsContext value={false}>
+          <HStack gap="md" align="stretch" isWrapping>
+            {TOPICS.map((topic) => (
+              <TourTarget key={topic} name={`${topic}Topic`} style={styles.cell}>
+                <PictureCard
+                  picture={TERM_DRAWINGS[COVER_TERM_IDS[topic]]}
+                  title={t(`glossary.topics.${topic}`)}
+                  subtitle={t("glossary.termCount", { total: TERM_IDS_BY_TOPIC[topic].length })}
+                  isCompact
+                  onPress={() => onOpenTopic(topic)}
+                  style={styles.card}
+                />
+              </TourTarget>
+            ))}
+          </HStack>
+        </HasCanvasLabelsContext>
+      </Section>
+    </ScreenScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, paddingTop: SPACING.sm, paddingHorizontal: SPACING.lg },
+  // Gives two columns on a phone, and four on a tablet.
+  cell: { flexBasis: 136, flexGrow: 1 },
+  card: { flexGrow: 1 },
+});
