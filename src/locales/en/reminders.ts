@@ -18,7 +18,22 @@ export const reminders = {
   },
   privacy: "Your phone keeps these reminders. Nothing is sent anywhere.",
   allow: "Allow notifications",
-  problems: {
+  start: "Remind me to practise",
+  next: "Next reminder",
+  nextTime: "Next: {{time}}",
+  nextStreakTime: "{{time}}, unless you play first",
+  today: "Today",
+  tomorrow: "Tomorrow",
+  emptyDay: "No reminders",
+  causes: {
+    off: {
+      title: "All quiet",
+      message: "Truepeg sends nothing unless you ask. A regular time makes practice a habit.",
+    },
+    idle: {
+      title: "Nothing is due yet",
+      message: "Your next reminder will show here as soon as there is one.",
+    },
     denied: {
       title: "Notifications are off",
       message: "Your reminders can’t reach you until you allow them in your phone’s settings.",
@@ -33,6 +48,10 @@ export const reminders = {
     },
   },
   tour: {
+    next: {
+      title: "No surprises",
+      message: "Your next reminder shows here, just as it will arrive.",
+    },
     schedule: {
       title: "Make it a habit",
       message: "Turn this on, then pick your days and a time.",

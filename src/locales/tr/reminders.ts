@@ -20,7 +20,22 @@ export const reminders: typeof en.reminders = {
   },
   privacy: "Hatırlatıcılar telefonunda kalır. Hiçbir yere bir şey gönderilmez.",
   allow: "Bildirimlere izin ver",
-  problems: {
+  start: "Çalışmayı hatırlat",
+  next: "Sıradaki hatırlatıcı",
+  nextTime: "Sıradaki: {{time}}",
+  nextStreakTime: "Daha önce çalmazsan: {{time}}",
+  today: "Bugün",
+  tomorrow: "Yarın",
+  emptyDay: "Hatırlatıcı yok",
+  causes: {
+    off: {
+      title: "Şimdilik sessiz",
+      message: "Sen istemedikçe bildirim gelmez. Düzenli bir saat alışkanlık kazandırır.",
+    },
+    idle: {
+      title: "Henüz sırada bir şey yok",
+      message: "Sıradaki hatırlatıcın belli olunca burada görünür.",
+    },
     denied: {
       title: "Bildirimler kapalı",
       message: "Telefonunun ayarlarından izin verene kadar hatırlatıcılar sana ulaşamaz.",
@@ -35,6 +50,10 @@ export const reminders: typeof en.reminders = {
     },
   },
   tour: {
+    next: {
+      title: "Sürpriz yok",
+      message: "Sıradaki hatırlatıcın, sana geleceği hâliyle burada görünür.",
+    },
     schedule: {
       title: "Alışkanlık edin",
       message: "Bunu aç, sonra günleri ve saati seç.",

@@ -1,9 +1,3 @@
-import type { LucideIcon } from "lucide-react-native";
-import AlarmClockIcon from "lucide-react-native/icons/alarm-clock";
-import ChartNoAxesColumnIcon from "lucide-react-native/icons/chart-no-axes-column";
-import FlameIcon from "lucide-react-native/icons/flame";
-import GuitarIcon from "lucide-react-native/icons/guitar";
-import SunSnowIcon from "lucide-react-native/icons/sun-snow";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -12,23 +6,33 @@ import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { switchReminder } from "@/store/reminders/operations";
 import type { ReminderKind } from "@/store/reminders/slice";
 
-const ICONS: Record<ReminderKind, LucideIcon> = {
-  practice: AlarmClockIcon,
-  streak: FlameIcon,
-  weekly: ChartNoAxesColumnIcon,
-  strings: GuitarIcon,
-  seasonal: SunSnowIcon,
-};
+import { REMINDER_ICONS } from "./icons";
+import type { Delivery } from "./listDeliveries";
+import { useDeliveryTimeFormat } from "./useDeliveryTimeFormat";
 
-export function ReminderRow({ kind }: { kind: ReminderKind }): ReactElement {
+interface ReminderRowProps {
+  kind: ReminderKind;
+  deliveries: Delivery[];
+}
+
+/** Says when the reminder comes next, or describes it while none is scheduled. */
+export function ReminderRow({ kind, deliveries }: ReminderRowProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const formatDeliveryTime = useDeliveryTimeFormat();
+
+  function formatSubtitle(): string {
+    const delivery = deliveries.find((candidate) => candidate.kind === kind);
+    if (!delivery) return t(`reminders.kinds.${kind}.subtitle`);
+    const time = formatDeliveryTime(delivery.timeMs);
+    return t(kind === "streak" ? "reminders.nextStreakTime" : "reminders.nextTime", { time });
+  }
 
   return (
     <SwitchRow
-      icon={ICONS[kind]}
+      icon={REMINDER_ICONS[kind]}
       title={t(`reminders.kinds.${kind}.title`)}
-      subtitle={t(`reminders.kinds.${kind}.subtitle`)}
+      subtitle={formatSubtitle()}
       isOn={useAppSelector((state) => state.reminders[`${kind}On`])}
       onChange={(isOn) => dispatch(switchReminder(kind, isOn))}
     />

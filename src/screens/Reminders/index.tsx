@@ -1,20 +1,28 @@
-import { type ReactElement, useCallback, useRef } from "react";
+import { type ReactElement, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
 
 import { StackScreen } from "@/components/StackScreen";
 import { TourTarget } from "@/components/tour";
 import { RowGroup, Section, Text } from "@/components/ui";
+import { useAppSelector } from "@/hooks/useAppStore";
+import { selectDeliveryProblem } from "@/store/reminders/selectors";
 
-import { DeliveryNotice } from "./DeliveryNotice";
 import { NextStringChangeRow } from "./NextStringChangeRow";
 import { PracticeScheduleRows } from "./PracticeScheduleRows";
 import { ReminderRow } from "./ReminderRow";
+import { ScheduleCard } from "./ScheduleCard";
+import { useDeliveries } from "./useDeliveries";
 
 export function RemindersScreen(): ReactElement {
   const { t } = useTranslation();
   const scrollViewRef = useRef<ScrollView>(null);
-  const scrollToTop = useCallback(() => scrollViewRef.current?.scrollTo({ y: 0 }), []);
+  const deliveries = useDeliveries();
+  const problem = useAppSelector(selectDeliveryProblem);
+
+  useEffect(() => {
+    if (problem !== null) scrollViewRef.current?.scrollTo({ y: 0 });
+  }, [problem]);
 
   return (
     <StackScreen
@@ -22,11 +30,13 @@ export function RemindersScreen(): ReactElement {
       scrollViewRef={scrollViewRef}
       tour={{ id: "Reminders", steps: t("reminders.tour", { returnObjects: true }) }}
     >
-      <DeliveryNotice onAppear={scrollToTop} />
+      <TourTarget name="next">
+        <ScheduleCard deliveries={deliveries} />
+      </TourTarget>
       <Section title={t("reminders.sections.schedule")}>
         <TourTarget name="schedule">
           <RowGroup>
-            <ReminderRow kind="practice" />
+            <ReminderRow kind="practice" deliveries={deliveries} />
             <PracticeScheduleRows />
           </RowGroup>
         </TourTarget>
@@ -34,17 +44,17 @@ export function RemindersScreen(): ReactElement {
       <Section title={t("reminders.sections.progress")}>
         <TourTarget name="progress">
           <RowGroup>
-            <ReminderRow kind="streak" />
-            <ReminderRow kind="weekly" />
+            <ReminderRow kind="streak" deliveries={deliveries} />
+            <ReminderRow kind="weekly" deliveries={deliveries} />
           </RowGroup>
         </TourTarget>
       </Section>
       <Section title={t("reminders.sections.guitars")}>
         <TourTarget name="guitars">
           <RowGroup>
-            <ReminderRow kind="strings" />
+            <ReminderRow kind="strings" deliveries={deliveries} />
             <NextStringChangeRow />
-            <ReminderRow kind="seasonal" />
+            <ReminderRow kind="seasonal" deliveries={deliveries} />
           </RowGroup>
         </TourTarget>
       </Section>

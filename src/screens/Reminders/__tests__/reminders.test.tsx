@@ -72,3 +72,40 @@ it("names the guitar whose strings are due next", async () => {
   await pressControl("String changes", "switch");
   expect(screen.getByRole("button", { name: "Sunburst Strat, Due in 2 days" })).toBeOnTheScreen();
 });
+
+it("turns on the practice reminder from the all-off state", async () => {
+  const { notifications } = await openReminders();
+  await pressControl("Remind me to practise");
+  expect(notifications.listPending()).toHaveLength(5);
+});
+
+it("shows the text of the notification that is scheduled", async () => {
+  const { notifications } = await openReminders();
+  await pressControl("Weekly summary", "switch");
+  expect(screen.getByText(notifications.listPending()[0].body)).toBeOnTheScreen();
+});
+
+it("says that nothing is due when no reminder that is on has a notification", async () => {
+  await openReminders();
+  await pressControl("Daily streak", "switch");
+  expect(screen.getByText("Nothing is due yet")).toBeOnTheScreen();
+});
+
+it("promises no time while notifications are denied", async () => {
+  const { notifications } = await openReminders();
+  notifications.permission.promptAnswer = "denied";
+  await pressControl("Practice time", "switch");
+  expect(screen.queryByText(/^Next/i)).toBeNull();
+});
+
+it.each([
+  ["2027-01-08T17:59", "Today, 18:00"],
+  ["2027-01-08T18:00", "Monday, 18:00"],
+  ["2027-01-10T23:00", "Tomorrow, 18:00"],
+])("follows the clock to %s, and shows the next reminder as %s", async (time, expectedText) => {
+  const { services } = await openReminders();
+  await pressControl("Practice time", "switch");
+  services.clock.setTime(new Date(time));
+  await advanceTime(10_000);
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});

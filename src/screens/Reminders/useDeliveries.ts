@@ -1,0 +1,22 @@
+import { lruMemoize } from "@reduxjs/toolkit";
+import { startOfMinute } from "date-fns/startOfMinute";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useAppSelector } from "@/hooks/useAppStore";
+import { useClockValue } from "@/hooks/useClockValue";
+import type { RootState } from "@/store/rootReducer";
+
+import { type Delivery, listDeliveries } from "./listDeliveries";
+
+export function useDeliveries(): Delivery[] {
+  const { t, i18n } = useTranslation();
+  const language = i18n.language === "tr" ? "tr" : "en";
+  const nowMs = useClockValue((timeMs) => startOfMinute(timeMs).getTime());
+  const selectDeliveries = useMemo(
+    () => lruMemoize((state: RootState) => listDeliveries({ state, nowMs, language, t })),
+    [nowMs, language, t],
+  );
+
+  return useAppSelector(selectDeliveries);
+}
