@@ -20,7 +20,7 @@ scene("drone", async ({ page, preview, captureScreen, captureTour, pressButton, 
   await preview.open("/drone", { plan: "yearly" });
   await captureScreen("drone-stopped");
   await pressButton(t("tones.drone.types.major"));
-  await pressButton(t("tones.drone.intervals.pure"));
+  await pressButton(t("tones.drone.pure"));
   await pressButton(t("tones.play"));
   await captureScreen("drone-playing");
   await captureTour("drone", 3);
@@ -31,6 +31,10 @@ scene("drone", async ({ page, preview, captureScreen, captureTour, pressButton, 
   await page.getByRole("tab", { name: t("tabs.Metronome") }).click();
   await pressButton(t("metronome.start"));
   await captureScreen("drone-under-metronome");
+  await pressButton(t("metronome.signature.label", { signature: "4/4" }));
+  await page.getByRole("radio", { name: "12/8" }).click();
+  await page.getByRole("textbox").waitFor({ state: "detached" });
+  await captureScreen("drone-under-twelve-beats");
   await page.getByRole("tab", { name: t("tabs.Practice") }).click();
   await captureScreen("drone-and-metronome-now-playing");
 });

@@ -42,7 +42,7 @@ export const tones = {
   drone: {
     title: "Drone",
     types: { single: "Single", fifth: "Fifth", octave: "Octave", major: "Major", minor: "Minor" },
-    intervals: { tempered: "Tempered", pure: "Pure" },
+    pure: "Pure",
     tour: {
       keyboard: {
         title: "Tap your key’s home note",

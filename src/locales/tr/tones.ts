@@ -45,7 +45,7 @@ export const tones: typeof en.tones = {
   drone: {
     title: "Dem sesi",
     types: { single: "Tek", fifth: "Beşli", octave: "Oktav", major: "Majör", minor: "Minör" },
-    intervals: { tempered: "Tampere", pure: "Doğal" },
+    pure: "Doğal",
     tour: {
       keyboard: {
         title: "Karar sesine dokun",

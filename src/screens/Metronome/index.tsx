@@ -7,6 +7,7 @@ import { TabScreen } from "@/components/TabScreen";
 import { TourTarget } from "@/components/tour";
 import { useIsScreenFocused } from "@/hooks/useIsScreenFocused";
 import { useObservable } from "@/hooks/useObservable";
+import { useSafeAreaHeight } from "@/hooks/useSafeAreaHeight";
 import { useServices } from "@/hooks/useServices";
 import { SPACING } from "@/themes";
 
@@ -20,10 +21,14 @@ import { TempoDial } from "./TempoDial";
 import { TrainerControl } from "./Trainer";
 import { Transport } from "./Transport";
 
+/** The safe area's height that fits the transport below the dial, with two rows of beats and a tone playing. */
+const MIN_TALL_SCREEN_HEIGHT = 660;
+
 export function MetronomeScreen(): ReactElement {
   const { t } = useTranslation();
   const isPlaying = useObservable(useServices().metronome.isPlaying);
   const isFocused = useIsScreenFocused();
+  const isShortScreen = useSafeAreaHeight() < MIN_TALL_SCREEN_HEIGHT;
 
   return (
     <TabScreen
@@ -35,12 +40,14 @@ export function MetronomeScreen(): ReactElement {
       <TourTarget name="beats" style={styles.beats}>
         <BeatDisplay />
       </TourTarget>
-      <TourTarget name="dial" style={styles.growing}>
-        <TempoDial />
-      </TourTarget>
-      <TourTarget name="transport" style={styles.transport}>
-        <Transport />
-      </TourTarget>
+      <View style={[styles.tempo, isShortScreen && styles.tempoRow]}>
+        <TourTarget name="dial" style={styles.growing}>
+          <TempoDial />
+        </TourTarget>
+        <TourTarget name="transport" style={styles.transport}>
+          <Transport orientation={isShortScreen ? "vertical" : "horizontal"} />
+        </TourTarget>
+      </View>
       <TourTarget name="options" style={styles.options}>
         <View style={styles.growing}>
           <SignatureControl />
@@ -60,6 +67,8 @@ export function MetronomeScreen(): ReactElement {
 const styles = StyleSheet.create({
   growing: { flexGrow: 1 },
   beats: { marginHorizontal: -CELL_PADDING, marginTop: SPACING.sm, marginBottom: -SPACING.md },
-  transport: { alignSelf: "center", marginBottom: SPACING.xs },
+  tempo: { flexGrow: 1, gap: SPACING.md, marginBottom: SPACING.xs },
+  tempoRow: { flexDirection: "row", marginBottom: 0 },
+  transport: { alignSelf: "center" },
   options: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
 });

@@ -24,7 +24,7 @@ export function StreakCard(): ReactElement {
   const lastWeek = summarizeWeek(log, shiftDate(today, -DAYS_PER_WEEK));
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <HStack justify="space-between" isWrapping style={styles.line}>
         <HStack style={styles.label}>
           <FlameIcon size={26} color={hasStreak ? palette.outOfTune : palette.secondaryLabel} />
@@ -67,6 +67,7 @@ export function StreakCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
   line: { rowGap: SPACING.xxs },
   label: { flexShrink: 1 },
   progress: { width: 44 },

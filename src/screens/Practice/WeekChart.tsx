@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { HStack, Text, VStack } from "@/components/ui";
 import { useDateFormat } from "@/hooks/useDateFormat";
@@ -8,7 +8,8 @@ import type { LocalDate } from "@/lib/practice/localDate";
 import type { DaySummary } from "@/lib/practice/streak";
 import { CORNERS, createStylesHook, MAX_FONT_SCALE, SPACING } from "@/themes";
 
-const TRACK_HEIGHT = 80;
+/** The chart also takes any height that the screen has left. */
+const MIN_TRACK_HEIGHT = 80;
 
 /** A full bar stands for the week's longest day, and for no less than this. */
 const MIN_FULL_SCALE_MINUTES = 20;
@@ -29,7 +30,7 @@ export function WeekChart({ days, today }: WeekChartProps): ReactElement {
   const fullScaleMinutes = Math.max(MIN_FULL_SCALE_MINUTES, ...days.map((day) => day.minutes));
 
   return (
-    <HStack gap="xs">
+    <HStack gap="xs" align="stretch" style={styles.chart}>
       {days.map((day) => (
         <VStack
           key={day.date}
@@ -64,7 +65,7 @@ interface DayBarProps {
 
 function DayBar({ day: { minutes, isGoalMet }, fullScaleMinutes }: DayBarProps): ReactElement {
   const styles = useStyles();
-  const height = (TRACK_HEIGHT * minutes) / fullScaleMinutes;
+  const height = `${(100 * minutes) / fullScaleMinutes}%` as const;
   const label = (
     <Text
       variant="captionStrong"
@@ -76,22 +77,24 @@ function DayBar({ day: { minutes, isGoalMet }, fullScaleMinutes }: DayBarProps):
     </Text>
   );
 
-  if (isGoalMet) return <View style={[styles.goalBar, { height }]}>{label}</View>;
   return (
-    <VStack gap="xxs">
-      {label}
-      <View style={[styles.shortBar, { height }]} />
+    <VStack gap="xxs" justify="flex-end" style={StyleSheet.absoluteFill}>
+      {!isGoalMet && label}
+      <View style={[isGoalMet ? styles.goalBar : styles.shortBar, { height }]}>
+        {isGoalMet && label}
+      </View>
     </VStack>
   );
 }
 
 const useStyles = createStylesHook((palette) => ({
+  chart: { flexGrow: 1 },
   track: {
     ...CORNERS.sm,
     width: "82%",
-    maxWidth: 48,
-    height: TRACK_HEIGHT,
-    justifyContent: "flex-end",
+    maxWidth: 64,
+    minHeight: MIN_TRACK_HEIGHT,
+    flexGrow: 1,
     overflow: "hidden",
     backgroundColor: palette.fill,
   },

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { TabScreen } from "@/components/TabScreen";
 import { TourTarget } from "@/components/tour";
@@ -24,7 +25,7 @@ export function PracticeScreen(): ReactElement {
       }
       tour={{ id: "Practice", steps: t("practice.tour", { returnObjects: true }) }}
     >
-      <TourTarget name="streak">
+      <TourTarget name="streak" style={styles.streak}>
         <StreakCard />
       </TourTarget>
       <TourTarget name="tools">
@@ -38,3 +39,7 @@ export function PracticeScreen(): ReactElement {
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  streak: { flexGrow: 1 },
+});

@@ -12,8 +12,13 @@ import { selectTemperamentId } from "@/store/scale/selectors";
 
 const REFERENCE_NOTE = parseNote("A4");
 
+interface PitchSystemChipProps {
+  /** Takes the main line, and moves the temperament into the caption. */
+  frequencies?: string;
+}
+
 /** Shows and changes the reference pitch and the temperament, which the tuner shares. */
-export function PitchSystemChip(): ReactElement {
+export function PitchSystemChip({ frequencies }: PitchSystemChipProps): ReactElement {
   const { t } = useTranslation();
   const { formatNote } = useNoteNames();
   const { formatNumber } = useNumberFormat();
@@ -27,9 +32,9 @@ export function PitchSystemChip(): ReactElement {
   return (
     <>
       <CaptionedChip
-        caption={reference}
-        label={temperament}
-        accessibilityLabel={`${reference}, ${temperament}`}
+        caption={frequencies ? `${reference} · ${temperament}` : reference}
+        label={frequencies ?? temperament}
+        accessibilityLabel={[reference, temperament, frequencies].filter(Boolean).join(", ")}
         onPress={() => setIsOpen(true)}
       />
       <Sheet

@@ -22,10 +22,11 @@ const REPEAT = { delayMs: 350, intervalMs: 70 };
 
 interface TempoStepButtonProps {
   direction: keyof typeof DIRECTIONS;
+  size: number;
 }
 
 /** Steps the tempo by one, and repeats while it is held. */
-export function TempoStepButton({ direction }: TempoStepButtonProps): ReactElement {
+export function TempoStepButton({ direction, size }: TempoStepButtonProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const dispatch = useAppDispatch();
@@ -55,7 +56,7 @@ export function TempoStepButton({ direction }: TempoStepButtonProps): ReactEleme
       onPressOut={() => setIsHeld(false)}
       pressedStyle={styles.pressed}
     >
-      <Glass style={styles.circle}>
+      <Glass style={[styles.circle, { width: size, height: size, borderRadius: size / 2 }]}>
         <Icon size={22} color={palette.label} />
       </Glass>
     </Touchable>
@@ -63,12 +64,6 @@ export function TempoStepButton({ direction }: TempoStepButtonProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  circle: {
-    width: 56,
-    height: 56,
-    borderRadius: 28,
-    alignItems: "center",
-    justifyContent: "center",
-  },
+  circle: { alignItems: "center", justifyContent: "center" },
   pressed: { transform: [{ scale: 0.9 }] },
 });

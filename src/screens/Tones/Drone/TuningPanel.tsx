@@ -1,15 +1,16 @@
+import CircleIcon from "lucide-react-native/icons/circle";
+import CircleCheckIcon from "lucide-react-native/icons/circle-check";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { TourTarget } from "@/components/tour";
-import { HStack, SegmentedControl, Text, VStack } from "@/components/ui";
+import { Chip, HStack, Text, VStack } from "@/components/ui";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { useNumberFormat } from "@/hooks/useNumberFormat";
-import { INTERVAL_TUNINGS } from "@/lib/tones/drone";
 import type { Tone } from "@/lib/tones/voice";
 import { updateIntervals } from "@/store/tones/slice";
-import { MAX_FONT_SCALE } from "@/themes";
+import { MAX_FONT_SCALE, SPACING } from "@/themes";
 
 import { PitchSystemChip } from "../PitchSystemChip";
 import { useIsShortScreen } from "../useIsShortScreen";
@@ -42,49 +43,39 @@ export function TuningPanel({ tones, isPlaying }: TuningPanelProps): ReactElemen
           >
             {frequencies}
           </Text>
-          <IntervalTuningControl />
+          <PureIntervalsChip />
           <PitchSystemChip />
         </VStack>
       </HStack>
     );
   }
   return (
-    <VStack gap="sm" style={styles.panel}>
+    <VStack style={styles.panel}>
       <View style={styles.ring}>
         <IntervalRing tones={tones} isPlaying={isPlaying} />
       </View>
-      <Text
-        variant="calloutStrong"
-        isCentered
-        isTabular
-        maxFontSizeMultiplier={MAX_FONT_SCALE.control}
-      >
-        {frequencies}
-      </Text>
-      <HStack>
-        <VStack isFlexible>
-          <IntervalTuningControl />
-        </VStack>
-        <PitchSystemChip />
+      <HStack justify="center">
+        <View style={styles.frequencies}>
+          <PitchSystemChip frequencies={frequencies} />
+        </View>
+        <PureIntervalsChip />
       </HStack>
     </VStack>
   );
 }
 
-function IntervalTuningControl(): ReactElement {
+function PureIntervalsChip(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const selectedTuning = useAppSelector((state) => state.tones.drone.intervalTuning);
+  const isPure = useAppSelector((state) => state.tones.drone.intervalTuning === "pure");
 
   return (
     <TourTarget name="intervals">
-      <SegmentedControl
-        options={INTERVAL_TUNINGS.map((value) => ({
-          value,
-          label: t(`tones.drone.intervals.${value}`),
-        }))}
-        value={selectedTuning}
-        onChange={(intervalTuning) => dispatch(updateIntervals({ intervalTuning }))}
+      <Chip
+        icon={isPure ? CircleCheckIcon : CircleIcon}
+        label={t("tones.drone.pure")}
+        isSelected={isPure}
+        onPress={() => dispatch(updateIntervals({ intervalTuning: isPure ? "tempered" : "pure" }))}
       />
     </TourTarget>
   );
@@ -92,6 +83,8 @@ function IntervalTuningControl(): ReactElement {
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 1 },
-  ring: { flexGrow: 1, minHeight: 120 },
-  sideColumn: { width: 172 },
+  ring: { flexGrow: 1, minHeight: 120, marginVertical: SPACING.sm },
+  // The width does not follow the text, so the chips stay still when the chord changes.
+  frequencies: { flex: 1, maxWidth: 300 },
+  sideColumn: { width: 156 },
 });

@@ -10,7 +10,7 @@ import { useIsShortScreen } from "../useIsShortScreen";
 import { Key, KEY_INSET } from "./Key";
 import { WHITE_PITCH_CLASSES } from "./layout";
 
-const ASPECT_RATIO = { tall: 2.45, short: 3.05 };
+const ASPECT_RATIO = { tall: 2.7, short: 3.05 };
 
 interface KeyboardProps {
   /** The first is the selected note, whose octave the keyboard shows. */
