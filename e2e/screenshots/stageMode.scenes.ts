@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import { FAKE_INPUTS } from "../../dev/audio-input-fake";
 import { scene } from "./scene";
 
 const STAGE_PATH = "/setlists/friday/stage";
@@ -42,6 +43,23 @@ scene(
     await captureTour("stage-landscape", 3);
   },
 );
+
+scene("stage mode, Bluetooth lost", async ({ page, preview, captureScreen, pressButton, t }) => {
+  const { name } = FAKE_INPUTS.bluetooth;
+  await preview.open("/", { ...SAMPLE_CONTROLS, bluetooth: "connected" });
+  await page.getByRole("button", { name: t("microphone.inputs.phoneMic.name") }).click();
+  await page.getByRole("radio", { name }).click();
+  await page.getByRole("radio", { name, checked: true }).waitFor();
+  await pressButton(t("common.close"));
+  await page.getByRole("tab", { name: t("tabs.Setlists") }).click();
+  await pressButton(t("setlists.playLabel", { name: "Friday set" }));
+  await preview.setControls({ sound: "tone", toneHz: "110" });
+  await page.getByTestId("stage").getByText(t("tuner.direction.inTune")).waitFor();
+
+  await preview.setControls({ bluetooth: "disconnected" });
+  await page.getByText(t("stage.inputWarning.bluetooth")).waitFor();
+  await captureScreen("stage-portrait-bluetooth-lost");
+});
 
 for (const orientation of ["portrait", "landscape"]) {
   const prefix = `stage-${orientation}`;
@@ -95,18 +113,18 @@ for (const orientation of ["portrait", "landscape"]) {
   scene(
     `stage mode, other instruments at 432 Hz in ${orientation}`,
     async ({ page, preview, captureScreen, pressButton, t }) => {
-      await preview.open("/", { plan: "yearly", setlists: "large" });
+      await preview.open("/", SAMPLE_CONTROLS);
       await pressButton(t("advanced.modes.advanced"));
       await page.getByRole("button", { name: /^A4,/ }).click();
       await pressButton("432");
       await pressButton(t("common.close"));
       await page.getByRole("tab", { name: t("tabs.Setlists") }).click();
-      await page.getByRole("button", { name: /^Marathon 1,/ }).click();
-      for (const [number, query] of [
-        [1, "chromatic"],
-        [2, "12-string guitar"],
+      await page.getByRole("button", { name: /^Open mic,/ }).click();
+      for (const [title, query] of [
+        ["Shady Grove", "chromatic"],
+        ["Wildwood Flower", "12-string guitar"],
       ] as const) {
-        await page.getByRole("button", { name: new RegExp(`^Song ${number},`) }).click();
+        await page.getByRole("button", { name: new RegExp(`^${title},`) }).click();
         await page.getByRole("button", { name: `${t("instruments.instrument")},` }).click();
         await page.getByRole("searchbox").fill(query);
         await page.getByRole("radio").first().click();

@@ -10,12 +10,17 @@ import { useServices } from "@/hooks/useServices";
 import { Button, StateIcon, StateView } from "./ui";
 
 interface MicrophoneGateProps extends PropsWithChildren {
-  /** False where the gate has only a part of the screen. */
+  /** True where the gate has only a part of the screen. */
+  isCompact?: boolean;
   hasPicture?: boolean;
 }
 
 /** Shows `children` when the microphone can be used, and otherwise what to do about it. */
-export function MicrophoneGate({ hasPicture = true, children }: MicrophoneGateProps): ReactNode {
+export function MicrophoneGate({
+  isCompact,
+  hasPicture = true,
+  children,
+}: MicrophoneGateProps): ReactNode {
   const { t } = useTranslation();
   const { microphone, system } = useServices();
   const status = useObservable(microphone.status);
@@ -28,6 +33,7 @@ export function MicrophoneGate({ hasPicture = true, children }: MicrophoneGatePr
     case "requestingPermission":
       return (
         <StateView
+          isCompact={isCompact}
           picture={hasPicture && <StateIcon icon={MicIcon} color="inTune" />}
           title={t("microphone.permission.title")}
           message={t("microphone.permission.message")}
@@ -42,6 +48,7 @@ export function MicrophoneGate({ hasPicture = true, children }: MicrophoneGatePr
     case "denied":
       return (
         <StateView
+          isCompact={isCompact}
           picture={hasPicture && <StateIcon icon={MicOffIcon} color="outOfTune" />}
           title={t("microphone.denied.title")}
           message={t("microphone.denied.message")}
@@ -52,6 +59,7 @@ export function MicrophoneGate({ hasPicture = true, children }: MicrophoneGatePr
     case "failed":
       return (
         <StateView
+          isCompact={isCompact}
           picture={hasPicture && <StateIcon icon={PhoneCallIcon} color="warning" />}
           title={t("microphone.failed.title")}
           message={t("microphone.failed.message")}

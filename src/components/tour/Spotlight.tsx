@@ -6,10 +6,10 @@ import Svg, { Path } from "react-native-svg";
 import { useSpringValue } from "@/hooks/useAnimatedValue";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import type { Rect } from "@/lib/geometry";
-import { getSpotlightRect, positionCallout } from "@/lib/tour/layout";
+import { calculateCalloutWidth, getSpotlightRect, positionCallout } from "@/lib/tour/layout";
 import { CORNERS, createStylesHook, SPACING, usePalette } from "@/themes";
 
-/** The width is a maximum, and the height an estimate until the first layout. */
+/** An estimate until the first layout. */
 const CALLOUT_SIZE = { width: 340, height: 150 };
 const CALLOUT_MARGIN = 10;
 const ARROW_SIZE = 14;
@@ -50,8 +50,8 @@ export function Spotlight({ targetRect, frame, children }: SpotlightProps): Reac
     width: frame.width - insets.left - insets.right - 2 * CALLOUT_MARGIN,
     height: frame.height - insets.top - insets.bottom - 2 * CALLOUT_MARGIN,
   };
-  const width = Math.min(CALLOUT_SIZE.width, bounds.width);
   const spotlight = getSpotlightRect(targetRect, frame);
+  const width = calculateCalloutWidth(spotlight, bounds);
   const spotlightPath = createRoundedRectPath(spotlight);
   const { x, y, arrow } = positionCallout(spotlight, { width, height }, bounds);
   const scale = entranceRatio.interpolate({ inputRange: [0, 1], outputRange: [0.94, 1] });

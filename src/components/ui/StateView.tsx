@@ -2,7 +2,14 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
-import { type ColorName, CORNERS, createStylesHook, SPACING, usePalette } from "@/themes";
+import {
+  type ColorName,
+  CORNERS,
+  createStylesHook,
+  MAX_FONT_SCALE,
+  SPACING,
+  usePalette,
+} from "@/themes";
 
 import { VStack } from "./layout";
 import { Text } from "./Text";
@@ -12,22 +19,31 @@ interface StateViewProps {
   picture: ReactNode;
   title: string;
   message: string;
+  /** For a part of a screen: the gaps are smaller, and the text grows less. */
+  isCompact?: boolean;
   /** The one action that leads out of the state. */
   children?: ReactNode;
 }
 
 /** An empty, denied, failed or locked state, centred in the space that it is given. */
-export function StateView({ picture, title, message, children }: StateViewProps): ReactElement {
+export function StateView({
+  picture,
+  title,
+  message,
+  isCompact,
+  children,
+}: StateViewProps): ReactElement {
   const styles = useStyles();
+  const textProps = isCompact && { maxFontSizeMultiplier: MAX_FONT_SCALE.fixedControl };
 
   return (
-    <VStack gap="xl" align="center" justify="center" style={styles.container}>
+    <VStack gap={isCompact ? "md" : "xl"} align="center" justify="center" style={styles.container}>
       {picture}
       <VStack gap="sm" style={styles.text}>
-        <Text role="heading" variant="title" isCentered>
+        <Text role="heading" variant="title" isCentered {...textProps}>
           {title}
         </Text>
-        <Text color="secondaryLabel" isCentered>
+        <Text color="secondaryLabel" isCentered {...textProps}>
           {message}
         </Text>
       </VStack>

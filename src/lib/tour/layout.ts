@@ -10,6 +10,9 @@ const CALLOUT_GAP = 14;
 /** Keeps the arrow clear of the callout's rounded corners. */
 const ARROW_INSET = 28;
 
+/** The minimum fits the progress and both buttons on one line. */
+const CALLOUT_WIDTH = { minimum: 260, maximum: 340 };
+
 export interface CalloutPlacement extends Point {
   /** On the callout's edge, relative to the callout. */
   arrow: Point;
@@ -28,6 +31,15 @@ export function getSpotlightRect(target: Rect, frame: Rect): Rect {
     width: clampX(target.x + target.width + SPOTLIGHT_PADDING) - x,
     height: clampY(target.y + target.height + SPOTLIGHT_PADDING) - y,
   };
+}
+
+/** Landscape `bounds` have little height, so there the callout narrows to fit beside `spotlight`. */
+export function calculateCalloutWidth(spotlight: Rect, bounds: Rect): number {
+  const leftWidth = spotlight.x - bounds.x;
+  const rightWidth = bounds.width - leftWidth - spotlight.width;
+  const sideWidth = Math.floor(Math.max(leftWidth, rightWidth) - CALLOUT_GAP);
+  const fitsBeside = bounds.width > bounds.height && sideWidth >= CALLOUT_WIDTH.minimum;
+  return Math.min(CALLOUT_WIDTH.maximum, fitsBeside ? sideWidth : bounds.width);
 }
 
 /** Positions a callout inside `bounds`, on the side where it covers the least of `spotlight`. */

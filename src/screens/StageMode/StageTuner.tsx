@@ -45,7 +45,7 @@ export function StageTuner({ entry }: { entry: SetlistEntry }): ReactElement {
       style={styles.viewport}
       contentContainerStyle={styles.content}
     >
-      <MicrophoneGate hasPicture={height >= MIN_HEIGHT_FOR_PICTURE * fontScale}>
+      <MicrophoneGate isCompact hasPicture={height >= MIN_HEIGHT_FOR_PICTURE * fontScale}>
         <PitchSystemCaption referenceHz={pitchSystem.referenceHz} temperamentId={temperamentId} />
         <TunerDisplay tuner={tuner} lockedTarget={lockedTarget} prompt={prompt} />
         <StringRow {...session} />

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { getSpotlightRect, positionCallout } from "../layout";
+import { calculateCalloutWidth, getSpotlightRect, positionCallout } from "../layout";
 
 const PORTRAIT = { x: 0, y: 0, width: 400, height: 800 };
 const LANDSCAPE = { x: 0, y: 0, width: 800, height: 400 };
@@ -32,6 +32,15 @@ it.each([
   ],
 ])("positions the callout %s", (_, spotlight, bounds, expectedArrow) => {
   expect(positionCallout(spotlight, CALLOUT, bounds).arrow).toEqual(expectedArrow);
+});
+
+it("narrows the callout to fit beside its target on a small phone in landscape", () => {
+  const bounds = { x: 10, y: 10, width: 548, height: 300 };
+  const spotlight = { x: 10, y: 70, width: 248, height: 152 };
+
+  const width = calculateCalloutWidth(spotlight, bounds);
+
+  expect(positionCallout(spotlight, { width, height: 190 }, bounds).x).toBeGreaterThan(258);
 });
 
 it("keeps the callout inside the bounds for any target", () => {
