@@ -69,7 +69,7 @@ export function SetlistCard({ setlist, isExpanded, maxSongCount }: SetlistCardPr
           },
         ]}
       >
-        <VStack gap="xxs" style={styles.heading}>
+        <VStack gap="xxs" style={hasSongs && styles.besidePlayButton}>
           <Text
             variant={isExpanded ? "title" : "headline"}
             numberOfLines={2}
@@ -112,5 +112,5 @@ export function SetlistCard({ setlist, isExpanded, maxSongCount }: SetlistCardPr
 const styles = StyleSheet.create({
   cell: { paddingBottom: SPACING.md },
   content: { gap: SPACING.md, padding: SPACING.lg },
-  heading: { paddingRight: PLAY_BUTTON_SIZE + SPACING.xs },
+  besidePlayButton: { paddingRight: PLAY_BUTTON_SIZE + SPACING.xs },
 });

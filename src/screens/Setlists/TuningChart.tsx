@@ -16,7 +16,7 @@ const CELL_HEIGHT = 18;
 const MAX_CELL_RADIUS = 5;
 /** Fits two digits. */
 const MIN_COLUMN_WIDTH_FOR_CAPO = 12;
-const CELL_COLORS = ["secondaryLabel", "warning", "inTune"] as const;
+const CELL_COLORS = ["track", "warning", "inTune"] as const;
 
 /** A row per tuning and a column per song. A cell holds the song's capo fret. */
 export function TuningChart({ overview }: { overview: SetOverview }): ReactElement {
@@ -37,7 +37,7 @@ export function TuningChart({ overview }: { overview: SetOverview }): ReactEleme
 
   function getCellColor(index: number): (typeof CELL_COLORS)[number] {
     if (index > 0 && index === currentIndex) return "inTune";
-    return retuneIndexes.has(index) ? "warning" : "secondaryLabel";
+    return retuneIndexes.has(index) ? "warning" : "track";
   }
 
   const cells = entries.map(({ id, tuning, capo }, index) => {
@@ -93,11 +93,11 @@ export function TuningChart({ overview }: { overview: SetOverview }): ReactEleme
             />
           ))}
         </Svg>
-        {capoCells.map(({ id, capo, left, top }) => (
+        {capoCells.map(({ id, capo, left, top, color }) => (
           <Text
             key={id}
             variant="captionStrong"
-            color="background"
+            color={color === "track" ? "label" : "background"}
             isCentered
             maxFontSizeMultiplier={1}
             style={[styles.capo, { left: left - cellWidth / 2, top, width: 2 * cellWidth }]}
