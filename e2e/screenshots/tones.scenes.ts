@@ -17,7 +17,7 @@ scene("tone generator", async ({ page, preview, captureScreen, captureTour, pres
 });
 
 scene("drone", async ({ page, preview, captureScreen, captureTour, pressButton, t }) => {
-  await preview.open("/drone", { plan: "yearly" });
+  await preview.open("/drone", { plan: "yearly", time: "2027-01-08T17:00", practice: "pastDays" });
   await captureScreen("drone-stopped");
   await pressButton(t("tones.drone.types.major"));
   await pressButton(t("tones.drone.pure"));

@@ -9,7 +9,6 @@ import { StyleSheet, View } from "react-native";
 import useLatestCallback from "use-latest-callback";
 
 import { MissingSetlistScreen } from "@/components/setlists/MissingSetlistScreen";
-import { ResumeNotice } from "@/components/setlists/ResumeNotice";
 import { StackScreen } from "@/components/StackScreen";
 import { TourTarget } from "@/components/tour";
 import { Button, HStack, StateIcon, StateView } from "@/components/ui";
@@ -20,6 +19,7 @@ import { selectEntries, selectSetlist, type SetlistEntry } from "@/store/setlist
 import type { RootStackParamList } from "@/types/routes";
 
 import { RenameButton } from "./RenameButton";
+import { ResumeNotice } from "./ResumeNotice";
 import { SongList } from "./SongList";
 import { type OpenSheet, SongSheets } from "./SongSheets";
 

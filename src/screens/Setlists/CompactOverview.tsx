@@ -23,7 +23,7 @@ export function CompactOverview({ overview }: { overview: SetOverview }): ReactE
 
   return (
     <>
-      <Text variant="callout" numberOfLines={1}>
+      <Text variant="callout" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE.control}>
         {titles.join(" · ")}
       </Text>
       <HStack justify="space-between" isWrapping>

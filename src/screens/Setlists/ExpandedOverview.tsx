@@ -8,6 +8,8 @@ import { RetuneCount } from "./RetuneCount";
 import { TuningChart } from "./TuningChart";
 import type { SetOverview } from "./useSetOverview";
 
+const TEXT_PROPS = { maxFontSizeMultiplier: MAX_FONT_SCALE.control };
+
 interface ExpandedOverviewProps {
   overview: SetOverview;
   maxSongCount: number;
@@ -29,11 +31,7 @@ export function ExpandedOverview({ overview, maxSongCount }: ExpandedOverviewPro
         <HStack justify="space-between" isWrapping>
           <RetuneCount overview={overview} />
           {capoFrets.length > 0 && (
-            <Text
-              variant="caption"
-              color="secondaryLabel"
-              maxFontSizeMultiplier={MAX_FONT_SCALE.control}
-            >
+            <Text variant="caption" color="secondaryLabel" {...TEXT_PROPS}>
               {t("setlists.overview.capoFrets", { frets: capoFrets.join(", ") })}
             </Text>
           )}
@@ -49,6 +47,7 @@ export function ExpandedOverview({ overview, maxSongCount }: ExpandedOverviewPro
                 color={isResumePoint ? "inTune" : "secondaryLabel"}
                 isTabular
                 style={styles.number}
+                {...TEXT_PROPS}
               >
                 {currentIndex + offset + 1}
               </Text>
@@ -57,15 +56,12 @@ export function ExpandedOverview({ overview, maxSongCount }: ExpandedOverviewPro
                 color={isResumePoint ? "inTune" : "label"}
                 numberOfLines={1}
                 style={styles.title}
+                {...TEXT_PROPS}
               >
                 {song.title}
               </Text>
               {laterCount > 0 && offset === nextEntries.length - 1 && (
-                <Text
-                  variant="caption"
-                  color="secondaryLabel"
-                  maxFontSizeMultiplier={MAX_FONT_SCALE.control}
-                >
+                <Text variant="caption" color="secondaryLabel" {...TEXT_PROPS}>
                   {t("setlists.overview.laterSongs", { total: laterCount })}
                 </Text>
               )}

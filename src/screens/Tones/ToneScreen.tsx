@@ -10,6 +10,7 @@ import { Keyboard } from "./Keyboard";
 import { OctaveStrip } from "./Keyboard/OctaveStrip";
 import { MissingSample } from "./MissingSample";
 import { Transport } from "./Transport";
+import { useIsShortScreen } from "./useIsShortScreen";
 import type { TonePlayback } from "./useTonePlayback";
 import { VoicePicker } from "./VoicePicker";
 
@@ -24,6 +25,8 @@ export function ToneScreen({ playback, tour, children }: ToneScreenProps): React
   const { t } = useTranslation();
   const { sound, isPlaying, isSampleMissing, playSound, changeSound } = playback;
   const { tool, tones, rootRange } = sound;
+  const isShortScreen = useIsShortScreen();
+  const hasRoomForDisplay = !isShortScreen || !isSampleMissing;
 
   function playNote(midi: number): void {
     changeSound(updateTool({ tool, midi }));
@@ -55,7 +58,7 @@ export function ToneScreen({ playback, tour, children }: ToneScreenProps): React
         />
       </TourTarget>
       {isSampleMissing && <MissingSample voiceId={sound.voiceId} onRetry={playSound} />}
-      {children}
+      {hasRoomForDisplay && children}
     </StackScreen>
   );
 }

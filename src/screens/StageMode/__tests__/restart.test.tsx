@@ -77,7 +77,7 @@ describe("a declined offer", () => {
     await declineOffer();
 
     await pressControl("Setlists", "tab");
-    await pressControl("Resume");
+    await pressControl("Resume Friday set");
 
     expect(getSongTitle()).toBe("Scarborough Fair");
   });
