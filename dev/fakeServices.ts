@@ -11,6 +11,7 @@ import {
 import { createFakeMotionSensorService, type FakeMotionSensorService } from "./motion-sensor-fake";
 import { createFakeNotificationService, type FakeNotificationService } from "./notification-fake";
 import { createFakePedalService, type FakePedalService } from "./pedal-fake";
+import { createFakeScreenReaderService, type FakeScreenReaderService } from "./screen-reader-fake";
 import { createFakeStorageService, type FakeStorageService } from "./storage-fake";
 import { createFakeSystemService, type FakeSystemService } from "./system-fake";
 import {
@@ -29,6 +30,7 @@ export interface FakeServices extends Services {
   motionSensor: FakeMotionSensorService;
   notifications: FakeNotificationService;
   pedal: FakePedalService;
+  screenReader: FakeScreenReaderService;
   storage: FakeStorageService;
   system: FakeSystemService;
   tickScheduler: FakeTickSchedulerService;
@@ -49,6 +51,7 @@ export function createFakeServices(): FakeServices {
     motionSensor: createFakeMotionSensorService(),
     notifications: createFakeNotificationService(),
     pedal: createFakePedalService(),
+    screenReader: createFakeScreenReaderService(),
     storage: createFakeStorageService(),
     system: createFakeSystemService(),
     tickScheduler: createFakeTickSchedulerService(),

@@ -4,7 +4,7 @@ import {
 } from "@react-navigation/bottom-tabs";
 import { LinearGradient } from "expo-linear-gradient";
 import { type ReactElement, use } from "react";
-import { Animated, View } from "react-native";
+import { Animated, Platform, View } from "react-native";
 
 import { Glass, Text, Touchable } from "@/components/ui";
 import { useSpringValue } from "@/hooks/useAnimatedValue";
@@ -27,6 +27,9 @@ const HIGHLIGHT_OVERHANG = 4;
 
 /** A narrower tab needs a smaller font to hold "Metronome". */
 const MIN_REGULAR_TAB_WIDTH = 62;
+
+/** iOS has no trait for `tab` or `tablist`, and Android rejects `tabbar`. */
+const TAB_LIST_ROLE = Platform.OS === "ios" ? "tabbar" : "tablist";
 
 export function TabBar({
   state,
@@ -57,7 +60,12 @@ export function TabBar({
       />
       <NowPlaying focusedTabName={state.routes[state.index].name} />
       <Glass style={styles.capsule}>
-        <View role="tablist" onLayout={handleRowLayout} style={styles.row}>
+        <View
+          accessibilityRole={TAB_LIST_ROLE}
+          collapsable={false}
+          onLayout={handleRowLayout}
+          style={styles.row}
+        >
           <Animated.View style={[styles.highlight, highlightLayout]} />
           {state.routes.map((route, index) => {
             const { title = route.name, tabBarIcon } = descriptors[route.key].options;

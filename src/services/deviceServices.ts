@@ -8,6 +8,7 @@ import { createDeviceMediaControlsService } from "./mediaControls/deviceMediaCon
 import { createDeviceMotionSensorService } from "./motionSensor/deviceMotionSensorService";
 import { createDeviceNotificationService } from "./notifications/deviceNotificationService";
 import { createDevicePedalService } from "./pedal/devicePedalService";
+import { createDeviceScreenReaderService } from "./screenReader/deviceScreenReaderService";
 import type { Services } from "./services";
 import { createDeviceStorageService } from "./storage/deviceStorageService";
 import { createDeviceSystemService } from "./system/deviceSystemService";
@@ -27,6 +28,7 @@ export function createDeviceServices(): Services {
     motionSensor: createDeviceMotionSensorService(),
     notifications: createDeviceNotificationService(),
     pedal: createDevicePedalService(),
+    screenReader: createDeviceScreenReaderService(),
     storage: createDeviceStorageService(),
     system: createDeviceSystemService(),
     tickScheduler: createDeviceTickSchedulerService(audioSession, requireOutputLatencyModule()),

@@ -9,6 +9,7 @@ import type { MediaControlsService } from "./mediaControls/MediaControlsService"
 import type { MotionSensorService } from "./motionSensor/MotionSensorService";
 import type { NotificationService } from "./notifications/NotificationService";
 import type { PedalService } from "./pedal/PedalService";
+import type { ScreenReaderService } from "./screenReader/ScreenReaderService";
 import type { StorageService } from "./storage/StorageService";
 import type { SystemService } from "./system/SystemService";
 import { createMetronome, type Metronome } from "./tickScheduler/metronome";
@@ -28,6 +29,7 @@ export interface Services {
   motionSensor: MotionSensorService;
   notifications: NotificationService;
   pedal: PedalService;
+  screenReader: ScreenReaderService;
   storage: StorageService;
   system: SystemService;
   tickScheduler: TickSchedulerService;

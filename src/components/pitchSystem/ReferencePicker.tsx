@@ -15,6 +15,7 @@ import {
   Text,
   VStack,
 } from "@/components/ui";
+import { useChangeAnnouncement } from "@/hooks/useAnnouncement";
 import { useAppDispatch, useSetting } from "@/hooks/useAppStore";
 import { useNumberFormat } from "@/hooks/useNumberFormat";
 import { calculateCents } from "@/lib/music/cents";
@@ -39,6 +40,9 @@ export function ReferencePicker({ children }: { children?: ReactNode }): ReactEl
     dispatch(updateSettings({ refHz: Number(frequencyHz.toFixed(1)) }));
   }
 
+  const frequency = t("tuner.frequency", { value: formatNumber(referenceHz, 1) });
+  useChangeAnnouncement(frequency);
+
   return (
     <SheetBody
       footer={
@@ -60,14 +64,8 @@ export function ReferencePicker({ children }: { children?: ReactNode }): ReactEl
             onPress={() => setReference(referenceHz - STEP_HZ)}
           />
           <VStack align="center" isFlexible>
-            <Text
-              aria-live="polite"
-              variant="largeTitle"
-              isTabular
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {t("tuner.frequency", { value: formatNumber(referenceHz, 1) })}
+            <Text variant="largeTitle" isTabular numberOfLines={1} adjustsFontSizeToFit>
+              {frequency}
             </Text>
           </VStack>
           <IconButton

@@ -1,11 +1,15 @@
-import { type ReactElement, useEffect } from "react";
+import { type ReactElement, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
+import { useServices } from "@/hooks/useServices";
 import { MAX_FONT_SCALE, SPACING } from "@/themes";
 
 import { Button, HStack, Text } from "../ui";
 import type { StepText } from "./context";
+
+/** The callout fades in, and a transparent view cannot take the focus. */
+const FOCUS_DELAY_MS = 200;
 
 interface CalloutContentProps extends StepText {
   stepIndex: number;
@@ -23,19 +27,27 @@ export function CalloutContent({
   onEnd,
 }: CalloutContentProps): ReactElement {
   const { t } = useTranslation();
+  const { screenReader } = useServices();
+  const textRef = useRef<View>(null);
   const isLastStep = stepIndex === stepCount - 1;
 
+  // Each step mounts a new callout, so the screen reader loses its cursor.
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-  }, [title, message]);
+    const timer = setTimeout(() => {
+      if (textRef.current) screenReader.moveFocus(textRef.current);
+    }, FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [screenReader]);
 
   return (
     <>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
-        <Text role="heading" variant="headline">
-          {title}
-        </Text>
-        <Text color="secondaryLabel">{message}</Text>
+      <ScrollView alwaysBounceVertical={false}>
+        <View ref={textRef} accessible style={styles.text}>
+          <Text role="heading" variant="headline">
+            {title}
+          </Text>
+          <Text color="secondaryLabel">{message}</Text>
+        </View>
       </ScrollView>
       <HStack gap="xs">
         <Text

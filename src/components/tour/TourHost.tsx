@@ -28,7 +28,13 @@ export function TourHost({ children }: PropsWithChildren): ReactElement {
 
   return (
     <TourHostContext value={host}>
-      <View collapsable={false} aria-hidden={activeTour !== null} style={styles.content}>
+      <View
+        collapsable={false}
+        aria-hidden={activeTour !== null}
+        // On Android, gesture handlers receive touches through an overlay that has no background.
+        pointerEvents={activeTour ? "none" : "auto"}
+        style={styles.content}
+      >
         {children}
       </View>
       {activeTour && <TourOverlay key={activeTour.id} {...activeTour} />}

@@ -1,3 +1,3 @@
 export { TourHost } from "./TourHost";
 export { TourTarget } from "./TourTarget";
-export { type Tour, useTour } from "./useTour";
+export { type Tour, useIsTourActive, useTour } from "./useTour";

@@ -2,7 +2,7 @@ import { useIsFocused, useRoute } from "@react-navigation/native";
 import { use, useEffect, useState } from "react";
 
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
-import { useObservable } from "@/hooks/useObservable";
+import { useObservable, useObservableSelector } from "@/hooks/useObservable";
 import { markTourSeen, selectIsTourDue } from "@/store/settings/slice";
 
 import { useIsAnySheetOpen } from "../ui";
@@ -87,4 +87,9 @@ export function useTour(tour: Tour | undefined): TourControls {
     replayTour: () => setIsReplaying(true),
     endTour,
   };
+}
+
+/** Whether a tour covers the calling screen. */
+export function useIsTourActive(): boolean {
+  return useObservableSelector(use(TourHostContext).activeTour, (tour) => tour !== null);
 }

@@ -1,17 +1,20 @@
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
-import { type ReactNode, useEffect, useRef } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo } from "react-native";
 
 import { useObservableListener, useObservableSelector } from "@/hooks/useObservable";
+import { useServices } from "@/hooks/useServices";
 import { useTargetNames } from "@/hooks/useTargetNames";
+import { createSteadyReadingFilter } from "@/lib/tuner/steadyReading";
 import { isStringTooTight } from "@/lib/tuner/tunerState";
 
 import { KeepAwake } from "../KeepAwake";
+import { useIsTourActive } from "../tour";
+import { useIsAnySheetOpen } from "../ui";
 import { type TunerProps, useGuidanceFormat } from "./useTunerSelectors";
 
 /** A screen reader needs about this long to speak one reading. */
-const ANNOUNCEMENT_INTERVAL_MS = 1500;
+export const ANNOUNCEMENT_INTERVAL_MS = 1500;
 
 /** The pause between two plucks must not let the screen lock. */
 const KEEP_AWAKE_AFTER_NOTE_MS = 30_000;
@@ -40,14 +43,20 @@ function useReadingAnnouncements({ tuner }: TunerProps): void {
   const { t } = useTranslation();
   const { formatTarget } = useTargetNames();
   const formatGuidance = useGuidanceFormat(tuner);
+  const { screenReader } = useServices();
+  const isAnySheetOpen = useIsAnySheetOpen();
+  const isTourActive = useIsTourActive();
+  const [getSteadyReading] = useState(createSteadyReadingFilter);
   const lastAnnouncementMsRef = useRef(-Infinity);
 
-  useObservableListener(tuner, ({ reading }) => {
+  useObservableListener(tuner, (state) => {
     const nowMs = performance.now();
-    if (reading === null || nowMs - lastAnnouncementMsRef.current < ANNOUNCEMENT_INTERVAL_MS)
-      return;
+    const reading = getSteadyReading(state, nowMs);
+    if (reading === null || isAnySheetOpen || isTourActive) return;
+    if (nowMs - lastAnnouncementMsRef.current < ANNOUNCEMENT_INTERVAL_MS) return;
+
     lastAnnouncementMsRef.current = nowMs;
     const guidance = isStringTooTight(reading) ? t("tuner.tooTight") : formatGuidance(reading);
-    AccessibilityInfo.announceForAccessibility(`${formatTarget(reading.target)}, ${guidance}`);
+    screenReader.announceImmediately(`${formatTarget(reading.target)}, ${guidance}`);
   });
 }

@@ -2,6 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { type ColorName, SPACING, usePalette } from "@/themes";
 
 import { Card } from "./Card";
@@ -29,12 +30,13 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const palette = usePalette();
   const { fontScale } = useWindowDimensions();
+  useAnnouncement(title);
 
   return (
     <Card style={styles.notice}>
       <HStack gap="md" style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}>
         <Icon size={20} color={palette[iconColor]} />
-        <VStack accessible aria-live="polite" gap="xxs" isFlexible>
+        <VStack accessible gap="xxs" isFlexible>
           <Text variant="calloutStrong">{title}</Text>
           {message !== undefined && (
             <Text variant="callout" color="secondaryLabel">

@@ -11,6 +11,8 @@ declare module "@react-native-segmented-control/segmented-control" {
   interface SegmentedControlProps {
     /** Missing from the library's types. On Android it supplies the accessibility labels. */
     testIDS?: string[];
+    /** Also missing, and so spelled. The default is English: "1 out of 3". */
+    accessibilityHintSeperator?: string;
   }
 }
 
@@ -48,6 +50,7 @@ export function SegmentedControl<Value>({
       key={lastTap.index === selectedIndex ? 0 : lastTap.count}
       values={labels}
       testIDS={labels}
+      accessibilityHintSeperator="/"
       selectedIndex={selectedIndex}
       onChange={(event) => selectSegment(event.nativeEvent.selectedSegmentIndex)}
       appearance={palette.colorScheme}

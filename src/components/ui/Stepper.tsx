@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { useChangeAnnouncement } from "@/hooks/useAnnouncement";
 import { MAX_FONT_SCALE } from "@/themes";
 
 import { IconButton } from "./IconButton";
@@ -30,6 +31,7 @@ export function Stepper({
   valueLabel = String(value),
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
+  useChangeAnnouncement(valueLabel);
 
   return (
     <HStack>
@@ -41,7 +43,6 @@ export function Stepper({
         onPress={() => onChange(value - 1)}
       />
       <Text
-        aria-live="polite"
         variant="headline"
         isCentered
         isTabular

@@ -5,6 +5,7 @@ import {
   View,
 } from "react-native";
 
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import {
   CORNERS,
   createStylesHook,
@@ -62,6 +63,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const hasError = error !== undefined;
   const message = error ?? hint;
+  useAnnouncement(error);
 
   return (
     <VStack gap="xs">
@@ -94,7 +96,6 @@ export function TextField({
       </View>
       {message !== undefined && (
         <Text
-          aria-live={hasError ? "polite" : "off"}
           variant="caption"
           color={hasError ? "danger" : "secondaryLabel"}
           style={styles.caption}

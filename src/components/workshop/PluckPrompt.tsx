@@ -1,7 +1,8 @@
-import { type ReactElement, type ReactNode, useEffect } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useObservableSelector } from "@/hooks/useObservable";
 import type { Guitar } from "@/store/profiles/selectors";
 import { MAX_FONT_SCALE } from "@/themes";
@@ -35,7 +36,7 @@ export function PluckPrompt({
   const messageColor = feedback === null ? "secondaryLabel" : "warning";
   const color = isMeasuring ? "inTune" : messageColor;
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(feedback ?? title), [feedback, title]);
+  useAnnouncement(feedback ?? title);
 
   return (
     <HStack gap="md" style={styles.prompt}>

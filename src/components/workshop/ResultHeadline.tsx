@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { ColorName } from "@/themes";
 
 import { HStack, SectionLabel, Text, VStack } from "../ui";
@@ -14,8 +15,10 @@ interface ResultHeadlineProps {
 
 /** A tool's result as one large value. */
 export function ResultHeadline({ label, value, color, detail }: ResultHeadlineProps): ReactElement {
+  useAnnouncement(`${label}: ${value}, ${detail}`);
+
   return (
-    <VStack accessible aria-live="polite" gap="xxs">
+    <VStack accessible gap="xxs">
       <SectionLabel>{label}</SectionLabel>
       <HStack align="baseline" isWrapping style={styles.valueLine}>
         <Text variant="display" color={color}>

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Card, HStack, Notice, Text, VStack } from "@/components/ui";
+import { useChangeAnnouncement } from "@/hooks/useAnnouncement";
 import { useNoteNames } from "@/hooks/useNoteNames";
 import { useNumberFormat } from "@/hooks/useNumberFormat";
 import type { Note } from "@/lib/music/note";
@@ -65,9 +66,14 @@ function ReadingCard({ result, note }: { result: IntonationResult; note: Note })
     cents === null
       ? t("intonation.cell.sustain", { seconds: formatNumber(sustainMs / 1000, 1) })
       : t("pluck.cents", { value: formatSigned(cents, 1) });
+  const title =
+    verdict === "ok" || verdict === "dead"
+      ? t(`intonation.verdicts.${verdict}`)
+      : t(`intonation.verdicts.${verdict}.${direction}`);
+  useChangeAnnouncement(`${formatNote(note)}: ${title}, ${detail}`);
 
   return (
-    <Card accessible aria-live="polite">
+    <Card accessible>
       <HStack gap="lg">
         <View aria-hidden style={[styles.cell, { backgroundColor: fill, borderColor: outline }]}>
           <Text
@@ -80,11 +86,7 @@ function ReadingCard({ result, note }: { result: IntonationResult; note: Note })
           </Text>
         </View>
         <VStack gap="xxs" isFlexible>
-          <Text variant="title">
-            {verdict === "ok" || verdict === "dead"
-              ? t(`intonation.verdicts.${verdict}`)
-              : t(`intonation.verdicts.${verdict}.${direction}`)}
-          </Text>
+          <Text variant="title">{title}</Text>
           <Text variant="callout" color="secondaryLabel">{`${formatNote(note)} · ${detail}`}</Text>
         </VStack>
       </HStack>

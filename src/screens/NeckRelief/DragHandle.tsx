@@ -36,7 +36,8 @@ export function DragHandle({
     <GestureDetector gesture={dragGesture}>
       <View
         accessible
-        role="slider"
+        // On iOS, `role="slider"` does not enable VoiceOver's adjust gesture.
+        accessibilityRole="adjustable"
         aria-label={accessibilityLabel}
         aria-valuetext={accessibilityValue}
         accessibilityActions={ACCESSIBILITY_ACTIONS}

@@ -8,6 +8,7 @@ import { ResultHeadline } from "@/components/workshop/ResultHeadline";
 import type { PluckStatusProps } from "@/components/workshop/usePluckListener";
 import { useRejectionFormat } from "@/components/workshop/useRejectionFormat";
 import { useStringNames } from "@/components/workshop/useStringNames";
+import { useChangeAnnouncement } from "@/hooks/useAnnouncement";
 import { useNumberFormat } from "@/hooks/useNumberFormat";
 import { createRange } from "@/lib/math";
 import { findSideImbalance, isPickupMeasured, PLUCKS_PER_STRING } from "@/lib/setup/pickupBalance";
@@ -55,14 +56,11 @@ function LevelPrompt({
   const formatRejection = useRejectionFormat();
   const string = useStringNames(guitar.notes)[stringIndex];
   const done = check.levelsDb.length;
+  const counterLabel = t("pickups.pluckCount", { done, total: PLUCKS_PER_STRING });
+  useChangeAnnouncement(counterLabel);
 
   const counter = (
-    <HStack
-      accessible
-      aria-live="polite"
-      aria-label={t("pickups.pluckCount", { done, total: PLUCKS_PER_STRING })}
-      gap="xs"
-    >
+    <HStack accessible aria-label={counterLabel} gap="xs">
       {createRange(0, PLUCKS_PER_STRING).map((index) => (
         <View key={index} style={[styles.dot, index < done && styles.filledDot]} />
       ))}

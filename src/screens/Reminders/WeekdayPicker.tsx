@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Text, Touchable, VStack } from "@/components/ui";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useDateFormat } from "@/hooks/useDateFormat";
 import { useLocalDate } from "@/hooks/useLocalDate";
 import { getWeekday, listWeekDates, type LocalDate } from "@/lib/practice/localDate";
@@ -28,6 +29,8 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
     onChange(weekdays.includes(weekday) ? otherWeekdays : [...otherWeekdays, weekday]);
   }
 
+  useAnnouncement(weekdays.length === 0 ? t("reminders.noDays") : undefined);
+
   return (
     <VStack gap="xs" style={styles.picker}>
       <View style={styles.groups}>
@@ -45,7 +48,7 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
         ))}
       </View>
       {weekdays.length === 0 && (
-        <Text aria-live="polite" variant="callout" color="warning" isCentered>
+        <Text variant="callout" color="warning" isCentered>
           {t("reminders.noDays")}
         </Text>
       )}

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 
 import { TourTarget } from "@/components/tour";
 import { Card, HStack, Text, VStack } from "@/components/ui";
+import { useChangeAnnouncement } from "@/hooks/useAnnouncement";
 import { getRestringCaution, type RestringStep } from "@/lib/setup/restringSteps";
 import { formatGaugeRange } from "@/lib/strings/gauge";
 import type { Guitar } from "@/store/profiles/selectors";
@@ -16,17 +17,19 @@ export function StepCard({ guitar, step }: { guitar: Guitar; step: RestringStep 
   const { t } = useTranslation();
   const palette = usePalette();
   const caution = getRestringCaution(step, guitar);
+  const instructions = t(`restring.steps.${step}.text`);
+  useChangeAnnouncement(instructions);
 
   return (
     <Card>
       <TourTarget name="step">
         <StepDrawing step={step} guitar={guitar} />
       </TourTarget>
-      <VStack gap="xs" aria-live="polite">
+      <VStack gap="xs">
         <Text role="heading" variant="title">
           {t(`restring.steps.${step}.title`)}
         </Text>
-        <Text style={styles.instructions}>{t(`restring.steps.${step}.text`)}</Text>
+        <Text style={styles.instructions}>{instructions}</Text>
       </VStack>
       {caution && (
         <HStack align="flex-start">

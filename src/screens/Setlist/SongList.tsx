@@ -1,10 +1,11 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { TourTarget } from "@/components/tour";
 import { useAppDispatch } from "@/hooks/useAppStore";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
+import { useServices } from "@/hooks/useServices";
 import type { Move } from "@/lib/setlists/reorder";
 import type { SetlistEntry } from "@/store/setlists/selectors";
 import { moveSong } from "@/store/setlists/slice";
@@ -26,6 +27,7 @@ export const SongList = memo(function SongList({
   onEdit,
 }: SongListProps): ReactElement {
   const { t } = useTranslation();
+  const { screenReader } = useServices();
   const dispatch = useAppDispatch();
   const [firstRowSize, handleFirstRowLayout] = useLayoutSize();
 
@@ -34,7 +36,7 @@ export const SongList = memo(function SongList({
     dispatch(
       moveSong({ setlistId, fromIndex: storedIndex, toIndex: entries[toIndex].storedIndex }),
     );
-    AccessibilityInfo.announceForAccessibility(
+    screenReader.queueAnnouncement(
       t("setlists.song.moved", { title: song.title, number: toIndex + 1 }),
     );
   }

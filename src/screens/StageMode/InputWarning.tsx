@@ -5,6 +5,7 @@ import { View } from "react-native";
 
 import { useInputName } from "@/components/input/useInputName";
 import { HStack } from "@/components/ui";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { InputRemoval } from "@/services/audioInput/inputRouter";
 import { CORNERS, createStylesHook, SPACING, usePalette } from "@/themes";
 
@@ -20,14 +21,16 @@ export function InputWarning({ removal }: { removal: InputRemoval }): ReactEleme
   const getInputName = useInputName();
   const scale = Math.max(use(StageScaleContext), MIN_SCALE);
   const connection = removal.removedInput.kind === "bluetooth" ? "bluetooth" : "cable";
+  const warning = t(`stage.inputWarning.${connection}`);
+  useAnnouncement(warning);
 
   return (
     <StageScaleContext value={scale}>
-      <HStack accessible role="alert" aria-live="assertive" justify="center" style={styles.warning}>
+      <HStack accessible role="alert" justify="center" style={styles.warning}>
         <UnplugIcon size={22 * scale} color={palette.background} />
         <View style={styles.text}>
           <StageText fontSize={17} color="background" numberOfLines={1} adjustsFontSizeToFit>
-            {t(`stage.inputWarning.${connection}`)}
+            {warning}
           </StageText>
           <StageText variant="calloutStrong" fontSize={14} color="background" numberOfLines={1}>
             {t("microphone.inputLabel", { name: getInputName(removal.fallbackInput) })}

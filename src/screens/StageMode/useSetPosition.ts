@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
-import { AccessibilityInfo } from "react-native";
 
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import type { PedalAction } from "@/store/pedal/slice";
 import {
@@ -37,7 +37,7 @@ export function useSetPosition(setlist: Setlist): SetPosition {
   const [history, setHistory] = useState(() => entries.slice(0, index + 1));
   if (history.at(-1)?.id !== entry.id) setHistory([...history, entry]);
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(entry.song.title), [entry]);
+  useAnnouncement(entry.song.title);
 
   useEffect(() => {
     dispatch(enterStageMode(setlist.id));

@@ -25,6 +25,15 @@ it("hides the screen from screen readers while it shows", async () => {
   expect(screen.queryByRole("tab", { name: "Metronome" })).toBeNull();
 });
 
+it("moves the screen reader's focus to the callout", async () => {
+  const { services } = await renderAppWithTours();
+
+  await advanceTime(300);
+
+  const [title] = services.screenReader.state.focusedView.props.children;
+  expect(title.props.children).toBe(FIRST_TITLE);
+});
+
 it("does not start again after Skip and a relaunch", async () => {
   const app = await renderAppWithTours();
   await pressControl("Skip");

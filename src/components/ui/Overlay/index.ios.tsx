@@ -12,7 +12,11 @@ export function Overlay({ children, onRequestClose }: OverlayProps): ReactElemen
 
   return (
     <FullWindowOverlay>
-      <GestureHandlerRootView onAccessibilityEscape={onRequestClose}>
+      <GestureHandlerRootView
+        // A flattened view does not receive the escape gesture.
+        collapsable={false}
+        onAccessibilityEscape={onRequestClose}
+      >
         {children}
       </GestureHandlerRootView>
     </FullWindowOverlay>

@@ -10,9 +10,9 @@ import {
   useRef,
   useState,
 } from "react";
-import { AccessibilityInfo } from "react-native";
 
 import { useIsScreenFocused } from "@/hooks/useIsScreenFocused";
+import { useServices } from "@/hooks/useServices";
 import { SPACING } from "@/themes";
 
 import { type Toast, ToastBanner } from "./ToastBanner";
@@ -55,6 +55,7 @@ export function useToastSuppression(): void {
 }
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
+  const { screenReader } = useServices();
   const [toast, setToast] = useState<Toast | null>(null);
   const [sheetIds, setSheetIds] = useState<string[]>([]);
   const isSuppressedRef = useRef(false);
@@ -64,11 +65,14 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
     if (isSuppressed) setToast(null);
   }, []);
 
-  const showToast = useCallback((nextToast: Toast) => {
-    if (isSuppressedRef.current) return;
-    AccessibilityInfo.announceForAccessibility(nextToast.message);
-    setToast(nextToast);
-  }, []);
+  const showToast = useCallback(
+    (nextToast: Toast) => {
+      if (isSuppressedRef.current) return;
+      screenReader.queueAnnouncement(nextToast.message);
+      setToast(nextToast);
+    },
+    [screenReader],
+  );
 
   const registerSheet = useCallback((sheetId: string) => {
     setSheetIds((ids) => [...ids, sheetId]);
@@ -77,12 +81,14 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 
   useEffect(() => {
     if (toast === null) return undefined;
+    // Moving a screen reader's cursor to the action can take longer than any timeout.
+    if (toast.action && screenReader.isEnabled.getValue()) return undefined;
     const timer = setTimeout(
       () => setToast(null),
       VISIBLE_DURATION_MS[toast.action ? "withAction" : "plain"],
     );
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, screenReader]);
 
   const outletState = useMemo(
     () => ({

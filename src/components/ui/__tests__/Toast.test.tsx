@@ -8,14 +8,17 @@ import { renderComponent } from "@test/renderComponent";
 import { Button, Screen, Sheet, useShowToast } from "..";
 import { Overlay } from "../Overlay";
 
-function FormSheet() {
+function FormSheet({ action }) {
   const [isOpen, setIsOpen] = useState(true);
   const showToast = useShowToast();
 
   return (
     <Screen header={null}>
       <Sheet isOpen={isOpen} title="Form" onClose={() => setIsOpen(false)}>
-        <Button label="Save" onPress={() => showToast({ icon: CheckIcon, message: "Saved" })} />
+        <Button
+          label="Save"
+          onPress={() => showToast({ icon: CheckIcon, message: "Saved", action })}
+        />
       </Sheet>
     </Screen>
   );
@@ -54,4 +57,28 @@ it("is dismissed after 3.5 s", async () => {
   await advanceTime(3500);
 
   expect(screen.queryByText("Saved")).toBeNull();
+});
+
+describe("with a screen reader", () => {
+  async function showToastWithAction() {
+    const action = { label: "Undo", onPress: jest.fn() };
+    const { screenReader } = renderComponent(<FormSheet action={action} />).services;
+    screenReader.isEnabled.setValue(true);
+    await pressControl("Save");
+    return screenReader;
+  }
+
+  it("is announced", async () => {
+    const screenReader = await showToastWithAction();
+
+    expect(screenReader.state.announcements).toEqual(["Saved"]);
+  });
+
+  it("keeps its action without a timeout", async () => {
+    await showToastWithAction();
+
+    await advanceTime(60_000);
+
+    expect(screen.getByRole("button", { name: "Undo" })).toBeOnTheScreen();
+  });
 });

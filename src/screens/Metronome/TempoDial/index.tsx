@@ -46,7 +46,8 @@ export function TempoDial(): ReactElement {
         <GestureDetector gesture={gesture}>
           <View
             accessible
-            role="slider"
+            // On iOS, `role="slider"` does not enable VoiceOver's adjust gesture.
+            accessibilityRole="adjustable"
             accessibilityLabel={t("metronome.tempo.title")}
             aria-valuetext={t("metronome.bpmValue", { bpm })}
             accessibilityActions={ACCESSIBILITY_ACTIONS}

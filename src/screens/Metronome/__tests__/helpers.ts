@@ -12,7 +12,7 @@ export async function renderMetronome(services) {
 }
 
 export function getDial() {
-  return screen.getByRole("slider", { name: "Tempo" });
+  return screen.getByRole("adjustable", { name: "Tempo" });
 }
 
 export function typeText(label, text) {

@@ -4,6 +4,7 @@ import { Animated, View } from "react-native";
 
 import { Glass, Text } from "@/components/ui";
 import { useSpringValue } from "@/hooks/useAnimatedValue";
+import { useChangeAnnouncement } from "@/hooks/useAnnouncement";
 import { useObservable } from "@/hooks/useObservable";
 import { getTiltStatus, TARGET_PITCH_DEG, type Tilt, TILT_TOLERANCE_DEG } from "@/lib/neck/tilt";
 import type { Observable } from "@/lib/observable";
@@ -28,6 +29,8 @@ export function LevelGuide({ tilt }: { tilt: Observable<Tilt> }): ReactElement {
   const scale = Math.min(POINTS_PER_DEG, MAX_DOT_OFFSET / Math.hypot(rollDeg, pitchErrorDeg));
   const translateX = useSpringValue(Math.round(scale * rollDeg));
   const translateY = useSpringValue(Math.round(scale * pitchErrorDeg));
+  const guidance = t(`neck.camera.tilt.${status}`);
+  useChangeAnnouncement(guidance);
 
   return (
     <Glass style={styles.capsule}>
@@ -41,12 +44,11 @@ export function LevelGuide({ tilt }: { tilt: Observable<Tilt> }): ReactElement {
         />
       </View>
       <Text
-        aria-live="polite"
         variant="bodyStrong"
         color={status === "level" ? "inTune" : "label"}
         maxFontSizeMultiplier={MAX_FONT_SCALE.control}
       >
-        {t(`neck.camera.tilt.${status}`)}
+        {guidance}
       </Text>
     </Glass>
   );

@@ -13,6 +13,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { Button, HStack, StateIcon, Text, VStack } from "@/components/ui";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { RejectionReason } from "@/lib/neck";
 import { SPACING } from "@/themes";
 
@@ -42,14 +43,16 @@ interface ProblemViewProps {
 export function ProblemView({ problem, onRetake, onMoveMarkers }: ProblemViewProps): ReactElement {
   const { t } = useTranslation();
   const canMoveMarkers = problem === "fretsNotDetected" || problem === "neckTooSmall";
+  const title = t(`neck.problems.${problem}.title`);
+  useAnnouncement(title);
 
   return (
     <CaptureFrame title={null}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <StateIcon icon={ICONS[problem]} color="warning" />
-        <VStack accessible aria-live="polite" gap="sm" style={styles.text}>
+        <VStack accessible gap="sm" style={styles.text}>
           <Text role="heading" variant="title">
-            {t(`neck.problems.${problem}.title`)}
+            {title}
           </Text>
           <Text color="secondaryLabel">{t(`neck.problems.${problem}.message`)}</Text>
         </VStack>

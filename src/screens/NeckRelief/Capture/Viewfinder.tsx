@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { TourTarget } from "@/components/tour";
 import { Glass, HStack, Text } from "@/components/ui";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useObservableSelector } from "@/hooks/useObservable";
 import { useServices } from "@/hooks/useServices";
 import { getTiltStatus, type Tilt } from "@/lib/neck/tilt";
@@ -48,9 +49,15 @@ export function Viewfinder({
     const { pitchDeg } = tilt.getValue();
     cameraRef.current?.captureStrip().then((strip) => onCapture(strip, pitchDeg), onError);
   });
+  const hint = t(
+    remainingS === null
+      ? `neck.camera.hints.picture${pictureNumber}`
+      : "neck.camera.hints.countdown",
+  );
+  useAnnouncement(hint);
 
   const title = (
-    <Glass accessible role="heading" aria-live="polite" style={styles.hint}>
+    <Glass accessible role="heading" style={styles.hint}>
       <Text
         variant="captionStrong"
         color="secondaryLabel"
@@ -59,11 +66,7 @@ export function Viewfinder({
         {t("neck.camera.pictureNumber", { number: pictureNumber })}
       </Text>
       <Text variant="calloutStrong" isCentered maxFontSizeMultiplier={MAX_FONT_SCALE.control}>
-        {t(
-          remainingS === null
-            ? `neck.camera.hints.picture${pictureNumber}`
-            : "neck.camera.hints.countdown",
-        )}
+        {hint}
       </Text>
     </Glass>
   );

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, Card, HStack, SectionLabel, Sheet, SheetBody, Text } from "@/components/ui";
+import { useChangeAnnouncement } from "@/hooks/useAnnouncement";
 import { useUnits } from "@/hooks/useUnits";
 
 import type { PictureFit, ReadingUpdater } from "../useReliefSession";
@@ -32,6 +33,7 @@ export function FitCard({ fit, reliefMm, onChange }: FitCardProps): ReactElement
       <Button isFlexible label={t("common.done")} onPress={() => setIsSheetOpen(false)} />
     </HStack>
   );
+  useChangeAnnouncement(formatLength(reliefMm));
 
   return (
     <>
@@ -60,7 +62,7 @@ export function FitCard({ fit, reliefMm, onChange }: FitCardProps): ReactElement
               onChange((reading) => moveCrown(reading, index, distanceMm))
             }
           />
-          <Text aria-live="polite" variant="largeTitle" isCentered isTabular>
+          <Text variant="largeTitle" isCentered isTabular>
             {formatLength(reliefMm)}
           </Text>
           <Text variant="callout" color="secondaryLabel" isCentered>

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Button, IconWell, Text, VStack } from "@/components/ui";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { useServices } from "@/hooks/useServices";
 import { requestNotificationPermission, switchReminder } from "@/store/reminders/operations";
@@ -40,13 +41,15 @@ export function NoDelivery(): ReactElement {
     failed: null,
   };
   const action = actions[cause];
+  const title = t(`reminders.causes.${cause}.title`);
+  useAnnouncement(title);
 
   return (
     <VStack gap="lg" align="center">
       <IconWell icon={ICONS[cause]} size={68} color={problem ? "warning" : "label"} />
-      <VStack accessible aria-live="polite" gap="xs" style={styles.text}>
+      <VStack accessible gap="xs" style={styles.text}>
         <Text variant="title" isCentered>
-          {t(`reminders.causes.${cause}.title`)}
+          {title}
         </Text>
         <Text variant="callout" color="secondaryLabel" isCentered>
           {t(`reminders.causes.${cause}.message`)}

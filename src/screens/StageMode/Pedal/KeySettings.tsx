@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, Chip, HStack, RowGroup, SheetBody, Text, ValueRow, VStack } from "@/components/ui";
+import { useChangeAnnouncement } from "@/hooks/useAnnouncement";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import {
   clearLearnedKeys,
@@ -36,14 +37,18 @@ export function KeySettings({ lastKey }: { lastKey: string | null }): ReactEleme
     return keys.length > 0 ? keys.map(formatKey).join(", ") : t("stage.pedal.noKeys");
   }
 
+  const title =
+    lastKey === null
+      ? t("stage.pedal.waiting")
+      : t("stage.pedal.lastKey", { name: formatKey(lastKey) });
+  useChangeAnnouncement(title);
+
   return (
     <SheetBody>
       <PedalDrawing activeAction={lastAction} />
-      <VStack accessible aria-live="polite" gap="xs">
+      <VStack accessible gap="xs">
         <Text variant="title" isCentered>
-          {lastKey === null
-            ? t("stage.pedal.waiting")
-            : t("stage.pedal.lastKey", { name: formatKey(lastKey) })}
+          {title}
         </Text>
         <Text variant="callout" color="secondaryLabel" isCentered>
           {lastKey === null ? t("stage.pedal.prompt") : keyMessage}

@@ -6,6 +6,7 @@ import { NoteGrid } from "@/components/pitchSystem/NoteGrid";
 import { DegreeLabel } from "@/components/tuner/DegreeLabel";
 import { Card, Chip, ChipGroup, HStack, Section, Text } from "@/components/ui";
 import { AHENK_IDS, AHENKS, MAKAMS, PERDE_STEPS } from "@/data/makams";
+import { useChangeAnnouncement } from "@/hooks/useAnnouncement";
 import { useAppDispatch, useAppSelector, useSetting } from "@/hooks/useAppStore";
 import { useNoteNames } from "@/hooks/useNoteNames";
 import { useProGate } from "@/hooks/useProGate";
@@ -60,6 +61,8 @@ function AhenkPicker({ scale }: { scale: MakamScale }): ReactElement {
     calculateStepHz(PERDE_STEPS.rast, scale),
     scale.referenceHz,
   );
+  const detail = t("scale.ahenkDetail", { note: formatPitchClass({ midi: rastMidi }) });
+  useChangeAnnouncement(detail);
 
   return (
     <Section title={t("scale.ahenk")}>
@@ -68,8 +71,8 @@ function AhenkPicker({ scale }: { scale: MakamScale }): ReactElement {
         value={ahenkId}
         onChange={(value) => dispatch(updateScale({ ahenkId: value }))}
       />
-      <Text aria-live="polite" variant="callout" color="secondaryLabel" isCentered>
-        {t("scale.ahenkDetail", { note: formatPitchClass({ midi: rastMidi }) })}
+      <Text variant="callout" color="secondaryLabel" isCentered>
+        {detail}
       </Text>
     </Section>
   );

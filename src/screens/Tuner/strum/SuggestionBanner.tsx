@@ -1,12 +1,13 @@
 import AudioLinesIcon from "lucide-react-native/icons/audio-lines";
 import XIcon from "lucide-react-native/icons/x";
-import { type ReactElement, type ReactNode, useEffect } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, Animated, StyleSheet } from "react-native";
+import { Animated, StyleSheet } from "react-native";
 
 import { Button, Card, HStack, Text, Touchable } from "@/components/ui";
 import type { Tuning } from "@/data/instruments";
 import { useSpringValue } from "@/hooks/useAnimatedValue";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { useInstrumentNames } from "@/hooks/useInstrumentNames";
 import { selectSuggestedTuning } from "@/store/strum/selectors";
@@ -32,10 +33,7 @@ function Banner({ tuning }: { tuning: Tuning }): ReactElement {
   const name = useInstrumentNames().getTuningName(tuning);
   const { prefix, suffix } = t("strum.suggestion", { returnObjects: true });
 
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(prefix + name + suffix),
-    [prefix, name, suffix],
-  );
+  useAnnouncement(prefix + name + suffix);
 
   return (
     <Animated.View style={{ opacity }}>

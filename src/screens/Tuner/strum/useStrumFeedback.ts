@@ -1,9 +1,10 @@
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo } from "react-native";
 
+import { ANNOUNCEMENT_INTERVAL_MS } from "@/components/tuner/TunerFeedback";
 import { useObservableSelector } from "@/hooks/useObservable";
+import { useServices } from "@/hooks/useServices";
 
 import { countTunedStrings, type StrumProps } from "./strumSelectors";
 
@@ -13,6 +14,8 @@ const SETTLING_MS = 800;
 /** Speaks each settled result, and gives a haptic when every string is in tune. */
 export function useStrumFeedback({ readings, strings }: StrumProps): void {
   const { t } = useTranslation();
+  const { screenReader } = useServices();
+  const lastAnnouncementMsRef = useRef(-Infinity);
   const stringCount = strings.length;
   const tunedCount = useObservableSelector(readings, (state) =>
     state.stringsHz.length > 0 ? countTunedStrings(state, strings) : null,
@@ -20,10 +23,13 @@ export function useStrumFeedback({ readings, strings }: StrumProps): void {
 
   useEffect(() => {
     if (tunedCount === null) return;
+    const elapsedMs = performance.now() - lastAnnouncementMsRef.current;
+    const delayMs = Math.max(SETTLING_MS, ANNOUNCEMENT_INTERVAL_MS - elapsedMs);
     const timer = setTimeout(() => {
-      AccessibilityInfo.announceForAccessibility(t("strum.summary", { tunedCount, stringCount }));
+      lastAnnouncementMsRef.current = performance.now();
+      screenReader.announceImmediately(t("strum.summary", { tunedCount, stringCount }));
       if (tunedCount === stringCount) void notificationAsync(NotificationFeedbackType.Success);
-    }, SETTLING_MS);
+    }, delayMs);
     return () => clearTimeout(timer);
-  }, [t, tunedCount, stringCount]);
+  }, [t, screenReader, tunedCount, stringCount]);
 }
