@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CORNERS, createStylesHook, SPACING } from "@/themes";
 
-import { SectionLabel } from "../ui";
+import { FadingScrollView, SectionLabel } from "../ui";
 
 export interface ListGroup<Item> {
   title: string;
@@ -56,6 +56,7 @@ export function GroupedList<Item extends { id: string }>({
     <FlashList
       data={groups.flatMap(listEntries)}
       renderItem={renderEntry}
+      renderScrollComponent={FadingScrollView}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}
       ListHeaderComponent={header}

@@ -1,12 +1,16 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { type ReactElement, type Ref, useRef, useState } from "react";
+import { createContext, type ReactElement, type Ref, use, useRef, useState } from "react";
 import { ScrollView, type ScrollViewProps, StyleSheet, View } from "react-native";
+import { GestureDetector, type NativeGesture } from "react-native-gesture-handler";
 
 import { useIsKeyboardVisible } from "@/hooks/useIsKeyboardVisible";
 import { clamp } from "@/lib/math";
 import { applyOpacity, type ColorName, usePalette } from "@/themes";
 
 export const MAX_FADE_HEIGHT = { top: 20, bottom: 36 };
+
+/** The colour behind a scroll view, which its content fades into. */
+export const FadeColorContext = createContext<ColorName>("background");
 
 interface ScrollMetrics {
   offset: number;
@@ -15,8 +19,8 @@ interface ScrollMetrics {
 }
 
 export interface FadingScrollViewProps extends ScrollViewProps {
-  /** The colour behind the scroll view. */
-  fadeColor?: ColorName;
+  /** Attached to the native scroll view, for other gestures to refer to. */
+  gesture?: NativeGesture;
   ref?: Ref<ScrollView>;
 }
 
@@ -26,13 +30,13 @@ export interface FadingScrollViewProps extends ScrollViewProps {
  * `renderScrollComponent`.
  */
 export function FadingScrollView({
-  fadeColor = "background",
+  gesture,
   onLayout,
   onContentSizeChange,
   onScroll,
   ...scrollViewProps
 }: FadingScrollViewProps): ReactElement {
-  const color = usePalette()[fadeColor];
+  const color = usePalette()[use(FadeColorContext)];
   const transparentColor = applyOpacity(color, 0);
   // The system scrolls a focused field flush with an edge, where a fade would cover it.
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -47,24 +51,28 @@ export function FadingScrollView({
     setBottomHeight(clamp(contentHeight - viewportHeight - offset, 0, MAX_FADE_HEIGHT.bottom));
   }
 
+  const scrollView = (
+    <ScrollView
+      scrollEventThrottle={16}
+      {...scrollViewProps}
+      onLayout={(event) => {
+        updateFades({ viewportHeight: event.nativeEvent.layout.height });
+        onLayout?.(event);
+      }}
+      onContentSizeChange={(contentWidth, contentHeight) => {
+        updateFades({ contentHeight });
+        onContentSizeChange?.(contentWidth, contentHeight);
+      }}
+      onScroll={(event) => {
+        updateFades({ offset: event.nativeEvent.contentOffset.y });
+        onScroll?.(event);
+      }}
+    />
+  );
+
   return (
     <View style={styles.frame}>
-      <ScrollView
-        scrollEventThrottle={16}
-        {...scrollViewProps}
-        onLayout={(event) => {
-          updateFades({ viewportHeight: event.nativeEvent.layout.height });
-          onLayout?.(event);
-        }}
-        onContentSizeChange={(contentWidth, contentHeight) => {
-          updateFades({ contentHeight });
-          onContentSizeChange?.(contentWidth, contentHeight);
-        }}
-        onScroll={(event) => {
-          updateFades({ offset: event.nativeEvent.contentOffset.y });
-          onScroll?.(event);
-        }}
-      />
+      {gesture ? <GestureDetector gesture={gesture}>{scrollView}</GestureDetector> : scrollView}
       {!isKeyboardVisible && (
         <View style={styles.fades}>
           <LinearGradient

@@ -19,7 +19,6 @@ export function SheetBody({ children, footer }: SheetBodyProps): ReactElement {
   return (
     <>
       <FadingScrollView
-        fadeColor="sheet"
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[

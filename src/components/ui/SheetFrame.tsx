@@ -9,6 +9,7 @@ import { useIsScreenFocused } from "@/hooks/useIsScreenFocused";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
 import { CONTENT_COLUMN, CORNERS, createStylesHook, DURATION_MS, SPACING } from "@/themes";
 
+import { FadeColorContext } from "./FadingScrollView";
 import { useOpenSheetRegistration } from "./openSheets";
 import { Overlay } from "./Overlay";
 import { InlineOverlay } from "./Overlay/InlineOverlay";
@@ -133,7 +134,7 @@ function AnimatedSheet({
             </View>
           </GestureDetector>
           <View style={isFullHeight ? styles.fullHeight : styles.content}>
-            {children}
+            <FadeColorContext value="sheet">{children}</FadeColorContext>
             {isOpen && <SheetToastOutlet />}
           </View>
         </Animated.View>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { ChordCard } from "@/components/chords/ChordCard";
 import { TourTarget } from "@/components/tour";
-import { SectionLabel, useBottomClearance } from "@/components/ui";
+import { FadingScrollView, SectionLabel, useBottomClearance } from "@/components/ui";
 import type { ChordInstrument } from "@/data/chords/instruments";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { type Chord, getChordKey } from "@/lib/chords/chord";
@@ -75,6 +75,7 @@ export function ChordGrid({
         ref={listRef}
         data={items}
         renderItem={renderItem}
+        renderScrollComponent={FadingScrollView}
         numColumns={columnCount}
         keyExtractor={(item) => (typeof item === "string" ? item : getChordKey(item))}
         getItemType={(item) => typeof item}

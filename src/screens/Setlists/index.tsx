@@ -9,7 +9,7 @@ import { FeaturePicture } from "@/components/pro/FeaturePicture";
 import { SetlistNameSheet } from "@/components/setlists/SetlistNameSheet";
 import { TabScreen } from "@/components/TabScreen";
 import { TourTarget } from "@/components/tour";
-import { Button, StateView } from "@/components/ui";
+import { Button, FadingScrollView, StateView } from "@/components/ui";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { createSetlist } from "@/store/setlists/operations";
@@ -80,6 +80,7 @@ export function SetlistsScreen(): ReactElement {
           <View onLayout={handleLayout} style={styles.list}>
             <FlashList
               data={setlists}
+              renderScrollComponent={FadingScrollView}
               keyExtractor={(setlist) => setlist.id}
               renderItem={({ item }) => (
                 <SetlistCard

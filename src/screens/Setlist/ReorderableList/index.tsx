@@ -1,8 +1,9 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useCallback, useEffect, useState } from "react";
-import { Animated, type ScrollViewProps, StyleSheet, View } from "react-native";
+import { type ScrollViewProps, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector, type NativeGesture } from "react-native-gesture-handler";
 
+import { FadingScrollView } from "@/components/ui";
 import type { Move } from "@/lib/setlists/reorder";
 
 import { CellSeparator, DraggedCell, ShiftingCell } from "./cells";
@@ -45,11 +46,7 @@ export function ReorderableList<Item extends { id: string }>({
   const [scrollGesture] = useState(createScrollGesture);
   // FlashList mounts a new scroll view whenever this function changes.
   const renderScrollView = useCallback(
-    (props: ScrollViewProps) => (
-      <GestureDetector gesture={scrollGesture}>
-        <Animated.ScrollView {...props} />
-      </GestureDetector>
-    ),
+    (props: ScrollViewProps) => <FadingScrollView {...props} gesture={scrollGesture} />,
     [scrollGesture],
   );
 
