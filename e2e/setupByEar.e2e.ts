@@ -18,7 +18,7 @@ test("a faulty simulated guitar is diagnosed, and its saddle is set", async ({ p
 
   await page.getByRole("button", { name: /^Saddles/ }).click();
   await expect(page.getByText("away from neck")).toBeVisible({ timeout: SADDLE_CHECK_TIMEOUT_MS });
-  const advisedMm = parseFloat(await page.getByText(/^\d\.\d mm$/).innerText());
+  const advisedMm = parseFloat(await page.getByText(/^\d\.\d\smm$/).innerText());
 
   await preview.setControls({ moveSaddle: `6, ${advisedMm}` });
   await page.getByRole("button", { name: "Check again" }).click();

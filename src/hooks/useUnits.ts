@@ -6,6 +6,9 @@ import { type LengthRange, parseLength } from "@/lib/units/parseLength";
 
 import { useSetting } from "./useAppStore";
 
+/** Keeps a value and its unit on one line. */
+const NO_BREAK_SPACE = "\u00a0";
+
 type LengthInput =
   | { lengthMm: number; error?: undefined }
   | { lengthMm?: undefined; error: string };
@@ -36,7 +39,7 @@ export function useUnits(): Units {
     const tensionUnit = t(`units.tension.${system}`);
 
     function formatLength(lengthMm: number, kind: LengthKind = "small"): string {
-      return `${formatLengthValue(lengthMm, kind, options)} ${lengthUnit}`;
+      return `${formatLengthValue(lengthMm, kind, options)}${NO_BREAK_SPACE}${lengthUnit}`;
     }
 
     function parseLengthInput(text: string, range: LengthRange, kind?: LengthKind): LengthInput {
@@ -65,7 +68,8 @@ export function useUnits(): Units {
       tensionUnit,
       formatLength,
       formatLengthValue: (lengthMm, kind = "small") => formatLengthValue(lengthMm, kind, options),
-      formatTension: (tensionKg) => `${formatTensionValue(tensionKg, options)} ${tensionUnit}`,
+      formatTension: (tensionKg) =>
+        `${formatTensionValue(tensionKg, options)}${NO_BREAK_SPACE}${tensionUnit}`,
       formatTensionValue: (tensionKg) => formatTensionValue(tensionKg, options),
       parseLengthInput,
     };
