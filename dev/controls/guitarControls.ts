@@ -5,9 +5,12 @@ import { TOOL_RESULT_SCHEMA } from "@/store/setupLog/schema";
 import { saveLogEntry } from "@/store/setupLog/slice";
 import { FULL_SETUP_STEPS } from "@/types/fullSetupSteps";
 
-import { SAMPLE_GUITARS } from "../sampleData/guitars";
+import { createSampleCollection } from "../sampleData/collection";
+import { EXTENDED_GUITARS, SAMPLE_GUITARS } from "../sampleData/guitars";
 import { createSampleLog } from "../sampleData/setupLog";
 import { createChoiceControl, type DevContext, type DevControl } from "./DevControl";
+
+const GUITARS = { ...SAMPLE_GUITARS, ...EXTENDED_GUITARS };
 
 export function createGuitarControls({ services, store }: DevContext): DevControl[] {
   const profileId = SAMPLE_GUITARS.electric.id;
@@ -16,11 +19,31 @@ export function createGuitarControls({ services, store }: DevContext): DevContro
     createChoiceControl({
       name: "guitar",
       label: "Add a sample guitar",
-      options: ["none", "electric", "steelString", "classical", "bass"],
+      options: [
+        "none",
+        "electric",
+        "steelString",
+        "classical",
+        "bass",
+        "sevenString",
+        "eightString",
+        "twelveString",
+      ],
       applyValue(name) {
         if (name === "none") return;
-        store.dispatch(saveProfile(SAMPLE_GUITARS[name]));
-        store.dispatch(setCurrentProfile(SAMPLE_GUITARS[name].id));
+        store.dispatch(saveProfile(GUITARS[name]));
+        store.dispatch(setCurrentProfile(GUITARS[name].id));
+      },
+    }),
+    createChoiceControl({
+      name: "collection",
+      label: "Add four more guitars",
+      options: ["none", "sample"],
+      applyValue(value) {
+        if (value === "none") return;
+        const { profiles, entries } = createSampleCollection(services.clock.getNowMs());
+        for (const profile of profiles) store.dispatch(saveProfile(profile));
+        for (const entry of entries) store.dispatch(saveLogEntry(entry));
       },
     }),
     createChoiceControl({

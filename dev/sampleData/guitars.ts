@@ -63,3 +63,41 @@ export const SAMPLE_GUITARS = {
     stringLifeDays: 180,
   },
 } satisfies Record<string, Profile>;
+
+/** Guitars with more than six strings. */
+export const EXTENDED_GUITARS = {
+  sevenString: {
+    ...ELECTRIC,
+    id: "sample-seven-string",
+    name: "Black seven",
+    stringCount: 7,
+    fretCount: 24,
+    gauges: [0.059, ...ELECTRIC.gauges],
+    woundStrings: [true, ...ELECTRIC.woundStrings],
+    tuningId: "guitar-7-standard",
+    bridgeType: "lockingTremolo",
+    pickupPositions: ["neck", "bridge"],
+  },
+  eightString: {
+    ...ELECTRIC,
+    id: "sample-eight-string",
+    name: "Swamp ash eight",
+    stringCount: 8,
+    scaleLengthMm: 686,
+    fretCount: 24,
+    gauges: [0.074, 0.059, ...ELECTRIC.gauges],
+    woundStrings: [true, true, ...ELECTRIC.woundStrings],
+    tuningId: "guitar-8-standard",
+    bridgeType: "fixed",
+    pickupPositions: ["neck", "bridge"],
+  },
+  twelveString: {
+    ...SAMPLE_GUITARS.steelString,
+    id: "sample-twelve-string",
+    name: "Jumbo twelve",
+    stringCount: 12,
+    gauges: [0.027, 0.047, 0.018, 0.039, 0.012, 0.03, 0.008, 0.023, 0.014, 0.014, 0.01, 0.01],
+    woundStrings: [true, true, false, true, false, true, false, true, false, false, false, false],
+    tuningId: "guitar-12-standard",
+  },
+} satisfies Record<string, Profile>;

@@ -15,6 +15,8 @@ const HEALTHY_MAP = encodeMap(
   })),
 );
 
+const EVEN_LEVELS_DB = [-18, -18.4, -19, -18.2, -18.8, -19.1];
+
 const HISTORY: [ageDays: number, fields: Partial<SetupLogEntry>][] = [
   [290, { reliefMm: 0.25, actionMm12: 2.2, note: "Bought it used. Plays a little stiff." }],
   [
@@ -24,6 +26,7 @@ const HISTORY: [ageDays: number, fields: Partial<SetupLogEntry>][] = [
       reliefMm: 0.15,
       actionMm12: 2,
       saddleMoves: createRange(0, 6).map((string) => ({ string, mm: 0 })),
+      pickupLevels: [{ position: "bridge", levelsDb: EVEN_LEVELS_DB }],
       intonationMap: HEALTHY_MAP,
       before: { reliefMm: 0.35, actionMm12: 2.5, saddleMoves: [{ string: 0, mm: 2.4 }] },
       note: "Much easier to play above the 12th fret.",
@@ -33,7 +36,7 @@ const HISTORY: [ageDays: number, fields: Partial<SetupLogEntry>][] = [
     140,
     {
       source: "pickupBalance",
-      pickupLevels: [{ position: "bridge", levelsDb: [-18, -18.4, -19, -18.2, -18.8, -19.1] }],
+      pickupLevels: [{ position: "bridge", levelsDb: EVEN_LEVELS_DB }],
     },
   ],
   [110, { source: "neckRelief", reliefMm: 0.2, reliefMethod: "feelerGauge" }],

@@ -32,13 +32,59 @@ scene("intonation map", async ({ page, preview, captureScreen, captureTour, pres
   await pressButton(t("workshop.saveToLog"));
   await page.getByText(t("workshop.savedToLog")).click();
   await page.getByRole("tab", { name: t("tabs.Workshop") }).click();
-  for (const name of [
-    t("workshop.tools.SetupLog"),
-    t("workshop.tools.IntonationMap"),
-    t("setupLog.openMap"),
-  ])
+  for (const name of [t("workshop.tools.SetupLog"), t("workshop.tools.IntonationMap")])
     await page.getByRole("button", { name }).first().click();
+  await captureScreen("map-log-entry");
+  await pressButton(t("setupLog.openMap"));
   await captureScreen("map-saved");
+});
+
+scene("more than six strings", async ({ page, preview, captureScreen, pressButton, t }) => {
+  async function openTool(tool: "Saddles" | "PickupBalance") {
+    await pressButton(t("common.back"));
+    await page.getByRole("tab", { name: t("tabs.Workshop") }).click();
+    await page.getByRole("button", { name: t(`workshop.tools.${tool}`) }).click();
+  }
+
+  await preview.open("/intonation-map", CONTROLS);
+  for (const guitar of ["sevenString", "eightString", "twelveString"]) {
+    await preview.setControls({ guitar, drafts: "partial" });
+    await captureScreen(`map-${guitar}`);
+  }
+  await openTool("Saddles");
+  await captureScreen("saddles-twelveString");
+  await preview.setControls({ guitar: "eightString", drafts: "complete" });
+  await captureScreen("saddles-eightString");
+  await openTool("PickupBalance");
+  await captureScreen("pickups-eightString");
+});
+
+scene("left-handed tools", async ({ page, preview, captureScreen, pressButton, t }) => {
+  await preview.open("/settings", CONTROLS);
+  await preview.setControls({ drafts: "partial" });
+  await page.getByRole("switch", { name: t("settings.switches.isLeftHanded.title") }).click();
+  await pressButton(t("common.back"));
+  await page.getByRole("tab", { name: t("tabs.Workshop") }).click();
+  await page.getByRole("button", { name: t("workshop.tools.IntonationMap") }).click();
+  await captureScreen("map-left-handed");
+  await pressButton(t("common.back"));
+  await page.getByRole("button", { name: t("workshop.tools.Saddles") }).click();
+  await captureScreen("saddles-left-handed");
+});
+
+scene("tool states", async ({ preview, captureScreen, pressButton, t }) => {
+  await preview.open("/intonation-map", { plan: "yearly" });
+  await captureScreen("map-no-guitar");
+  await preview.setControls({ guitar: "electric", drafts: "partial" });
+  await pressButton(t("pluck.moreActions"));
+  await captureScreen("map-menu");
+  await pressButton(t("pluck.startOver.action"));
+  await captureScreen("map-start-over");
+
+  await preview.open("/intonation-map", { ...CONTROLS, logEntryId: "deleted" });
+  await captureScreen("map-deleted");
+  await preview.open("/intonation-map", { ...CONTROLS, microphone: "denied" });
+  await captureScreen("map-microphone-denied");
 });
 
 scene("saddles", async ({ page, preview, captureScreen, captureTour, pressButton, t }) => {

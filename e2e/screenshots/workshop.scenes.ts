@@ -1,6 +1,8 @@
+import type { LogSource } from "../../src/store/setupLog/schema";
 import { scene } from "./scene";
 
 const PRO_WITH_HISTORY = { plan: "yearly", setupHistory: "log" };
+const LONG_PRESS_MS = 700;
 
 scene("workshop hub", async ({ page, preview, captureScreen, captureTour, pressButton, t }) => {
   await preview.open("/guitars");
@@ -17,12 +19,37 @@ scene("workshop hub", async ({ page, preview, captureScreen, captureTour, pressB
 
   await page.getByRole("button", { name: /^Sunburst Strat/ }).click();
   await captureScreen("workshop-guitar-sheet");
-  await pressButton(t("guitars.title"));
+
+  await preview.setControls({ collection: "sample" });
+  await page.getByRole("radio", { name: /^Goldtop/ }).click();
+  await captureScreen("workshop-strings-due");
+});
+
+scene("my guitars", async ({ page, preview, captureScreen, captureTour, pressButton, t }) => {
+  await preview.open("/guitars", PRO_WITH_HISTORY);
+  await captureScreen("guitars-one");
+  await preview.setControls({ guitar: "bass" });
+  await captureScreen("guitars-two");
+  await preview.setControls({ collection: "sample" });
   await captureScreen("guitars");
   await captureTour("guitars", 2);
-  await page.getByRole("button", { name: /^Sunburst Strat/ }).click();
-  await pressButton(t("guitars.delete.action"));
+
+  const card = page.getByRole("button", { name: /^Cedar classical/ });
+  await card.click({ delay: LONG_PRESS_MS });
+  await captureScreen("guitars-menu");
+  await pressButton(t("common.delete"));
   await captureScreen("guitar-delete");
+  await pressButton(t("common.cancel"));
+
+  await card.hover({ position: { x: 220, y: 110 } });
+  await page.mouse.down();
+  await page.mouse.move(40, 200, { steps: 10 });
+  await page.mouse.up();
+  await captureScreen("guitars-swiped");
+  // A tap closes the swiped card.
+  await page.mouse.click(160, 200);
+  await page.mouse.wheel(0, 2000);
+  await captureScreen("guitars-end");
 });
 
 scene("guitar form", async ({ page, preview, captureScreen, captureTour, pressButton, t }) => {
@@ -72,13 +99,14 @@ scene("restringing", async ({ page, preview, captureScreen, captureTour, pressBu
       .getByRole("checkbox")
       .evaluateAll((elements) => elements.map((element) => element.ariaLabel));
     for (const [index, title] of titles.entries()) {
+      if (index > 0) await pressButton(t("restring.next"));
       if (!remainingSteps.has(title)) continue;
-      await pressButton(t("restring.showStep", { number: index + 1, title }));
       await captureScreen(`restring-${remainingSteps.get(title)}`);
       remainingSteps.delete(title);
     }
-    await pressButton(t("common.back"));
+    await pressButton(t("restring.finish"));
   }
+  await captureScreen("restring-finished");
 });
 
 scene("left-handed restringing", async ({ page, preview, captureScreen, pressButton, t }) => {
@@ -118,13 +146,34 @@ scene("string tension", async ({ page, preview, captureScreen, captureTour, pres
 });
 
 scene("setup log", async ({ page, preview, captureScreen, captureTour, pressButton, t }) => {
+  async function openEntry(source: LogSource) {
+    await page
+      .getByRole("button", { name: `${t(`setupLog.sources.${source}`)},` })
+      .first()
+      .click();
+  }
+
   await preview.open("/setup-log", { plan: "yearly", guitar: "electric" });
   await captureScreen("log-empty");
   await preview.setControls({ setupHistory: "log" });
   await captureScreen("log");
   await captureTour("log", 2);
-  await page.getByRole("button", { name: `${t("setupLog.sources.saddles")},` }).click();
-  await captureScreen("log-entry");
+  await page.getByText(t("workshop.measurements.action"), { exact: true }).click();
+  await captureScreen("log-heights");
+  for (const source of [
+    "neckRelief",
+    "intonationMap",
+    "restring",
+    "pickupBalance",
+    "fullSetup",
+    "manual",
+  ] as const) {
+    await openEntry(source);
+    await captureScreen(`log-entry-${source}`);
+    await pressButton(t("common.close"));
+  }
+  await openEntry("saddles");
+  await captureScreen("log-entry-saddles");
   await pressButton(t("common.delete"));
   await captureScreen("log-deleted");
   await pressButton(t("common.undo"));
@@ -134,7 +183,7 @@ scene("setup log", async ({ page, preview, captureScreen, captureTour, pressButt
   await captureScreen("log-form");
 });
 
-scene("full setup", async ({ preview, captureScreen, captureTour, pressButton, t }) => {
+scene("full setup", async ({ page, preview, captureScreen, captureTour, pressButton, t }) => {
   await preview.open("/full-setup", PRO_WITH_HISTORY);
   await captureScreen("full-setup");
   await captureTour("full-setup", 2);
@@ -148,6 +197,8 @@ scene("full setup", async ({ preview, captureScreen, captureTour, pressButton, t
   await captureScreen("full-setup-acoustic");
   await preview.setControls({ setupHistory: "fullSetup" });
   await captureScreen("full-setup-finished");
+  await page.getByText(t("pluck.summary.map.none")).first().scrollIntoViewIfNeeded();
+  await captureScreen("full-setup-results");
   await pressButton(t("fullSetup.restart.action"));
   await captureScreen("full-setup-restart");
 });

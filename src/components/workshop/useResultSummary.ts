@@ -3,22 +3,15 @@ import { useUnits } from "@/hooks/useUnits";
 import type { ToolResult } from "@/store/setupLog/schema";
 import type { ColorName } from "@/themes";
 
-/** In the order of a Full setup, whose steps have the same names. */
-export const MEASUREMENT_NAMES = [
-  "relief",
-  "action",
-  "pickups",
-  "saddles",
-  "map",
-  "tension",
-] as const;
+/** The steps of a Full setup have the same names. */
+type MeasurementName = "relief" | "action" | "pickups" | "saddles" | "map" | "tension";
 
 export interface MeasurementSummary {
   text: string;
   color?: ColorName;
 }
 
-type ResultSummary = Partial<Record<(typeof MEASUREMENT_NAMES)[number], MeasurementSummary>>;
+export type ResultSummary = Partial<Record<MeasurementName, MeasurementSummary>>;
 
 function addColor({ text, needsWork }: ToolSummary): MeasurementSummary {
   return { text, color: needsWork ? "outOfTune" : "inTune" };

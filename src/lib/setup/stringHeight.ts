@@ -5,7 +5,7 @@ import type { SetupTargets } from "./targets";
 export const STRING_HEIGHT_RANGE: LengthRange = { minimumMm: 0.5, maximumMm: 8 };
 
 /** A ruler or a camera does not resolve less. */
-export const HEIGHT_TOLERANCE_MM = 0.2;
+const HEIGHT_TOLERANCE_MM = 0.2;
 
 /** Few saddles rise or sink further. A misreading or the neck's angle is then the likelier cause. */
 export const MAX_SADDLE_HEIGHT_CHANGE_MM = 3;
@@ -21,6 +21,14 @@ export function getTargetHeightMm(
 ): number {
   const trebleShare = stringIndex / (stringCount - 1);
   return Number((action.bassMm + (action.trebleMm - action.bassMm) * trebleShare).toFixed(1));
+}
+
+/** Returns the good heights of the bass-side string at fret 12. */
+export function getBassHeightRange({ action }: SetupTargets): LengthRange {
+  return {
+    minimumMm: action.bassMm - HEIGHT_TOLERANCE_MM,
+    maximumMm: action.bassMm + HEIGHT_TOLERANCE_MM,
+  };
 }
 
 /** Returns how far to raise the saddle, to 0.1 mm. Negative lowers it, and 0 is a good height. */

@@ -4,6 +4,7 @@ export const pickups = {
   hint: "{{pickup}}, 3 equal plucks",
   pluckCount: "{{done}} of {{total}} plucks",
   decibels: "{{value}} dB",
+  savedChartCaption: "dB from the average",
   chartCaption: "dB from the average. Tap a bar to redo it.",
   evenDetail: "from bass to treble",
   next: "Next pickup",

@@ -23,7 +23,6 @@ export const setupLog = {
   date: "Date",
   note: "Note",
   openMap: "Open the map",
-  saddleMoves: "Saddles to move",
   stringNumber: "String {{number}}",
   awayFromNeck: "{{length}} away from neck",
   towardNeck: "{{length}} toward neck",

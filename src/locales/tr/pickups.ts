@@ -6,6 +6,7 @@ export const pickups: typeof en.pickups = {
   hint: "{{pickup}}, 3 eşit vuruş",
   pluckCount: "{{done}} / {{total}} vuruş",
   decibels: "{{value}} dB",
+  savedChartCaption: "Ortalamaya göre dB",
   chartCaption: "Ortalamaya göre dB. Yinelemek için çubuğa dokun.",
   evenDetail: "bastan tize",
   next: "Sonraki",

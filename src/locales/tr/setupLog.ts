@@ -25,7 +25,6 @@ export const setupLog: typeof en.setupLog = {
   date: "Tarih",
   note: "Not",
   openMap: "Haritayı aç",
-  saddleMoves: "Kaydırılacak eşikler",
   stringNumber: "{{number}}. tel",
   awayFromNeck: "Saptan uzağa {{length}}",
   towardNeck: "Sapa doğru {{length}}",

@@ -5,7 +5,7 @@ export const tension: typeof en.tension = {
   total: "Sapa binen toplam yük",
   today: "Şimdiki gerilim",
   tuningChip: "Akort: {{name}}",
-  setChip: "Takım: {{name}}",
+  setChip: "Tel: {{name}}",
   trySet: "Başka takım dene",
   compare: "Karşılaştır",
   reset: "Sıfırla",

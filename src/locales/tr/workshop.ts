@@ -55,8 +55,9 @@ export const workshop: typeof en.workshop = {
     map: "Entonasyon",
     tension: "Toplam gerilim",
   },
-  beforeAndAfter: "Önce {{before}}, sonra {{after}}",
-  saveToLog: "Günlüğe kaydet",
+  before: "Önce: {{value}}",
+  heightScale: { low: "Alçak", high: "Yüksek" },
+  saveToLog: "Günlüğe yaz",
   savedToLog: "Ayar günlüğüne kaydedildi",
   saveStep: "Kaydet ve devam et",
   tour: {

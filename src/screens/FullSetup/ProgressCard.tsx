@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
-import { Card, HStack, ProgressBar, Text, VStack } from "@/components/ui";
-import { GuitarDrawing } from "@/components/workshop/GuitarDrawing";
+import { Card, HStack, ProgressBar, Text } from "@/components/ui";
+import { FittedGuitarDrawing } from "@/components/workshop/GuitarDrawing";
 import type { Guitar } from "@/store/profiles/selectors";
 
 interface ProgressCardProps {
@@ -19,10 +20,8 @@ export function ProgressCard({
   const { t } = useTranslation();
 
   return (
-    <Card>
-      <VStack align="center">
-        <GuitarDrawing guitar={guitar} width={240} />
-      </VStack>
+    <Card style={styles.card}>
+      <FittedGuitarDrawing guitar={guitar} />
       <HStack align="baseline" justify="space-between" isWrapping>
         <Text variant="headline">{guitar.name}</Text>
         <Text variant="callout" color="secondaryLabel" isTabular>
@@ -33,3 +32,7 @@ export function ProgressCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+});

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import CheckIcon from "lucide-react-native/icons/check";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { StackScreen } from "@/components/StackScreen";
 import { TourTarget } from "@/components/tour";
@@ -13,9 +14,11 @@ import {
   Section,
   Text,
   useShowToast,
+  VStack,
 } from "@/components/ui";
 import { GuitarGate } from "@/components/workshop/GuitarGate";
-import { ResultRows } from "@/components/workshop/ResultRows";
+import { listOmittedSteps } from "@/components/workshop/omittedSteps";
+import { ResultCards } from "@/components/workshop/ResultCards";
 import { useResultSummary } from "@/components/workshop/useResultSummary";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { finishFullSetup } from "@/store/fullSetups/finishFullSetup";
@@ -25,7 +28,7 @@ import type { FullSetupStep } from "@/types/fullSetupSteps";
 
 import { ProgressCard } from "./ProgressCard";
 import { SetupStepRow } from "./SetupStepRow";
-import { listOmittedSteps, listSteps, STEP_ROUTES } from "./steps";
+import { listSteps, STEP_ROUTES } from "./steps";
 
 export function FullSetupScreen(): ReactElement {
   const { t } = useTranslation();
@@ -87,14 +90,14 @@ function FullSetup({ guitar }: { guitar: Guitar }): ReactElement {
       tour={{ id: "FullSetup", steps: t("fullSetup.tour", { returnObjects: true }) }}
       footer={<TourTarget name="next">{actions}</TourTarget>}
     >
-      <TourTarget name="progress">
+      <TourTarget name="progress" style={styles.progress}>
         <ProgressCard guitar={guitar} finishedCount={finishedCount} stepCount={steps.length} />
       </TourTarget>
       {!nextStep && hasResults && (
         <Section title={t("fullSetup.beforeAndAfter")}>
-          <RowGroup>
-            <ResultRows result={setup.after} before={setup.before} />
-          </RowGroup>
+          <VStack>
+            <ResultCards guitar={guitar} result={setup.after} before={setup.before} />
+          </VStack>
         </Section>
       )}
       <Section title={t("fullSetup.order")}>
@@ -128,10 +131,14 @@ function FullSetup({ guitar }: { guitar: Guitar }): ReactElement {
         isOpen={isConfirmingRestart}
         title={t("fullSetup.restart.title")}
         message={t("fullSetup.restart.message")}
-        confirmLabel={t("common.discard.confirm")}
+        confirmLabel={t("pluck.startOver.confirm")}
         onConfirm={() => dispatch(clearFullSetup(guitar.id))}
         onClose={() => setIsConfirmingRestart(false)}
       />
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { flexGrow: 1 },
+});

@@ -1,3 +1,4 @@
+import { listOmittedSteps } from "@/components/workshop/omittedSteps";
 import type { Profile } from "@/store/profiles/slice";
 import { FULL_SETUP_STEPS, type FullSetupStep } from "@/types/fullSetupSteps";
 import type { RootStackParamList } from "@/types/routes";
@@ -10,21 +11,6 @@ export const STEP_ROUTES = {
   saddles: "Saddles",
   map: "IntonationMap",
 } as const satisfies Record<FullSetupStep, keyof RootStackParamList>;
-
-type OptionalStep = "relief" | "pickups" | "saddles";
-
-/** Returns the steps that adjust a part which the guitar does not have. */
-export function listOmittedSteps({
-  hasTrussRod,
-  pickupPositions,
-  bridgeType,
-}: Profile): OptionalStep[] {
-  const steps: OptionalStep[] = [];
-  if (!hasTrussRod) steps.push("relief");
-  if (pickupPositions.length === 0) steps.push("pickups");
-  if (bridgeType === "acoustic") steps.push("saddles");
-  return steps;
-}
 
 export function listSteps(profile: Profile): FullSetupStep[] {
   const omittedSteps: FullSetupStep[] = listOmittedSteps(profile);

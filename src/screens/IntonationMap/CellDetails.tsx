@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Card, HStack, Notice, Text, VStack } from "@/components/ui";
+import { useCellColors } from "@/components/workshop/useCellColors";
 import { useChangeAnnouncement } from "@/hooks/useAnnouncement";
 import { useNoteNames } from "@/hooks/useNoteNames";
 import { useNumberFormat } from "@/hooks/useNumberFormat";
@@ -16,7 +17,6 @@ import { CORNERS, MAX_FONT_SCALE } from "@/themes";
 
 import { FixCard } from "./FixCard";
 import { listOpenNotes, type MapProps } from "./mapProps";
-import { useCellColors } from "./useCellColors";
 import { useFixFormat } from "./useFixFormat";
 
 /** A cell's reading, its cause and what to do. */

@@ -3,11 +3,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Text, Touchable } from "@/components/ui";
+import { useCellColors } from "@/components/workshop/useCellColors";
 import { useNumberFormat } from "@/hooks/useNumberFormat";
 import { type CellPosition, getVerdict } from "@/lib/setup/intonation/map";
 import { createStylesHook } from "@/themes";
-
-import { useCellColors } from "./useCellColors";
 
 export const ROW_HEIGHT = 34;
 

@@ -3,10 +3,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { HStack, Text } from "@/components/ui";
+import { useCellColors } from "@/components/workshop/useCellColors";
 import type { Verdict } from "@/lib/setup/intonation/map";
 import { SPACING } from "@/themes";
-
-import { useCellColors } from "./useCellColors";
 
 const VERDICTS: Verdict[] = ["ok", "minor", "bad", "dead"];
 

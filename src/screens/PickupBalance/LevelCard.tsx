@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Card, HStack } from "@/components/ui";
+import { LevelChart } from "@/components/workshop/LevelChart";
 import { PluckPrompt } from "@/components/workshop/PluckPrompt";
 import { ResultHeadline } from "@/components/workshop/ResultHeadline";
 import type { PluckStatusProps } from "@/components/workshop/usePluckListener";
@@ -15,7 +16,6 @@ import { findSideImbalance, isPickupMeasured, PLUCKS_PER_STRING } from "@/lib/se
 import type { Guitar } from "@/store/profiles/selectors";
 import { CORNERS, createStylesHook } from "@/themes";
 
-import { LevelChart } from "./LevelChart";
 import type { PickupLevelsState } from "./usePickupLevels";
 
 interface LevelCardProps extends PluckStatusProps {

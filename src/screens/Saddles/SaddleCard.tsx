@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Card, VStack } from "@/components/ui";
+import { BridgeDrawing } from "@/components/workshop/BridgeDrawing";
 import { PluckPrompt } from "@/components/workshop/PluckPrompt";
 import { ResultHeadline } from "@/components/workshop/ResultHeadline";
 import { TuningMeter } from "@/components/workshop/TuningMeter";
@@ -13,7 +14,6 @@ import { useUnits } from "@/hooks/useUnits";
 import { OCTAVE_FRET } from "@/lib/setup/saddles";
 import type { Guitar } from "@/store/profiles/selectors";
 
-import { BridgeDrawing } from "./BridgeDrawing";
 import type { SaddleChecks } from "./useSaddleChecks";
 
 interface SaddleCardProps extends PluckStatusProps {
@@ -36,7 +36,7 @@ export function SaddleCard(props: SaddleCardProps): ReactElement {
           <SaddleResult {...props} moveMm={moveMm} />
         )}
       </VStack>
-      <BridgeDrawing guitar={guitar} stringIndex={checks.stringIndex} moveMm={moveMm} />
+      <BridgeDrawing guitar={guitar} moves={[{ string: checks.stringIndex, mm: moveMm }]} />
     </Card>
   );
 }

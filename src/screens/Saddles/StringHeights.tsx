@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { GlossaryLinks } from "@/components/glossary/GlossaryLinks";
 import { StackScreen } from "@/components/StackScreen";
@@ -36,7 +37,7 @@ export function StringHeights({ guitar }: { guitar: Guitar }): ReactElement {
         <Button label={saveLabel} isDisabled={!heights.hasMeasurement} onPress={saveHeights} />
       }
     >
-      <TourTarget name="method">
+      <TourTarget name="method" style={styles.method}>
         <HeightDrawing />
       </TourTarget>
       <TourTarget name="strings">
@@ -65,3 +66,7 @@ export function StringHeights({ guitar }: { guitar: Guitar }): ReactElement {
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  method: { flexGrow: 1 },
+});

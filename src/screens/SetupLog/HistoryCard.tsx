@@ -5,7 +5,7 @@ import { Card, HStack, SegmentedControl, Text } from "@/components/ui";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { useDateFormat } from "@/hooks/useDateFormat";
 import { useUnits } from "@/hooks/useUnits";
-import { HEIGHT_TOLERANCE_MM } from "@/lib/setup/stringHeight";
+import { getBassHeightRange } from "@/lib/setup/stringHeight";
 import { getSetupTargets } from "@/lib/setup/targets";
 import type { LengthRange } from "@/lib/units/parseLength";
 import type { Guitar } from "@/store/profiles/selectors";
@@ -18,14 +18,6 @@ type ChartedField = "reliefMm" | "actionMm12";
 
 /** More dots than this would merge on a phone. */
 const MAX_READING_COUNT = 40;
-
-function getHeightTarget(guitar: Guitar): LengthRange {
-  const { action } = getSetupTargets(guitar);
-  return {
-    minimumMm: action.bassMm - HEIGHT_TOLERANCE_MM,
-    maximumMm: action.bassMm + HEIGHT_TOLERANCE_MM,
-  };
-}
 
 /** Returns the latest readings, oldest first. */
 function listReadings(entries: SetupLogEntry[], field: ChartedField): Reading[] {
@@ -46,7 +38,7 @@ export function HistoryCard({
   const [field, setField] = useState<ChartedField>("reliefMm");
   const readings = listReadings(entries, field);
   const reliefTarget = useAppSelector((state) => selectReliefTarget(state, guitar));
-  const target = field === "reliefMm" ? reliefTarget : getHeightTarget(guitar);
+  const target = field === "reliefMm" ? reliefTarget : getBassHeightRange(getSetupTargets(guitar));
 
   return (
     <Card>

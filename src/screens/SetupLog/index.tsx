@@ -7,7 +7,15 @@ import { StyleSheet, View } from "react-native";
 
 import { StackScreen } from "@/components/StackScreen";
 import { TourTarget } from "@/components/tour";
-import { Button, Sheet, StateIcon, StateView, Text, useShowToast } from "@/components/ui";
+import {
+  Button,
+  FadingScrollView,
+  Sheet,
+  StateIcon,
+  StateView,
+  Text,
+  useShowToast,
+} from "@/components/ui";
 import { GuitarGate } from "@/components/workshop/GuitarGate";
 import { SOURCE_ICONS } from "@/components/workshop/sourceIcons";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
@@ -103,6 +111,7 @@ function SetupLog({ guitar }: { guitar: Guitar }): ReactElement {
             data={entries}
             keyExtractor={({ id }) => id}
             renderItem={renderEntry}
+            renderScrollComponent={FadingScrollView}
             ListHeaderComponent={header}
             maintainVisibleContentPosition={{ disabled: true }}
             showsVerticalScrollIndicator={false}
@@ -117,7 +126,7 @@ function SetupLog({ guitar }: { guitar: Guitar }): ReactElement {
         {sheet?.kind === "details" && (
           <EntryDetails
             entry={sheet.entry}
-            stringCount={guitar.stringCount}
+            guitar={guitar}
             onEdit={() => setSheet({ ...sheet, kind: "form" })}
             onDelete={() => deleteEntry(sheet.entry)}
           />

@@ -64,16 +64,20 @@ export function TensionBars({ tensions, baseline }: TensionBarsProps): ReactElem
             {formatString(string)}
           </Text>
         </View>
-        <View style={styles.track}>
-          <View
-            style={[
-              styles.bar,
-              { width: getBarWidth(tensionKg), backgroundColor: palette[STATUS_COLORS[status]] },
-            ]}
-          />
-          {baseline && (
-            <View style={[styles.marker, styles.trackMarker, { left: getBarWidth(baselineKg) }]} />
-          )}
+        <View style={styles.trackColumn}>
+          <View style={styles.track}>
+            <View
+              style={[
+                styles.bar,
+                { width: getBarWidth(tensionKg), backgroundColor: palette[STATUS_COLORS[status]] },
+              ]}
+            />
+            {baseline && (
+              <View
+                style={[styles.marker, styles.trackMarker, { left: getBarWidth(baselineKg) }]}
+              />
+            )}
+          </View>
         </View>
         <View style={styles.value}>
           <Text
@@ -98,7 +102,7 @@ export function TensionBars({ tensions, baseline }: TensionBarsProps): ReactElem
   });
 
   return (
-    <VStack gap="xs">
+    <VStack gap="xs" style={styles.rows}>
       {rows.reverse()}
       {baseline && (
         <HStack justify="center">
@@ -113,17 +117,19 @@ export function TensionBars({ tensions, baseline }: TensionBarsProps): ReactElem
 }
 
 const useStyles = createStylesHook((palette) => ({
-  row: { minHeight: 42 },
+  rows: { flexGrow: 1 },
+  row: { flexGrow: 1, minHeight: 42 },
   string: { width: 42 },
+  trackColumn: { flex: 1, alignSelf: "stretch", justifyContent: "center", paddingVertical: 15 },
   track: {
     ...CORNERS.full,
-    flex: 1,
-    height: 12,
-    justifyContent: "center",
+    flexGrow: 1,
+    minHeight: 12,
+    maxHeight: 28,
     backgroundColor: palette.fill,
   },
-  bar: { ...CORNERS.full, height: "100%" },
-  marker: { ...CORNERS.full, width: 3, height: 20, backgroundColor: palette.label },
-  trackMarker: { position: "absolute", marginLeft: -1.5 },
+  bar: { ...CORNERS.full, flexGrow: 1 },
+  marker: { ...CORNERS.full, width: 3, minHeight: 20, backgroundColor: palette.label },
+  trackMarker: { position: "absolute", top: -4, bottom: -4, marginLeft: -1.5 },
   value: { width: 74, alignItems: "flex-end" },
 }));

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { TourTarget } from "@/components/tour";
 import { Card, HStack, SectionLabel, Text } from "@/components/ui";
@@ -25,7 +26,7 @@ export function TensionCard({ stringing, baseline }: TensionCardProps): ReactEle
     : null;
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <TourTarget name="total">
         <SectionLabel>{t("tension.total")}</SectionLabel>
         <HStack align="baseline" isWrapping>
@@ -44,3 +45,7 @@ export function TensionCard({ stringing, baseline }: TensionCardProps): ReactEle
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+});

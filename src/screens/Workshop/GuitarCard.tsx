@@ -1,6 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import { parseISO } from "date-fns/parseISO";
 import ChevronDownIcon from "lucide-react-native/icons/chevron-down";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,38 +6,40 @@ import { StyleSheet } from "react-native";
 
 import { TourTarget } from "@/components/tour";
 import { Button, Card, HStack, Text, Touchable } from "@/components/ui";
-import { GuitarDrawing } from "@/components/workshop/GuitarDrawing";
+import { FittedGuitarDrawing, GuitarDrawing } from "@/components/workshop/GuitarDrawing";
 import { SOURCE_ICONS } from "@/components/workshop/sourceIcons";
 import { useGuitarSummary } from "@/components/workshop/useGuitarSummary";
+import { useStringLife } from "@/components/workshop/useStringLife";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { useDateFormat } from "@/hooks/useDateFormat";
-import { useLocalDate } from "@/hooks/useLocalDate";
-import { getStringsDueDate } from "@/lib/setup/stringLife";
 import type { Guitar } from "@/store/profiles/selectors";
 import { SPACING, usePalette } from "@/themes";
 
 import { GuitarSheet } from "./GuitarSheet";
 import { StringAgeRing } from "./StringAgeRing";
 
-export function GuitarCard({ guitar }: { guitar: Guitar }): ReactElement {
+interface GuitarCardProps {
+  guitar: Guitar;
+  hasFullDrawing: boolean;
+}
+
+export function GuitarCard({ guitar, hasFullDrawing }: GuitarCardProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const navigation = useNavigation();
-  const today = parseISO(useLocalDate());
+  const stringLife = useStringLife(guitar);
   const { formatDate } = useDateFormat();
   const summary = useGuitarSummary()(guitar);
   const isSetupStarted = useAppSelector((state) => guitar.id in state.fullSetups);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  const dueDate = getStringsDueDate(guitar);
-  const remainingDays = dueDate && differenceInCalendarDays(dueDate, today);
-  const isDue = remainingDays !== null && remainingDays <= 0;
-  const stringStatus = dueDate
-    ? t(isDue ? "workshop.stringsOverdue" : "workshop.stringsDue", { date: formatDate(dueDate) })
+  const stringStatus = stringLife
+    ? t(stringLife.isDue ? "workshop.stringsOverdue" : "workshop.stringsDue", {
+        date: formatDate(stringLife.dueDate),
+      })
     : t("workshop.noRestringDate");
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <HStack gap="md">
         <Touchable
           accessibilityLabel={`${guitar.name}, ${summary}, ${stringStatus}`}
@@ -56,19 +56,16 @@ export function GuitarCard({ guitar }: { guitar: Guitar }): ReactElement {
           <Text variant="callout" color="secondaryLabel">
             {summary}
           </Text>
-          <Text variant="callout" color={isDue ? "outOfTune" : "secondaryLabel"}>
+          <Text variant="callout" color={stringLife?.isDue ? "outOfTune" : "secondaryLabel"}>
             {stringStatus}
           </Text>
         </Touchable>
-        {remainingDays === null ? (
-          <GuitarDrawing guitar={guitar} width={68} isThumbnail />
-        ) : (
-          <StringAgeRing
-            ageDays={Math.max(0, guitar.stringLifeDays - remainingDays)}
-            lifeDays={guitar.stringLifeDays}
-          />
+        {stringLife && (
+          <StringAgeRing ageDays={stringLife.ageDays} lifeDays={guitar.stringLifeDays} />
         )}
+        {!stringLife && !hasFullDrawing && <GuitarDrawing guitar={guitar} width={68} isThumbnail />}
       </HStack>
+      {hasFullDrawing && <FittedGuitarDrawing guitar={guitar} />}
       <HStack isWrapping>
         <TourTarget name="fullSetup" style={styles.action}>
           <Button
@@ -94,6 +91,7 @@ export function GuitarCard({ guitar }: { guitar: Guitar }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
   identity: { flex: 1, gap: SPACING.xs },
   action: { flexGrow: 1 },
 });

@@ -2,11 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import PlusIcon from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { TabScreen } from "@/components/TabScreen";
 import { TourTarget } from "@/components/tour";
 import { Button, Card, HStack, IconButton, Section, Text, VStack } from "@/components/ui";
-import { GuitarDrawing } from "@/components/workshop/GuitarDrawing";
+import { FittedGuitarDrawing, GuitarDrawing } from "@/components/workshop/GuitarDrawing";
 import { GUITAR_PRESETS } from "@/data/guitarPresets";
 import { useCurrentGuitar } from "@/hooks/useCurrentGuitar";
 import type { Guitar } from "@/store/profiles/selectors";
@@ -15,10 +17,14 @@ import { GuitarCard } from "./GuitarCard";
 import { ToolGrid } from "./ToolGrid";
 import { useToolStatuses } from "./useToolStatuses";
 
+/** A shorter screen has no room for the whole guitar above the tiles. */
+const MIN_FULL_DRAWING_SCREEN_HEIGHT = 900;
+
 export function WorkshopScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const guitar = useCurrentGuitar();
+  const hasFullDrawing = useSafeAreaFrame().height >= MIN_FULL_DRAWING_SCREEN_HEIGHT;
   const openForm = (): void => navigation.navigate("GuitarForm");
 
   return (
@@ -35,8 +41,12 @@ export function WorkshopScreen(): ReactElement {
       }
       tour={{ id: "Workshop", steps: t("workshop.tour", { returnObjects: true }) }}
     >
-      <TourTarget name="guitar">
-        {guitar ? <GuitarCard guitar={guitar} /> : <NoGuitarCard onAdd={openForm} />}
+      <TourTarget name="guitar" style={hasFullDrawing && styles.card}>
+        {guitar ? (
+          <GuitarCard guitar={guitar} hasFullDrawing={hasFullDrawing} />
+        ) : (
+          <NoGuitarCard hasFullDrawing={hasFullDrawing} onAdd={openForm} />
+        )}
       </TourTarget>
       <Section title={t("workshop.setupTools")}>
         {guitar ? <LiveToolGrid guitar={guitar} /> : <ToolGrid />}
@@ -49,11 +59,16 @@ function LiveToolGrid({ guitar }: { guitar: Guitar }): ReactElement {
   return <ToolGrid statuses={useToolStatuses(guitar)} />;
 }
 
-function NoGuitarCard({ onAdd }: { onAdd: () => void }): ReactElement {
+interface NoGuitarCardProps {
+  hasFullDrawing: boolean;
+  onAdd: () => void;
+}
+
+function NoGuitarCard({ hasFullDrawing, onAdd }: NoGuitarCardProps): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <HStack gap="md">
         <VStack gap="xs" isFlexible>
           <Text role="heading" variant="title">
@@ -63,9 +78,14 @@ function NoGuitarCard({ onAdd }: { onAdd: () => void }): ReactElement {
             {t("workshop.noGuitar.benefits")}
           </Text>
         </VStack>
-        <GuitarDrawing guitar={GUITAR_PRESETS.strat} width={72} isThumbnail />
+        {!hasFullDrawing && <GuitarDrawing guitar={GUITAR_PRESETS.strat} width={72} isThumbnail />}
       </HStack>
+      {hasFullDrawing && <FittedGuitarDrawing guitar={GUITAR_PRESETS.strat} />}
       <Button isCompact icon={PlusIcon} label={t("workshop.addGuitar")} onPress={onAdd} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+});

@@ -45,7 +45,8 @@ it("ends in one log entry with the first and the last reading", async () => {
 it("returns to the first step after Start over", async () => {
   await openWorkshop();
 
-  for (const name of ["Full setup", "Skip step", "Start over", "Discard"]) await pressControl(name);
+  for (const name of ["Full setup", "Skip step", "Start over", "Clear measurements"])
+    await pressControl(name);
 
   expect(screen.getByText("0 of 6 steps")).toBeOnTheScreen();
 });

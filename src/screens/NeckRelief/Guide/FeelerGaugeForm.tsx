@@ -4,12 +4,12 @@ import { Circle, Rect } from "react-native-svg";
 
 import { HandedCanvas } from "@/components/HandedCanvas";
 import { Button, SheetBody, Text, TextField, useDiscardGuard } from "@/components/ui";
+import { getFretX, NeckProfile, STRING_Y } from "@/components/workshop/NeckProfile";
 import { useUnits } from "@/hooks/useUnits";
 import { TYPED_RELIEF_RANGE } from "@/lib/neck/relief";
 import { STRING_HEIGHT_RANGE } from "@/lib/setup/stringHeight";
 import { usePalette } from "@/themes";
 
-import { getFretX, NeckProfile, STRING_Y } from "../NeckProfile";
 import type { NewReading } from "../useReliefSession";
 
 function FeelerGaugeDrawing(): ReactElement {

@@ -74,7 +74,7 @@ export function Result({
       tour={{ id: "NeckResult", steps: t("neck.result.tour", { returnObjects: true }) }}
       footer={footer}
     >
-      <TourTarget name="relief">
+      <TourTarget name="relief" style={styles.relief}>
         <ReliefCard reading={reading} target={target} />
       </TourTarget>
       <TourTarget name="trussRod">
@@ -123,5 +123,6 @@ export function Result({
 }
 
 const styles = StyleSheet.create({
+  relief: { flexGrow: 1 },
   privacyNote: { paddingHorizontal: SPACING.xs },
 });

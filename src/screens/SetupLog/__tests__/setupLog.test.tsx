@@ -72,3 +72,37 @@ it("opens a saved map", async () => {
 
   expect(screen.getByRole("heading", { name: "Intonation map" })).toBeOnTheScreen();
 });
+
+it("shows a Full setup's earlier reading beside its result", async () => {
+  await openLog(FULL_SETUP_ENTRY);
+
+  await pressControl(/^Full setup/);
+
+  expect(screen.getByText("Before: 0.35 mm")).toBeOnTheScreen();
+});
+
+it("charts an entry's pickup levels", async () => {
+  await openLog(FULL_SETUP_ENTRY);
+
+  await pressControl(/^Full setup/);
+
+  expect(screen.getByLabelText("E2, +0.6 dB")).toBeOnTheScreen();
+});
+
+it("lists the saddle moves of an entry with another string count", async () => {
+  await openLog({ ...FULL_SETUP_ENTRY, stringCount: 7, saddleMoves: [{ string: 6, mm: -1.2 }] });
+
+  await pressControl(/^Full setup/);
+
+  expect(screen.getByText("String 1")).toBeOnTheScreen();
+  expect(screen.getByText("1.2 mm toward neck")).toBeOnTheScreen();
+});
+
+it("omits the chart of pickup levels with another string count", async () => {
+  const pickupLevels = [{ position: "bridge", levelsDb: Array(7).fill(-18) }];
+  await openLog({ ...FULL_SETUP_ENTRY, pickupLevels });
+
+  await pressControl(/^Full setup/);
+
+  expect(screen.queryByText("Bridge pickup")).toBeNull();
+});

@@ -16,8 +16,8 @@ export interface StringLayout {
 
 export interface BridgeProps {
   strings: StringLayout[];
-  selectedIndex: number;
-  selectedColor: string;
+  /** The colour of each highlighted saddle, by `stringIndex`. */
+  saddleColors: Map<number, string>;
 }
 
 /** `gauges` are in inches. */

@@ -8,7 +8,7 @@ import { HStack, SectionLabel } from "@/components/ui";
 import { useSetting } from "@/hooks/useAppStore";
 import type { BridgeType } from "@/lib/setup/guitar";
 import type { Guitar } from "@/store/profiles/selectors";
-import { MAX_FONT_SCALE, usePalette } from "@/themes";
+import { type ColorName, MAX_FONT_SCALE, usePalette } from "@/themes";
 
 import { BarBridge, OnePieceBridge, PlateBridge } from "./bridges";
 import { BRIDGE_SIZE, layOutStrings, SADDLE_WIDTHS, type StringLayout } from "./geometry";
@@ -26,31 +26,33 @@ const BRIDGE_SHAPES: Record<BridgeType, keyof typeof BRIDGES> = {
   acoustic: "onePiece",
 };
 
-interface BridgeDrawingProps {
-  guitar: Guitar;
-  stringIndex: number;
-  /** Null while the string is being checked. */
-  moveMm: number | null;
+function getSaddleColor(moveMm: number | null): ColorName {
+  if (moveMm === null) return "metal";
+  return moveMm === 0 ? "inTune" : "outOfTune";
 }
 
-export function BridgeDrawing({ guitar, stringIndex, moveMm }: BridgeDrawingProps): ReactElement {
+interface BridgeDrawingProps {
+  guitar: Guitar;
+  /** The highlighted saddles. `string` is a `stringIndex`, and `mm` is null during its check. */
+  moves: { string: number; mm: number | null }[];
+}
+
+export function BridgeDrawing({ guitar, moves }: BridgeDrawingProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const isMirrored = useSetting("isLeftHanded");
   const shape = BRIDGE_SHAPES[guitar.bridgeType];
   const Bridge = BRIDGES[shape];
   const strings = layOutStrings(guitar.gauges);
-  const resultColor = moveMm === 0 ? palette.inTune : palette.outOfTune;
+  const saddleColors = new Map(
+    moves.map(({ string, mm }) => [string, palette[getSaddleColor(mm)]]),
+  );
   const sides = [t("saddles.neck"), t("saddles.tail")];
   const [leftSide, rightSide] = isMirrored ? sides.reverse() : sides;
 
   const drawing = (
     <Svg width="100%" height="100%" viewBox={`0 0 ${BRIDGE_SIZE.width} ${BRIDGE_SIZE.height}`}>
-      <Bridge
-        strings={strings}
-        selectedIndex={stringIndex}
-        selectedColor={moveMm === null ? palette.metal : resultColor}
-      />
+      <Bridge strings={strings} saddleColors={saddleColors} />
       {strings.map(({ y, saddleX, strokeWidth }, index) => (
         <Line
           key={index}
@@ -58,17 +60,22 @@ export function BridgeDrawing({ guitar, stringIndex, moveMm }: BridgeDrawingProp
           x2={saddleX}
           y1={y}
           y2={y}
-          stroke={index === stringIndex ? palette.label : palette.metal}
+          stroke={saddleColors.has(index) ? palette.label : palette.metal}
           strokeWidth={strokeWidth}
           strokeLinecap="round"
         />
       ))}
-      {moveMm !== null && moveMm !== 0 && (
-        <MoveArrow
-          string={strings[stringIndex]}
-          saddleWidth={SADDLE_WIDTHS[shape]}
-          direction={Math.sign(moveMm)}
-        />
+      {moves.map(
+        ({ string, mm }) =>
+          mm !== null &&
+          mm !== 0 && (
+            <MoveArrow
+              key={string}
+              string={strings[string]}
+              saddleWidth={SADDLE_WIDTHS[shape]}
+              direction={Math.sign(mm)}
+            />
+          ),
       )}
     </Svg>
   );

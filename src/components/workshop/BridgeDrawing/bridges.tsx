@@ -9,8 +9,7 @@ const { height: HEIGHT } = BRIDGE_SIZE;
 
 function Saddles({
   strings,
-  selectedIndex,
-  selectedColor,
+  saddleColors,
   width,
 }: BridgeProps & { width: number }): ReactElement[] {
   const palette = usePalette();
@@ -23,8 +22,8 @@ function Saddles({
       width={width}
       height={saddleHeight}
       rx={Math.min(width, saddleHeight) / 4}
-      fill={stringIndex === selectedIndex ? selectedColor : palette.card}
-      stroke={stringIndex === selectedIndex ? selectedColor : palette.metal}
+      fill={saddleColors.get(stringIndex) ?? palette.card}
+      stroke={saddleColors.get(stringIndex) ?? palette.metal}
     />
   ));
 }
@@ -132,12 +131,8 @@ export function BarBridge(props: BridgeProps): ReactElement {
 /** One slanted saddle under all strings. */
 export function OnePieceBridge(props: BridgeProps): ReactElement {
   const palette = usePalette();
-  const { strings, selectedIndex, selectedColor } = props;
-  const [bass, treble, selected] = [
-    strings[0],
-    strings[strings.length - 1],
-    strings[selectedIndex],
-  ];
+  const { strings, saddleColors } = props;
+  const [bass, treble] = [strings[0], strings[strings.length - 1]];
   const saddle = { x1: bass.saddleX, y1: bass.y + 7, x2: treble.saddleX, y2: treble.y - 7 };
 
   return (
@@ -154,12 +149,15 @@ export function OnePieceBridge(props: BridgeProps): ReactElement {
       <StringEnds {...props} anchorX={262} />
       <Line {...saddle} stroke={palette.metal} strokeWidth={13} strokeLinecap="round" />
       <Line {...saddle} stroke={palette.card} strokeWidth={11} strokeLinecap="round" />
-      <Circle
-        cx={selected.saddleX}
-        cy={selected.y}
-        r={SADDLE_WIDTHS.onePiece / 2}
-        fill={selectedColor}
-      />
+      {[...saddleColors].map(([stringIndex, color]) => (
+        <Circle
+          key={stringIndex}
+          cx={strings[stringIndex].saddleX}
+          cy={strings[stringIndex].y}
+          r={SADDLE_WIDTHS.onePiece / 2}
+          fill={color}
+        />
+      ))}
     </>
   );
 }

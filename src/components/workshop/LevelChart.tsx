@@ -2,15 +2,16 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { NoteLabel } from "@/components/tuner/NoteLabel";
-import { Text, Touchable, VStack } from "@/components/ui";
-import { StringOrderRow } from "@/components/workshop/StringOrderRow";
 import { useNoteNames } from "@/hooks/useNoteNames";
 import { useNumberFormat } from "@/hooks/useNumberFormat";
 import { clamp } from "@/lib/math";
 import type { Note } from "@/lib/music/note";
 import { BALANCE_TOLERANCE_DB, calculateRelativeLevelsDb } from "@/lib/setup/pickupBalance";
 import { CORNERS, createStylesHook, MAX_FONT_SCALE, SPACING, usePalette } from "@/themes";
+
+import { NoteLabel } from "../tuner/NoteLabel";
+import { Text, Touchable, VStack } from "../ui";
+import { StringOrderRow } from "./StringOrderRow";
 
 const LEVEL_RANGE_DB = { minimum: -12, maximum: 8 };
 const MIN_BAR_PERCENT = 4;
@@ -25,8 +26,9 @@ function calculateBarPercent(levelDb: number): number {
 interface LevelChartProps {
   notes: Note[];
   levelsDb: (number | null)[];
-  requestedIndex: number;
-  onPressBar: (stringIndex: number) => void;
+  requestedIndex?: number;
+  /** Absent for levels that cannot be measured again. */
+  onPressBar?: (stringIndex: number) => void;
 }
 
 /** A bar per string, relative to the pickup's mean level. */
@@ -50,12 +52,12 @@ export function LevelChart({
             levelDb={levelDb}
             isRequested={stringIndex === requestedIndex}
             isNarrow={isNarrow}
-            onPress={() => onPressBar(stringIndex)}
+            onPress={onPressBar && (() => onPressBar(stringIndex))}
           />
         ))}
       </StringOrderRow>
       <Text variant="caption" color="secondaryLabel" isCentered>
-        {t("pickups.chartCaption")}
+        {t(onPressBar ? "pickups.chartCaption" : "pickups.savedChartCaption")}
       </Text>
     </VStack>
   );
@@ -66,7 +68,7 @@ interface LevelBarProps {
   levelDb: number | null;
   isRequested: boolean;
   isNarrow: boolean;
-  onPress: () => void;
+  onPress?: () => void;
 }
 
 function LevelBar({ note, levelDb, isRequested, isNarrow, onPress }: LevelBarProps): ReactElement {
@@ -80,14 +82,10 @@ function LevelBar({ note, levelDb, isRequested, isNarrow, onPress }: LevelBarPro
   const value = isMeasured ? formatSigned(levelDb, isNarrow ? 0 : 1) : "–";
   const state = isMeasured ? t("pickups.decibels", { value }) : t("intonation.cell.empty");
 
-  return (
-    <Touchable
-      accessibilityLabel={`${formatNote(note)}, ${state}`}
-      accessibilityHint={t("pluck.measureAgain")}
-      aria-selected={isRequested}
-      onPress={onPress}
-      style={styles.column}
-    >
+  const label = `${formatNote(note)}, ${state}`;
+
+  const content = (
+    <>
       <Text
         variant={isNarrow ? "captionStrong" : "calloutStrong"}
         color={isMeasured ? color : "secondaryLabel"}
@@ -113,7 +111,23 @@ function LevelBar({ note, levelDb, isRequested, isNarrow, onPress }: LevelBarPro
         fontSize={isNarrow ? 12 : 16}
         color={isMeasured || isRequested ? "label" : "secondaryLabel"}
       />
+    </>
+  );
+
+  return onPress ? (
+    <Touchable
+      accessibilityLabel={label}
+      accessibilityHint={t("pluck.measureAgain")}
+      aria-selected={isRequested}
+      onPress={onPress}
+      style={styles.column}
+    >
+      {content}
     </Touchable>
+  ) : (
+    <View accessible accessibilityLabel={label} style={styles.column}>
+      {content}
+    </View>
   );
 }
 
