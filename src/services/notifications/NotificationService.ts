@@ -19,6 +19,10 @@ export type NotificationTrigger =
   | ({ type: "weekly"; weekday: number } & TimeOfDay)
   | ({ type: "yearly"; monthIndex: number; day: number } & TimeOfDay);
 
+export function hasFutureOccurrence(trigger: NotificationTrigger, nowMs: number): boolean {
+  return trigger.type !== "date" || trigger.timeMs > nowMs;
+}
+
 export interface LocalNotification {
   id: string;
   title: string;

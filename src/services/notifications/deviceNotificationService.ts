@@ -2,8 +2,10 @@ import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
 import type { PermissionStatus } from "../permission";
+import { wasRecentlyDue } from "./lateDelivery";
 import {
   getFingerprint,
+  type LocalNotification,
   type NotificationService,
   type NotificationTrigger,
 } from "./NotificationService";
@@ -33,6 +35,13 @@ async function isChannelBlocked(): Promise<boolean> {
 async function getPermission(): Promise<PermissionStatus> {
   const { status } = await Notifications.getPermissionsAsync();
   return (await isChannelBlocked()) ? "denied" : status;
+}
+
+/** Scheduling such a notification again would move its late alarm to the next occurrence. */
+async function isAwaitingDelivery(notification: LocalNotification): Promise<boolean> {
+  if (!wasRecentlyDue(notification.trigger, Date.now())) return false;
+  const requests = await Notifications.getAllScheduledNotificationsAsync();
+  return requests.some(({ content }) => content.data?.fingerprint === getFingerprint(notification));
 }
 
 export function createDeviceNotificationService(): NotificationService {
@@ -66,13 +75,15 @@ export function createDeviceNotificationService(): NotificationService {
       return new Map(requests.map(({ identifier }) => [identifier, fingerprints.get(identifier)]));
     },
     async scheduleNotification(notification) {
+      if (await isAwaitingDelivery(notification)) return;
       const { id, title, body, path, trigger } = notification;
+      const fingerprint = getFingerprint(notification);
       await Notifications.scheduleNotificationAsync({
         identifier: id,
-        content: { title, body, data: { path }, sound: true },
+        content: { title, body, data: { path, fingerprint }, sound: true },
         trigger: { ...convertTrigger(trigger), channelId: CHANNEL_ID },
       });
-      fingerprints.set(id, getFingerprint(notification));
+      fingerprints.set(id, fingerprint);
     },
     cancelNotification: (id) => Notifications.cancelScheduledNotificationAsync(id),
     subscribeToTaps(onTap) {

@@ -14,7 +14,9 @@ import {
   isGoalMet,
   summarizeWeek,
 } from "@/lib/practice/streak";
+import { wasRecentlyDue } from "@/services/notifications/lateDelivery";
 import {
+  hasFutureOccurrence,
   type LocalNotification,
   MAX_PENDING_COUNT,
   type NotificationTrigger,
@@ -163,8 +165,9 @@ const DERIVATIONS: Record<ReminderKind, (context: ProjectionContext) => LocalNot
 
 /** Returns every notification that should be pending at `context.nowMs`. */
 export function deriveNotifications(context: ProjectionContext): LocalNotification[] {
-  return REMINDER_KINDS.filter((kind) => context.state.reminders[`${kind}On`])
+  const { state, nowMs } = context;
+  return REMINDER_KINDS.filter((kind) => state.reminders[`${kind}On`])
     .flatMap((kind) => DERIVATIONS[kind](context))
-    .filter(({ trigger }) => trigger.type !== "date" || trigger.timeMs > context.nowMs)
+    .filter(({ trigger }) => hasFutureOccurrence(trigger, nowMs) || wasRecentlyDue(trigger, nowMs))
     .slice(0, MAX_PENDING_COUNT);
 }

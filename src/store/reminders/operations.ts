@@ -32,12 +32,16 @@ interface Schedule {
 }
 
 function applySchedule({ channelName, expected }: Schedule): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { notifications }) => {
+  return async (dispatch, _getState, { clock, notifications }) => {
     try {
       await notifications.configureChannel(channelName);
       const permission = await notifications.getPermission();
       dispatch(setNotificationPermission(permission));
-      await reconcileNotifications(notifications, permission === "granted" ? expected : []);
+      await reconcileNotifications(
+        notifications,
+        permission === "granted" ? expected : [],
+        clock.getNowMs(),
+      );
       dispatch(setHasSchedulingFailed(false));
     } catch (error) {
       dispatch(setHasSchedulingFailed(true));

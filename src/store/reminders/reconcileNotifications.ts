@@ -1,5 +1,6 @@
 import {
   getFingerprint,
+  hasFutureOccurrence,
   type LocalNotification,
   type NotificationService,
 } from "@/services/notifications/NotificationService";
@@ -8,6 +9,7 @@ import {
 export async function reconcileNotifications(
   service: NotificationService,
   expected: LocalNotification[],
+  nowMs: number,
 ): Promise<void> {
   const pendingFingerprints = await service.getPendingFingerprints();
   const expectedIds = new Set(expected.map(({ id }) => id));
@@ -17,6 +19,8 @@ export async function reconcileNotifications(
     if (!expectedIds.has(id)) await service.cancelNotification(id);
   }
   for (const notification of expected) {
+    // A past one stays pending only for a late delivery.
+    if (!hasFutureOccurrence(notification.trigger, nowMs)) continue;
     if (pendingFingerprints.get(notification.id) !== getFingerprint(notification))
       await service.scheduleNotification(notification);
   }

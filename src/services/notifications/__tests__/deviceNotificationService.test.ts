@@ -9,7 +9,7 @@ jest.mock("expo-notifications", () => ({
   ...jest.requireActual("expo-notifications/build/NotificationChannelManager.types"),
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
-  getAllScheduledNotificationsAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(async () => []),
   getLastNotificationResponse: jest.fn(() => null),
   getNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
@@ -63,6 +63,32 @@ it("reports no fingerprint for a request of an earlier launch", async () => {
   expect(await createDeviceNotificationService().getPendingFingerprints()).toEqual(
     new Map([["streak", undefined]]),
   );
+});
+
+describe("at a launch 10 minutes after a repeating request was due", () => {
+  const notification = {
+    ...NOTIFICATION,
+    trigger: { type: "weekly", weekday: 5, hour: 18, minute: 0 },
+  };
+
+  beforeEach(async () => {
+    jest.setSystemTime(new Date("2027-01-08T12:00"));
+    await createDeviceNotificationService().scheduleNotification(notification);
+    const [request] = Notifications.scheduleNotificationAsync.mock.lastCall;
+    Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([request]);
+    Notifications.scheduleNotificationAsync.mockClear();
+    jest.setSystemTime(new Date("2027-01-08T18:10"));
+  });
+
+  it("keeps the pending alarm", async () => {
+    await createDeviceNotificationService().scheduleNotification(notification);
+    expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+  });
+
+  it("replaces a request that has changed", async () => {
+    await createDeviceNotificationService().scheduleNotification({ ...notification, body: "New" });
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
+  });
 });
 
 it("reports the tap that launched the app, and clears it", () => {

@@ -85,3 +85,40 @@ it("schedules a repeating reminder again in a new time zone", async () => {
   await reopenApp();
   expect(scheduleNotification.mock.calls).toMatchObject([[{ trigger: { hour: 18 } }]]);
 });
+
+describe("a streak reminder that is overdue", () => {
+  async function launchWithStreakReminder(time) {
+    const app = await launchPractice(time);
+    await app.addMinutes("2027-01-07", 5);
+    await app.applyAction(updateReminders({ streakOn: true }));
+    return app;
+  }
+
+  async function reopenAt(time) {
+    const app = await launchWithStreakReminder(NOON);
+    app.services.clock.setTime(new Date(time));
+    await app.reopenApp();
+    return app;
+  }
+
+  it("stays pending while Android may deliver it", async () => {
+    const app = await reopenAt("2027-01-08T20:10");
+    expect(app.findNotification("streak")).toBeDefined();
+  });
+
+  it("is cancelled after an hour", async () => {
+    const app = await reopenAt("2027-01-08T21:00");
+    expect(app.findNotification("streak")).toBeUndefined();
+  });
+
+  it("is cancelled when it is switched off", async () => {
+    const app = await reopenAt("2027-01-08T20:10");
+    await app.applyAction(updateReminders({ streakOn: false }));
+    expect(app.findNotification("streak")).toBeUndefined();
+  });
+
+  it("is not scheduled when it is not pending", async () => {
+    const app = await launchWithStreakReminder("2027-01-08T20:10");
+    expect(app.findNotification("streak")).toBeUndefined();
+  });
+});
