@@ -12,6 +12,7 @@ export const IOS_PORTS = {
 const routeListeners = new Set<() => void>();
 let connectedPorts: AudioDeviceInfo[] = [];
 let preferredInputId: string | null = null;
+let preferredChannelCount: number | null = null;
 let isHfpAllowed = false;
 
 function getAvailableInputs() {
@@ -20,15 +21,17 @@ function getAvailableInputs() {
   );
 }
 
-/** iOS's routing: the last input connected wins, and a route change drops the preferred input. */
+/** iOS's routing: the last input connected wins, and a route change drops the preferences. */
 export const iosSystem = {
   getCurrentInput() {
     const inputs = getAvailableInputs();
     return inputs.find(({ id }) => id === preferredInputId) ?? inputs.at(-1);
   },
+  getPreferredChannelCount: () => preferredChannelCount,
   setConnectedPorts(ports: AudioDeviceInfo[]) {
     connectedPorts = ports;
     preferredInputId = null;
+    preferredChannelCount = null;
     emitRouteChange();
   },
   reset() {
@@ -66,6 +69,14 @@ export const AudioManager = {
     return { remove: () => void routeListeners.delete(listener) };
   },
 };
+
+export const iosRouting = {
+  setInputChannelCount: jest.fn(async (channelCount: number) => {
+    preferredChannelCount = channelCount;
+  }),
+};
+
+export const requireIosRoutingModule = () => iosRouting;
 
 export const recorder = {
   onAudioReady: jest.fn((_format: CaptureFormat, _listener: (event: object) => void) => ({

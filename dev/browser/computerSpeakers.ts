@@ -16,7 +16,7 @@ const BROWSER_SESSION: PlaybackSession = {
 };
 
 /** The library's Web Audio build does not expose the browser's `outputLatency`. */
-const BROWSER_LATENCY = { getLatencyMs: () => 0 };
+const BROWSER_LATENCY = { getLatencyMs: () => 0, setIsMeasuringLatency: () => Promise.resolve() };
 
 /** Plays through the phone's own adapter, on react-native-audio-api's Web Audio build. */
 export function createBrowserTickSchedulerService(): FakeTickSchedulerService {

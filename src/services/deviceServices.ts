@@ -1,4 +1,4 @@
-import { requireOutputLatencyModule } from "../../modules/truepeg-output-latency";
+import { requireOutputLatencyModule } from "../../modules/audio-routing";
 import { createDeviceAudioInputService } from "./audioInput/deviceAudioInputService";
 import { createAudioSession } from "./audioSession/audioSession";
 import { createDeviceBillingService } from "./billing/deviceBillingService";

@@ -1,7 +1,7 @@
 import {
   type AndroidDevice,
-  type AudioRoutingModule,
-  requireAudioRoutingModule,
+  type AndroidRoutingModule,
+  requireAndroidRoutingModule,
 } from "../../../modules/audio-routing";
 import { canLibraryCapture, findDevice, listExternalInputs } from "./androidDevices";
 import type { AudioCapture, CaptureCallbacks } from "./AudioInputService";
@@ -14,7 +14,7 @@ function serializeInputs(devices: AndroidDevice[]): string {
 }
 
 function startWithBluetooth(
-  routing: AudioRoutingModule,
+  routing: AndroidRoutingModule,
   deviceId: number,
   startCapture: () => Promise<AudioCapture>,
 ): Promise<AudioCapture> {
@@ -28,7 +28,7 @@ export function startAndroidCapture(
   { selectInput, onBuffer, onDeviceChange }: CaptureCallbacks,
   recorder: LibraryRecorder,
 ): Promise<AudioCapture> {
-  const routing = requireAudioRoutingModule();
+  const routing = requireAndroidRoutingModule();
   const devices = routing.getInputDevices();
   const input = selectInput(listExternalInputs(devices));
   const format = getCaptureFormat(input);

@@ -1,4 +1,4 @@
-import type { AudioRoutingModule, RecordingOptions } from "../../../modules/audio-routing";
+import type { AndroidRoutingModule, RecordingOptions } from "../../../modules/audio-routing";
 import type { AudioCapture, CaptureCallbacks } from "./AudioInputService";
 
 /** A Bluetooth link takes a few seconds to open. Until then Android records another device. */
@@ -18,7 +18,7 @@ export function deinterleaveSamples(samples: Float32Array, channelCount: number)
 
 /** Resolves at the first buffer from `options.deviceId`, and drops those of any other device. */
 export async function startAudioRecord(
-  routing: AudioRoutingModule,
+  routing: AndroidRoutingModule,
   options: RecordingOptions,
   onBuffer: CaptureCallbacks["onBuffer"],
 ): Promise<AudioCapture> {
@@ -43,7 +43,7 @@ export async function startAudioRecord(
   }
 }
 
-function waitForRoute(routing: AudioRoutingModule, deviceId: number): Promise<void> {
+function waitForRoute(routing: AndroidRoutingModule, deviceId: number): Promise<void> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => {
       subscription.remove();

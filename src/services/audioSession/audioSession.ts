@@ -1,4 +1,5 @@
 import { type AudioMode, setAudioModeAsync } from "expo-audio";
+import { Platform } from "react-native";
 import { AudioManager, type SessionOptions } from "react-native-audio-api";
 
 import { createOperationQueue } from "../operationQueue";
@@ -59,9 +60,17 @@ export function createAudioSession(): AudioSession {
   const enqueueOperation = createOperationQueue();
   let hasAudioFocus = false;
   let isBluetoothInputAllowed = false;
+  let isExpoAudioModeSet = false;
 
-  // This call overwrites iOS's category, so it runs once, before any client's options apply.
-  void enqueueOperation(() => setAudioModeAsync(EXPO_AUDIO_MODE));
+  async function setExpoAudioModeOnce(): Promise<void> {
+    if (isExpoAudioModeSet) return;
+    await setAudioModeAsync(EXPO_AUDIO_MODE);
+    isExpoAudioModeSet = true;
+  }
+
+  // On iOS the mode overwrites the category, so it precedes every client. On Android it turns on
+  // the speakerphone, which can reroute a call, so it waits for the first client of expo-audio.
+  if (Platform.OS === "ios") void enqueueOperation(setExpoAudioModeOnce);
 
   /** A mixable iOS session has no lock-screen controls, and Android reports calls only as focus loss. */
   function needsExclusiveSession(): boolean {
@@ -86,6 +95,7 @@ export function createAudioSession(): AudioSession {
   }
 
   async function addClient(client: Client): Promise<void> {
+    if (client === "tones" || client === "previews") await setExpoAudioModeOnce();
     clients.add(client);
     try {
       await configureSession();

@@ -1,7 +1,7 @@
 import { Platform } from "react-native";
 import { AudioManager, PlaybackNotificationManager } from "react-native-audio-api";
 
-import { requireAudioRoutingModule } from "../../../modules/audio-routing";
+import { requireAndroidRoutingModule } from "../../../modules/audio-routing";
 import { createOperationQueue } from "../operationQueue";
 import type { MediaControlsService, NowPlayingInfo } from "./MediaControlsService";
 
@@ -34,7 +34,7 @@ async function configureControls(): Promise<void> {
 
 /** The library reports neither a route change nor, before Android 13, its notification's button. */
 function subscribeToAndroidEvents(listener: () => void): { remove: () => void }[] {
-  const audioRouting = requireAudioRoutingModule();
+  const audioRouting = requireAndroidRoutingModule();
   return [
     audioRouting.addListener("onBecomingNoisy", listener),
     audioRouting.addListener("onNotificationButton", listener),

@@ -2,7 +2,7 @@ import { AudioContext } from "react-native-audio-api";
 
 import { TICK_SAMPLE_RATE } from "@/lib/metronome/tickSounds";
 
-import type { OutputLatencyModule } from "../../../modules/truepeg-output-latency";
+import type { OutputLatencyModule } from "../../../modules/audio-routing";
 import type { PlaybackSession } from "../audioSession/audioSession";
 import { createContextTickScheduler } from "./contextTickScheduler";
 import type { TickSchedulerService } from "./TickSchedulerService";
@@ -12,15 +12,22 @@ export function createDeviceTickSchedulerService(
   outputLatency: OutputLatencyModule,
 ): TickSchedulerService {
   function getLatencyS(): number {
-    return Math.max(0, outputLatency.getLatencyMs()) / 1000;
+    return outputLatency.getLatencyMs() / 1000;
+  }
+
+  /** The latency only aligns the display, so a failed measurement does not stop the ticks. */
+  function setIsMeasuringLatency(isMeasuring: boolean): void {
+    outputLatency.setIsMeasuringLatency(isMeasuring).catch(() => undefined);
   }
 
   return {
     async openOutput() {
       await session.beginPlayback("ticks");
+      setIsMeasuringLatency(true);
       let context: AudioContext | undefined;
 
       async function close(): Promise<void> {
+        setIsMeasuringLatency(false);
         try {
           await context?.close();
         } finally {

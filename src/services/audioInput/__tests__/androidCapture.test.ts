@@ -47,7 +47,7 @@ jest.mock("react-native-audio-api", () => {
   };
 });
 jest.mock("../../../../modules/audio-routing", () => ({
-  requireAudioRoutingModule: () => mockRouting,
+  requireAndroidRoutingModule: () => mockRouting,
 }));
 
 beforeEach(() => {

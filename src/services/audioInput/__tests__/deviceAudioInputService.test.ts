@@ -5,6 +5,7 @@ import { createDeviceAudioInputService } from "../deviceAudioInputService";
 import { PHONE_MIC } from "../inputDevice";
 
 jest.mock("react-native-audio-api", () => jest.requireActual("@test/audioApiMock"));
+jest.mock("../../../../modules/audio-routing", () => jest.requireActual("@test/audioApiMock"));
 
 beforeEach(iosSystem.reset);
 

@@ -1,5 +1,12 @@
 import { createTone, generateSamples } from "@dev/audio/synthesis";
-import { AudioManager, emitDeviceAudio, IOS_PORTS, iosSystem, recorder } from "@test/audioApiMock";
+import {
+  AudioManager,
+  emitDeviceAudio,
+  IOS_PORTS,
+  iosRouting,
+  iosSystem,
+  recorder,
+} from "@test/audioApiMock";
 import { startMicrophone, waitForCapture } from "@test/startMicrophone";
 
 import { createAudioSession } from "../../audioSession/audioSession";
@@ -7,6 +14,7 @@ import { createDeviceAudioInputService } from "../deviceAudioInputService";
 import { isWiredInput, PHONE_MIC } from "../inputDevice";
 
 jest.mock("react-native-audio-api", () => jest.requireActual("@test/audioApiMock"));
+jest.mock("../../../../modules/audio-routing", () => jest.requireActual("@test/audioApiMock"));
 
 const HEADSET_PORTS = [IOS_PORTS.headsetInput, IOS_PORTS.headsetOutput];
 
@@ -67,6 +75,37 @@ it("restores the chosen input after playback changes the session's options", asy
   await waitForCapture();
 
   expect(iosSystem.getCurrentInput()).toBe(IOS_PORTS.builtIn);
+});
+
+describe("channel count", () => {
+  it("limits an interface to 2 channels before the recorder starts", async () => {
+    let channelCountAtStart;
+    recorder.start.mockImplementationOnce(async () => {
+      channelCountAtStart = iosSystem.getPreferredChannelCount();
+      return { status: "success" };
+    });
+
+    await startWithPorts([IOS_PORTS.usb]);
+
+    expect(channelCountAtStart).toBe(2);
+  });
+
+  it("restores the limit after playback changes the session's options", async () => {
+    const { session } = await startWithPorts([IOS_PORTS.usb]);
+
+    await session.beginPlayback("ticks");
+    await waitForCapture();
+
+    expect(iosSystem.getPreferredChannelCount()).toBe(2);
+  });
+
+  it("captures an input that refuses the limit", async () => {
+    iosRouting.setInputChannelCount.mockRejectedValueOnce(new Error("OSStatus error -50"));
+
+    await startWithPorts([IOS_PORTS.usb]);
+
+    expect(recorder.start).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe("Bluetooth", () => {

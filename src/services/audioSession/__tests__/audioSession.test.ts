@@ -1,4 +1,5 @@
 import { setAudioModeAsync } from "expo-audio";
+import { Platform } from "react-native";
 import { AudioManager } from "react-native-audio-api";
 
 import { createAudioSession } from "../audioSession";
@@ -97,4 +98,24 @@ it("restores the capture options when playback is refused", async () => {
   await expect(beginClient("ticks")).rejects.toThrow("Insufficient priority");
 
   expect(getOptions()).toEqual(captureOptions);
+});
+
+describe("on Android", () => {
+  let platform;
+  beforeAll(() => {
+    platform = jest.replaceProperty(Platform, "OS", "android");
+  });
+  afterAll(() => platform.restore());
+
+  it.each(["capture", "ticks"])("does not set expo-audio's mode for %s", async (client) => {
+    await beginClient(client);
+
+    expect(setAudioModeAsync).not.toHaveBeenCalled();
+  });
+
+  it.each(["tones", "previews"])("sets expo-audio's mode once for %s", async (client) => {
+    await Promise.all([beginClient(client), endClient(client), beginClient(client)]);
+
+    expect(setAudioModeAsync).toHaveBeenCalledTimes(1);
+  });
 });

@@ -23,7 +23,7 @@ jest.mock("react-native-audio-api", () => ({
   },
 }));
 jest.mock("../../../../modules/audio-routing", () => ({
-  requireAudioRoutingModule: () => ({ addListener: mockAddListener }),
+  requireAndroidRoutingModule: () => ({ addListener: mockAddListener }),
 }));
 
 const { enableControl, hide } = jest.mocked(PlaybackNotificationManager);

@@ -10,7 +10,7 @@ const mockContext = {
 jest.mock("react-native-audio-api", () => ({ AudioContext: jest.fn(() => mockContext) }));
 
 const session = { beginPlayback: jest.fn(), endPlayback: jest.fn() };
-const outputLatency = { getLatencyMs: jest.fn() };
+const outputLatency = { getLatencyMs: jest.fn(), setIsMeasuringLatency: jest.fn(async () => {}) };
 const service = createDeviceTickSchedulerService(session, outputLatency);
 
 function getLastSource() {
@@ -45,10 +45,18 @@ it("reports the route's latency in seconds", async () => {
   expect((await service.openOutput()).getLatencyS()).toBe(0.18);
 });
 
-it("treats an unknown latency as zero", async () => {
-  outputLatency.getLatencyMs.mockReturnValue(-1);
+it("measures the latency only while the output is open", async () => {
+  await (await service.openOutput()).close();
 
-  expect((await service.openOutput()).getLatencyS()).toBe(0);
+  expect(outputLatency.setIsMeasuringLatency.mock.calls).toEqual([[true], [false]]);
+});
+
+it("keeps the output open when the latency measurement fails", async () => {
+  outputLatency.setIsMeasuringLatency.mockRejectedValueOnce(new Error("Cannot create AudioTrack"));
+
+  await service.openOutput();
+
+  expect(mockContext.close).not.toHaveBeenCalled();
 });
 
 it("releases the context and the session on close", async () => {
