@@ -131,7 +131,7 @@ function StatusColumn({ label, status, children }: StatusColumnProps): ReactElem
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, padding: SPACING.lg },
   heading: { paddingRight: MIN_TARGET_SIZE + SPACING.sm },
-  tourTarget: { position: "absolute", inset: 0, pointerEvents: "none" },
+  tourTarget: { position: "absolute", inset: -SPACING.sm, pointerEvents: "none" },
   tuneButton: { position: "absolute", top: SPACING.lg, right: SPACING.lg },
   segment: { ...CORNERS.full, flex: 1, height: 6 },
 });
