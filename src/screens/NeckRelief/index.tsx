@@ -6,12 +6,13 @@ import { ConfirmSheet } from "@/components/ui";
 import { GuitarGate } from "@/components/workshop/GuitarGate";
 import { useSaveToolResult } from "@/components/workshop/useSaveToolResult";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
+import { useServices } from "@/hooks/useServices";
 import type { Guitar } from "@/store/profiles/selectors";
 
 import { Capture } from "./Capture";
 import { Guide } from "./Guide";
 import { Result } from "./Result";
-import { type NewReading, useReliefSession } from "./useReliefSession";
+import { type NewReading, type ReliefSession, useReliefSession } from "./useReliefSession";
 
 export function NeckReliefScreen(): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +25,8 @@ export function NeckReliefScreen(): ReactElement {
 
 function NeckRelief({ guitar }: { guitar: Guitar }): ReactElement {
   const { t } = useTranslation();
-  const { saveLabel, saveResult } = useSaveToolResult(guitar.id, "neckRelief");
+  const { clock } = useServices();
+  const { setupStep, saveLabel, saveResult } = useSaveToolResult(guitar.id, "neckRelief");
   const { session, addReading, changeLastReading } = useReliefSession(guitar.id);
   const [step, setStep] = useState<"guide" | "capture" | "result">("guide");
   const [pendingQuarterTurns, setPendingQuarterTurns] = useState(0);
@@ -42,6 +44,12 @@ function NeckRelief({ guitar }: { guitar: Guitar }): ReactElement {
   function measureAgain(quarterTurns: number): void {
     setPendingQuarterTurns(quarterTurns);
     setStep("guide");
+  }
+
+  function saveSession({ result, initialResult }: ReliefSession): void {
+    disableGuard();
+    const timeFields = setupStep && { reliefMeasuredAtMs: clock.getNowMs() };
+    saveResult({ ...result, ...timeFields }, initialResult);
   }
 
   if (step === "capture") return <Capture guitar={guitar} onMeasured={showResult} />;
@@ -64,10 +72,7 @@ function NeckRelief({ guitar }: { guitar: Guitar }): ReactElement {
         saveLabel={saveLabel}
         onChange={changeLastReading}
         onMeasureAgain={measureAgain}
-        onSave={() => {
-          disableGuard();
-          saveResult(session.result, session.initialResult);
-        }}
+        onSave={() => saveSession(session)}
       />
       <ConfirmSheet
         {...sheetProps}

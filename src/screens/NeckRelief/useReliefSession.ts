@@ -8,8 +8,8 @@ import { countQuarterTurns, estimateRateMm } from "@/lib/neck/trussRod";
 import { type LocalDate, shiftDate } from "@/lib/practice/localDate";
 import { calculateSum } from "@/lib/statistics";
 import type { PictureStrip } from "@/services/camera/CameraService";
-import type { SetupLogEntry, ToolResult } from "@/store/setupLog/schema";
-import { selectLogEntries } from "@/store/setupLog/selectors";
+import type { ToolResult } from "@/store/setupLog/schema";
+import { type DatedResult, selectReliefHistory } from "@/store/setupLog/selectors";
 
 /** Over a longer time, humidity can move a neck as far as a turn of the rod does. */
 const MAX_READING_AGE_DAYS = 2;
@@ -26,7 +26,7 @@ export interface PictureFit {
 
 export interface SessionReading extends ReliefReading {
   fit?: PictureFit;
-  /** Set on a reading from the setup log. */
+  /** Set on a saved reading. */
   date?: string;
 }
 
@@ -35,11 +35,11 @@ export type NewReading = Omit<SessionReading, "quarterTurns">;
 export type ReadingUpdater = (reading: SessionReading) => SessionReading;
 
 export interface ReliefSession {
-  /** The last logged reading, if there is one, and then those made since the screen opened. */
+  /** The last saved reading, if there is one, and then those made since the screen opened. */
   readings: SessionReading[];
   /** Those of `readings` that can show the effect of a turn. */
   recentReadings: SessionReading[];
-  /** Includes the turns in today's log entries. */
+  /** Includes today's turns in the log and in an unfinished Full setup. */
   quarterTurnsToday: number;
   result: ToolResult;
   initialResult: ToolResult;
@@ -52,17 +52,17 @@ interface ReliefSessionControls {
   changeLastReading: (updateReading: ReadingUpdater) => void;
 }
 
-function findLastLoggedReading(entries: SetupLogEntry[]): SessionReading[] {
-  return entries
-    .flatMap(({ reliefMm, reliefMethod: method = "feelerGauge", actionMm12, date }) =>
+function findLastSavedReading(history: DatedResult[]): SessionReading[] {
+  return history
+    .flatMap(({ reliefMm = null, reliefMethod: method = "feelerGauge", actionMm12 = null, date }) =>
       reliefMm === null ? [] : [{ method, reliefMm, actionMm12, date, quarterTurns: 0 }],
     )
     .slice(0, 1);
 }
 
-function countLoggedQuarterTurns(entries: SetupLogEntry[], date: LocalDate): number {
+function countSavedQuarterTurns(history: DatedResult[], date: LocalDate): number {
   return calculateSum(
-    entries.filter((entry) => entry.date === date).map((entry) => entry.quarterTurns ?? 0),
+    history.filter((result) => result.date === date).map((result) => result.quarterTurns ?? 0),
   );
 }
 
@@ -84,28 +84,28 @@ function mergeReadings(readings: ReliefReading[]): ToolResult {
 }
 
 export function useReliefSession(profileId: string): ReliefSessionControls {
-  // The log as it was when the screen opened, so that a saved result is not compared with itself.
-  const [logEntries] = useState(useAppSelector((state) => selectLogEntries(state, profileId)));
+  // As it was when the screen opened, so that a saved result is not compared with itself.
+  const [history] = useState(useAppSelector((state) => selectReliefHistory(state, profileId)));
   const [newReadings, setNewReadings] = useState<SessionReading[]>([]);
   const today = useLocalDate();
 
   function createSession(): ReliefSession {
-    const readings = [...findLastLoggedReading(logEntries), ...newReadings];
+    const readings = [...findLastSavedReading(history), ...newReadings];
     const earliestDate = shiftDate(today, -MAX_READING_AGE_DAYS);
     const recentReadings = readings.filter(({ date = today }) => date >= earliestDate);
     const quarterTurns = countQuarterTurns(readings);
-    const loggedRateMm = logEntries.find(
-      (entry) => entry.reliefMmPerQuarterTurn,
+    const savedRateMm = history.find(
+      (result) => result.reliefMmPerQuarterTurn,
     )?.reliefMmPerQuarterTurn;
     return {
       readings,
       recentReadings,
-      quarterTurnsToday: countLoggedQuarterTurns(logEntries, today) + quarterTurns,
+      quarterTurnsToday: countSavedQuarterTurns(history, today) + quarterTurns,
       initialResult: createToolResult(newReadings[0]),
       result: {
         ...mergeReadings(newReadings),
         quarterTurns,
-        reliefMmPerQuarterTurn: estimateRateMm(recentReadings) ?? loggedRateMm,
+        reliefMmPerQuarterTurn: estimateRateMm(recentReadings) ?? savedRateMm,
       },
     };
   }

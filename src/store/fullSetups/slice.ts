@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { z } from "zod";
 
+import { getLocalDate } from "@/lib/practice/localDate";
 import { FULL_SETUP_STEPS, type FullSetupStep } from "@/types/fullSetupSteps";
 
 import { defineRecordsFormat } from "../persistence/format";
@@ -34,6 +35,15 @@ function mergeResults(...results: ToolResult[]): ToolResult {
   return Object.fromEntries(entries.filter(([, value]) => value !== null && value !== undefined));
 }
 
+/** A repeated relief step replaces the reading, but the day's earlier turns still count. */
+function addSameDayTurns(result: ToolResult, earlier: ToolResult): ToolResult {
+  if (result.reliefMeasuredAtMs === undefined || earlier.reliefMeasuredAtMs === undefined)
+    return result;
+  if (getLocalDate(result.reliefMeasuredAtMs) !== getLocalDate(earlier.reliefMeasuredAtMs))
+    return result;
+  return { ...result, quarterTurns: (earlier.quarterTurns ?? 0) + (result.quarterTurns ?? 0) };
+}
+
 /** The Full setups in progress, by profile id. */
 const INITIAL_STATE: Partial<Record<string, FullSetup>> = {};
 
@@ -47,7 +57,7 @@ export const fullSetupsSlice = createSlice({
       setups[profileId] = {
         steps: { ...steps, [step]: "done" },
         before: mergeResults(result, initialResult, before),
-        after: mergeResults(after, result),
+        after: mergeResults(after, addSameDayTurns(result, after)),
       };
     },
     skipSetupStep(setups, { payload: { profileId, step } }: PayloadAction<StepReference>) {

@@ -10,7 +10,9 @@ const MEASUREMENTS_SCHEMA = z.object({
   /** The gap at fret 7 with frets 1 and 14 held. Negative is convex. */
   reliefMm: z.number().nullable(),
   reliefMethod: z.enum(["camera", "feelerGauge"]).optional(),
-  /** Truss rod quarter turns made since the previous relief reading. Positive tightens. */
+  /** When a Full setup measured the relief. The setup may be finished and logged days later. */
+  reliefMeasuredAtMs: z.number().optional(),
+  /** The net truss rod quarter turns that led to `reliefMm`, on its day. Positive tightens. */
   quarterTurns: z.number().optional(),
   /** The change in relief that one quarter turn made on this neck. */
   reliefMmPerQuarterTurn: z.number().positive().optional(),
