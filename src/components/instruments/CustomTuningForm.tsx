@@ -4,8 +4,9 @@ import { StyleSheet, View } from "react-native";
 
 import type { Tuning } from "@/data/instruments";
 import { useAppSelector } from "@/hooks/useAppStore";
+import { normalizeName } from "@/lib/text/normalize";
 import { MAX_TUNING_NAME_LENGTH } from "@/store/customTunings/slice";
-import { findTuningNameError, normalizeTuningName } from "@/store/customTunings/tuningName";
+import { findTuningNameError } from "@/store/customTunings/tuningName";
 import { selectInstrumentTunings } from "@/store/tuning/selectors";
 import { SPACING } from "@/themes";
 
@@ -41,7 +42,7 @@ export function CustomTuningForm({ source, isNew, onSubmit }: CustomTuningFormPr
       setNameError(
         t(`instruments.custom.nameErrors.${error}`, { maximum: MAX_TUNING_NAME_LENGTH }),
       );
-    else onSubmit({ name: normalizeTuningName(name), notes });
+    else onSubmit({ name: normalizeName(name), notes });
   }
 
   return (

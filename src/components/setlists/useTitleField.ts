@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { normalizeName } from "@/lib/text/normalize";
 import { MAX_TITLE_LENGTH, TITLE_SCHEMA } from "@/store/setlists/schema";
 
 interface TitleField {
@@ -15,7 +16,7 @@ export function useTitleField(initialText: string, emptyError: string): TitleFie
   const { t } = useTranslation();
   const [text, setText] = useState(initialText);
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const title = text.normalize().trim().replace(/\s+/g, " ");
+  const title = normalizeName(text);
   const result = TITLE_SCHEMA.safeParse(title);
 
   function getError(): string | undefined {

@@ -1,4 +1,5 @@
 import { calculateSum } from "../statistics";
+import { normalizeDashes } from "../text/normalize";
 import {
   BEAT_UNITS,
   type BeatUnit,
@@ -25,7 +26,7 @@ const SUM_OF_BARS = /^\d+\/(\d+)(?:\+\d+\/\1)+$/;
 const FRACTIONAL_BEATS = /^\d+[.,]5(\/|$)/;
 
 function normalizeText(text: string): string {
-  return text
+  return normalizeDashes(text)
     .normalize("NFKC")
     .replace(/[⁄:\\]/g, "/")
     .replace(/[()\s]+/g, " ")

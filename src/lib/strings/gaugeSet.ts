@@ -1,5 +1,6 @@
 import type { Note } from "../music/note";
 import { calculateSum } from "../statistics";
+import { normalizeDashes } from "../text/normalize";
 import { formatGauge, type GuitarString, inferIsWound, type StringKind } from "./gauge";
 import { type GaugeError, parseGauge, type TypedGauge } from "./parseGauge";
 
@@ -14,18 +15,18 @@ export type GaugeSetError = GaugeError | { status: "wrongCount"; count: number }
 type GaugeSetResult = { status: "parsed"; strings: GuitarString[] } | GaugeSetError;
 
 /** Includes a comma at the edge of a number, which cannot be a decimal comma. */
-const SEPARATOR_PATTERN = /[\s;/|·+\-‐-―−]+|,(?!\d)/;
+const SEPARATOR_PATTERN = /[\s;/|·+-]+|,(?!\d)/;
 
 /** No string is a .005, so the comma before a lone 5 is a decimal comma. */
 const LIST_COMMA_PATTERN = /,(?!5(?!\d))/;
 
 /** `9,5` is one gauge and `10,13` two, so the reading that gives `stringCount` gauges applies. */
 function splitGauges(text: string, stringCount: number): string[] {
-  const tokens = text
+  const tokens = normalizeDashes(text)
     .normalize("NFKC")
     .toLowerCase()
     .replace(/[“”]|['‘’′]{2}/g, '"')
-    .replace(/(\d) ("|in|mm|w|p)(?![a-z])/g, "$1$2")
+    .replace(/(\d)\s+("|in|mm|w|p)(?![a-z])/g, "$1$2")
     .replace(/\.\s*$/, "")
     .split(SEPARATOR_PATTERN)
     .filter(Boolean);

@@ -1,3 +1,5 @@
+import { normalizeDashes } from "./normalize";
+
 const MINUS_SIGN = "−";
 
 export type DecimalParseResult =
@@ -9,7 +11,7 @@ export type DecimalParseResult =
  * separator, because no field in the app takes a value that needs digit grouping.
  */
 export function parseDecimal(text: string): DecimalParseResult {
-  const normalizedText = text.normalize("NFKC").trim().replace(",", ".").replace(MINUS_SIGN, "-");
+  const normalizedText = normalizeDashes(text.normalize("NFKC")).trim().replace(",", ".");
   if (normalizedText === "") return { status: "empty" };
   if (!/^[+-]?(\d+\.?\d*|\.\d+)$/.test(normalizedText)) return { status: "notANumber" };
   return { status: "parsed", value: Number(normalizedText) };

@@ -1,12 +1,14 @@
+import { normalizeDashes } from "./normalize";
+
 /** Folds case, accents and spacing, so that `BAĞLAMA ` and `baglama` are equal. */
 export function normalizeSearchText(text: string): string {
-  return text
+  return normalizeDashes(text)
     .normalize("NFKD")
     .replace(/[\u0300-\u036f]/g, "")
     .toLowerCase()
     .replace(/ı/g, "i")
-    .replace(/['’ʻʿ]/g, "")
-    .replace(/[\s\-–]+/g, " ")
+    .replace(/['‘’ʻʿ"“”]/g, "")
+    .replace(/[\s-]+/g, " ")
     .trim();
 }
 

@@ -1,5 +1,6 @@
 import { clamp } from "../math";
 import { parseDecimal } from "../text/decimal";
+import { normalizeDashes } from "../text/normalize";
 import { MM_PER_INCH, type UnitSystem } from "./format";
 
 export interface LengthRange {
@@ -28,14 +29,13 @@ const UNIT_SUFFIX_PATTERN = /^(.*[\d.,]) ?([a-z"]+)\.?$/;
 const FRACTION_PATTERN = /^(-?)(?:(\d+)[ -]+)?(\d+) ?\/ ?(\d+)$/;
 
 function normalizeText(text: string): string {
-  return text
+  return normalizeDashes(text)
     // Without the space, decomposition would turn 25½ into 251/2.
     .replace(/(\d)([¼-¾⅐-⅞])/g, "$1 $2")
     .normalize("NFKD")
     .replace(/[\u0300-\u036f]/g, "")
     .toLowerCase()
     .replace("⁄", "/")
-    .replace("−", "-")
     .replace(/[“”]|['‘’′]{2}/, '"')
     .replace(/\s+/g, " ")
     .trim();

@@ -7,6 +7,7 @@ import type { GuitarStyle } from "@/lib/setup/guitar";
 import { parseScaleLength, type ScaleLengthResult } from "@/lib/setup/parseScaleLength";
 import { packStrings } from "@/lib/strings/gauge";
 import { type GaugeSetContext, parseGaugeSet } from "@/lib/strings/gaugeSet";
+import { normalizeName } from "@/lib/text/normalize";
 import { MAX_NAME_LENGTH, type Profile, PROFILE_SCHEMA } from "@/store/profiles/slice";
 
 /** A profile as the form holds it, with its typed fields still as text. */
@@ -81,10 +82,6 @@ export function parseDraftScale({ scaleText, exactScale }: Draft): ScaleLengthRe
   return scaleText === exactScale.text
     ? { status: "parsed", lengthMm: exactScale.lengthMm }
     : parseScaleLength(scaleText);
-}
-
-function normalizeName(name: string): string {
-  return name.normalize("NFC").replace(/\s+/g, " ").trim();
 }
 
 export function findNameError(name: string): "empty" | "tooLong" | null {

@@ -53,7 +53,7 @@ export function EntryForm({ profileId, entry, onSaved }: EntryFormProps): ReactE
   const [isSubmitted, setIsSubmitted] = useState(false);
   const relief = useLengthField(entry?.reliefMm ?? null, RELIEF_RANGE);
   const action = useLengthField(entry?.actionMm12 ?? null, STRING_HEIGHT_RANGE);
-  const note = noteText.trim();
+  const note = noteText.normalize("NFC").trim();
   const excessLength = note.length - MAX_NOTE_LENGTH;
   const isBlank =
     (entry?.source ?? "manual") === "manual" && `${relief.text}${action.text}${note}`.trim() === "";

@@ -9,6 +9,9 @@ it.each([
   ["65", 650],
   ["34", 863.6],
   ["34 cm", 340],
+  ["1,050", 1050],
+  ["1.050,5", 1050.5],
+  ["1\u00a0050 mm", 1050],
 ])("reads %j as %d mm", (text, expectedMm) => {
   expect(parseScaleLength(text).lengthMm).toBeCloseTo(expectedMm);
 });

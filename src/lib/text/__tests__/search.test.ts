@@ -6,6 +6,7 @@ const searchNames = createSearch(NAMES, (name) => name);
 it.each([
   ["baglama", "Bağlama"],
   ["  BAĞLAMA ", "Bağlama"],
+  ["“Bağlama”", "Bağlama"],
   ["KISA", "Kısa sap"],
   ["istanbul", "İstanbul lavtası"],
   ["guitar 12 string", "12-string guitar"],

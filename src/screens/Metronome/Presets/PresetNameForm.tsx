@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button, SheetBody, TextField, useDiscardGuard } from "@/components/ui";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
+import { normalizeName } from "@/lib/text/normalize";
 import {
   MAX_PRESET_NAME_LENGTH,
   type MetronomePreset,
@@ -32,7 +33,7 @@ export function PresetNameForm({ preset, onDone }: PresetNameFormProps): ReactEl
   const presets = useAppSelector(selectPresets);
   const [text, setText] = useState(preset.name);
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const namedPreset = { ...preset, name: text.trim().replace(/\s+/g, " ") };
+  const namedPreset = { ...preset, name: normalizeName(text) };
   const error = findNameError(namedPreset, presets);
   useDiscardGuard(text !== preset.name);
 
