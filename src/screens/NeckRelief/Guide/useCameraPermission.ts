@@ -17,13 +17,15 @@ export function useCameraPermission(): CameraPermission {
 
   // The player may return from the system's settings with a new answer.
   useEffect(() => {
-    if (isInForeground) void camera.getPermission().then(setStatus);
+    if (isInForeground)
+      void camera.getPermission().then(setStatus, () => setStatus("undetermined"));
   }, [camera, isInForeground]);
 
   return {
     isDenied: status === "denied",
     async requestPermission() {
-      const answer = await camera.requestPermission();
+      // When the system cannot show its prompt, its settings can still grant the permission.
+      const answer = await camera.requestPermission().catch(() => "denied" as const);
       setStatus(answer);
       return answer === "granted";
     },

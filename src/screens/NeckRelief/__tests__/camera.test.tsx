@@ -164,6 +164,16 @@ describe("refused permission", () => {
     expect(services.system.state.openSettingsCount).toBe(1);
   });
 
+  it("links to the system's settings when the request fails", async () => {
+    const services = createProServices();
+    services.camera.permission.isFailing = true;
+    await openNeckRelief({ services });
+
+    await pressControl("Open the camera");
+
+    expect(screen.getByRole("button", { name: "Open settings" })).toBeOnTheScreen();
+  });
+
   it("enables the camera after a return from the settings", async () => {
     const { services, setInForeground } = await refusePermission();
 
