@@ -1,3 +1,4 @@
+import { weakMapMemoize } from "@reduxjs/toolkit";
 import { getLocales } from "expo-localization";
 import type { TFunction } from "i18next";
 import { shallowEqual } from "react-redux";
@@ -11,6 +12,9 @@ import type { RootState } from "./rootReducer";
 import type { AppThunk } from "./types";
 
 const RETRY_DELAY_MS = 30_000;
+
+/** A language keeps its `t`, so a projection can memoize its texts. */
+const getTranslator = weakMapMemoize(createTranslator);
 
 export interface ProjectionContext {
   state: RootState;
@@ -38,7 +42,6 @@ export function watchProjection<Value>(projection: Projection<Value>): AppThunk 
   }
 
   return (dispatch, getState, { clock, system }) => {
-    const translator = createTranslator("en");
     const enqueueOperation = createOperationQueue();
     let appliedJson: string | null = null;
     let isRunQueued = false;
@@ -52,7 +55,7 @@ export function watchProjection<Value>(projection: Projection<Value>): AppThunk 
       if (state.persistence.failure === "read") return;
 
       const language = resolveLanguage(state.settings.language, getLocales());
-      const t = translator.getFixedT(language);
+      const { t } = getTranslator(language);
       const value = projection.deriveValue({ state, nowMs: clock.getNowMs(), language, t });
       const json = JSON.stringify(value);
       if (json === appliedJson) return;

@@ -1,13 +1,17 @@
 import { normalizeDashes } from "./normalize";
 
+/** Folds case, and removes accents and quotation marks. */
+function foldLetters(text: string): string {
+  return text
+    .normalize("NFKD")
+    .replace(/[\u0300-\u036f'‘’ʻʿ"“”]/g, "")
+    .toLowerCase()
+    .replaceAll("ı", "i");
+}
+
 /** Folds case, accents and spacing, so that `BAĞLAMA ` and `baglama` are equal. */
 export function normalizeSearchText(text: string): string {
-  return normalizeDashes(text)
-    .normalize("NFKD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase()
-    .replace(/ı/g, "i")
-    .replace(/['‘’ʻʿ"“”]/g, "")
+  return normalizeDashes(foldLetters(text))
     .replace(/[\s-]+/g, " ")
     .trim();
 }
@@ -26,7 +30,8 @@ export function createSearch<Item>(
   items: readonly Item[],
   getText: (item: Item) => string,
 ): SearchFunction<Item> {
-  const texts = items.map((item) => normalizeSearchText(getText(item)));
+  // No word of a query has a space or a dash, so those need no folding here.
+  const texts = items.map((item) => foldLetters(getText(item)));
 
   return (query) => {
     const matchesQuery = createQueryMatcher(query);

@@ -10,7 +10,7 @@ import { GroupedList } from "@/components/instruments/GroupedList";
 import { useSongFormat } from "@/components/setlists/useSongFormat";
 import { ActionRow, IconWell, SearchField, StateIcon, StateView } from "@/components/ui";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
-import { createSearch } from "@/lib/text/search";
+import { createLibrarySearch } from "@/store/setlists/librarySearch";
 import type { Setlist } from "@/store/setlists/schema";
 import { selectEntries, type SetlistEntry } from "@/store/setlists/selectors";
 import { insertSongId } from "@/store/setlists/slice";
@@ -26,22 +26,15 @@ export function SongLibrary({ setlist, otherSetlists }: SongLibraryProps): React
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { formatSetup } = useSongFormat();
-  const songs = useAppSelector((state) => state.songs);
   const entryLists = useAppSelector(
     (state) => otherSetlists.map((other) => selectEntries(state, other)),
     shallowEqual,
   );
-  const searchSongs = useMemo(
-    () => createSearch(Object.values(songs), (song) => song.title),
-    [songs],
-  );
+  const searchSongs = useMemo(() => createLibrarySearch(entryLists), [entryLists]);
   const [query, setQuery] = useState("");
-  const matches = new Set(searchSongs(query));
-  const groups = otherSetlists.map(({ name, songIds }, index) => ({
-    title: name,
-    items: entryLists[index].filter(
-      ({ song, storedIndex }) => matches.has(song) && songIds.indexOf(song.id) === storedIndex,
-    ),
+  const groups = searchSongs(query).map((items, index) => ({
+    title: otherSetlists[index].name,
+    items,
   }));
 
   function renderRow(entry: SetlistEntry): ReactElement {

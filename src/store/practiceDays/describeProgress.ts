@@ -1,13 +1,9 @@
 import type { TFunction } from "i18next";
 
 import type { LocalDate } from "@/lib/practice/localDate";
-import {
-  calculateStreak,
-  DAILY_GOAL_MINUTES,
-  getMinutes,
-  isGoalMet,
-  type PracticeLog,
-} from "@/lib/practice/streak";
+import { DAILY_GOAL_MINUTES, getMinutes, isGoalMet, type PracticeLog } from "@/lib/practice/streak";
+
+import { getStreak } from "./getStreak";
 
 interface ProgressDescription {
   hasStreak: boolean;
@@ -23,7 +19,7 @@ export function describeProgress(
   today: LocalDate,
   t: TFunction,
 ): ProgressDescription {
-  const days = calculateStreak(log, today);
+  const days = getStreak(log, today);
   const minutes = getMinutes(log, today);
 
   return {

@@ -1,4 +1,4 @@
-import { createSelector } from "@reduxjs/toolkit";
+import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 
 import { CATALOG_TUNINGS, type Tuning } from "@/data/instruments";
 import { type Note, parseNote } from "@/lib/music/note";
@@ -25,12 +25,19 @@ function getFallbackTuning(stringCount: number): Tuning {
   return tuning;
 }
 
+/** Memoized, so that an edit of one profile leaves every other guitar the same object. */
+const createGuitar = weakMapMemoize((profile: Profile, tuning: Tuning): Guitar => ({
+  ...profile,
+  tuning,
+  notes: tuning.notes.map(parseNote),
+}));
+
 export const selectGuitars = createSelector(
   [selectProfiles, selectTuningsById],
   (profiles, tunings) =>
-    profiles.map((profile): Guitar => {
+    profiles.map((profile) => {
       const tuning = tunings.get(profile.tuningId) ?? getFallbackTuning(profile.stringCount);
-      return { ...profile, tuning, notes: tuning.notes.map(parseNote) };
+      return createGuitar(profile, tuning);
     }),
 );
 

@@ -1,3 +1,6 @@
+import { weakMapMemoize } from "@reduxjs/toolkit";
+import type { TFunction } from "i18next";
+
 import { createRange } from "@/lib/math";
 import {
   DAYS_PER_WEEK,
@@ -8,11 +11,11 @@ import {
   shiftDate,
 } from "@/lib/practice/localDate";
 import {
-  calculateStreak,
   DAILY_GOAL_MINUTES,
   getMinutes,
   isGoalMet,
   summarizeWeek,
+  type WeekSummary,
 } from "@/lib/practice/streak";
 import { wasRecentlyDue } from "@/services/notifications/lateDelivery";
 import {
@@ -23,7 +26,9 @@ import {
   type TimeOfDay,
 } from "@/services/notifications/NotificationService";
 
+import { getStreak } from "../practiceDays/getStreak";
 import type { Profile } from "../profiles/slice";
+import type { RootState } from "../rootReducer";
 import type { ProjectionContext } from "../watchProjection";
 import { selectStringChanges } from "./selectors";
 import { REMINDER_KINDS, type ReminderKind } from "./slice";
@@ -52,10 +57,12 @@ function createTimeOfDay(time: string, nowMs: number): TimeOfDay {
 
 function derivePracticeReminders({ state, nowMs, t }: ProjectionContext): LocalNotification[] {
   const { practiceDays, practiceTime } = state.reminders;
+  const title = t("notifications.practice.title");
+  const body = t("notifications.practice.body");
   return practiceDays.map((weekday) => ({
     id: `practice/${weekday}`,
-    title: t("notifications.practice.title"),
-    body: t("notifications.practice.body"),
+    title,
+    body,
     path: "/practice",
     trigger: { type: "weekly", weekday, ...createTimeOfDay(practiceTime, nowMs) },
   }));
@@ -66,7 +73,7 @@ function deriveStreakReminders({ state, nowMs, t }: ProjectionContext): LocalNot
   const log = state.practiceDays;
   const today = getLocalDate(nowMs);
   const dateAtRisk = isGoalMet(log, today) ? shiftDate(today, 1) : today;
-  const streakDays = calculateStreak(log, dateAtRisk);
+  const streakDays = getStreak(log, dateAtRisk);
   if (streakDays === 0 || isGoalMet(log, dateAtRisk)) return [];
 
   const remainingMinutes = DAILY_GOAL_MINUTES - getMinutes(log, dateAtRisk);
@@ -84,18 +91,23 @@ function deriveStreakReminders({ state, nowMs, t }: ProjectionContext): LocalNot
 /** Minutes change only while the app runs, which rewrites the summary, so it is true when it fires. */
 function deriveWeeklySummaries({ state, nowMs, t }: ProjectionContext): LocalNotification[] {
   const [currentMonday] = listWeekDates(getLocalDate(nowMs));
+  const title = t("notifications.weekly.title");
+  const emptyBody = t("notifications.weekly.emptyBody");
 
-  return createRange(0, SUMMARY_WEEK_COUNT + 1).map((weekOffset) => {
-    const monday = shiftDate(currentMonday, weekOffset * DAYS_PER_WEEK);
-    const { days, totalMinutes } = summarizeWeek(state.practiceDays, shiftDate(monday, -1));
-    const summary = t("notifications.weekly.body", {
+  function describeWeek({ days, totalMinutes }: WeekSummary): string {
+    if (totalMinutes === 0) return emptyBody;
+    return t("notifications.weekly.body", {
       count: days.filter((day) => day.minutes > 0).length,
       duration: t("practice.minutes", { count: totalMinutes }),
     });
+  }
+
+  return createRange(0, SUMMARY_WEEK_COUNT + 1).map((weekOffset) => {
+    const monday = shiftDate(currentMonday, weekOffset * DAYS_PER_WEEK);
     return {
       id: `weekly/${monday}`,
-      title: t("notifications.weekly.title"),
-      body: totalMinutes > 0 ? summary : t("notifications.weekly.emptyBody"),
+      title,
+      body: describeWeek(summarizeWeek(state.practiceDays, shiftDate(monday, -1))),
       path: "/practice",
       trigger: createDateTrigger(monday, SUMMARY_TIME),
     };
@@ -103,10 +115,12 @@ function deriveWeeklySummaries({ state, nowMs, t }: ProjectionContext): LocalNot
 }
 
 function deriveSeasonalReminders({ nowMs, t }: ProjectionContext): LocalNotification[] {
+  const title = t("notifications.seasonal.title");
+  const body = t("notifications.seasonal.body");
   return SEASON_MONTH_INDEXES.map((monthIndex) => ({
     id: `seasonal/${monthIndex}`,
-    title: t("notifications.seasonal.title"),
-    body: t("notifications.seasonal.body"),
+    title,
+    body,
     path: "/full-setup",
     trigger: { type: "yearly", monthIndex, day: 1, ...createTimeOfDay(WORKSHOP_TIME, nowMs) },
   }));
@@ -133,6 +147,11 @@ function createOverdueReminder(
   };
 }
 
+/** Memoized, because every save of practice time derives the reminder of every guitar. */
+const describeDueStrings = weakMapMemoize((profile: Profile, t: TFunction): string =>
+  t("notifications.strings.body", { name: profile.name, count: profile.stringLifeDays }),
+);
+
 /** Sorted by due time, so that the limit on pending notifications drops the furthest. */
 function deriveStringReminders(context: ProjectionContext): LocalNotification[] {
   const { state, nowMs, t } = context;
@@ -141,10 +160,11 @@ function deriveStringReminders(context: ProjectionContext): LocalNotification[] 
     timeMs: getLocalTimeMs(dueDate, WORKSHOP_TIME),
   }));
 
+  const title = t("notifications.strings.title");
   const reminders = changes.map(({ profile, timeMs }): LocalNotification => ({
     id: `strings/${profile.id}`,
-    title: t("notifications.strings.title"),
-    body: t("notifications.strings.body", { name: profile.name, count: profile.stringLifeDays }),
+    title,
+    body: describeDueStrings(profile, t),
     path: getRestringPath(profile),
     trigger: { type: "date", timeMs },
   }));
@@ -162,6 +182,10 @@ const DERIVATIONS: Record<ReminderKind, (context: ProjectionContext) => LocalNot
   seasonal: deriveSeasonalReminders,
   strings: deriveStringReminders,
 };
+
+export function selectNotificationInputs(state: RootState): unknown[] {
+  return [state.reminders, state.practiceDays, state.profiles];
+}
 
 /** Returns every notification that should be pending at `context.nowMs`. */
 export function deriveNotifications(context: ProjectionContext): LocalNotification[] {

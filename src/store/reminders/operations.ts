@@ -3,7 +3,7 @@ import type { PermissionStatus } from "@/services/permission";
 
 import type { AppThunk } from "../types";
 import { watchProjection } from "../watchProjection";
-import { deriveNotifications } from "./deriveNotifications";
+import { deriveNotifications, selectNotificationInputs } from "./deriveNotifications";
 import { setHasSchedulingFailed, setNotificationPermission } from "./notificationsSlice";
 import { reconcileNotifications } from "./reconcileNotifications";
 import { type ReminderKind, updateReminders } from "./slice";
@@ -51,12 +51,7 @@ function applySchedule({ channelName, expected }: Schedule): AppThunk<Promise<vo
 }
 
 export const watchReminders = watchProjection<Schedule>({
-  selectInputs: (state) => [
-    state.reminders,
-    state.practiceDays,
-    state.profiles,
-    state.notifications.permission,
-  ],
+  selectInputs: (state) => [...selectNotificationInputs(state), state.notifications.permission],
   deriveValue: (context) => ({
     channelName: context.t("reminders.title"),
     expected: deriveNotifications(context),

@@ -1,4 +1,4 @@
-import { createSelector } from "@reduxjs/toolkit";
+import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 
 import { getLocalDate, type LocalDate } from "@/lib/practice/localDate";
 import { getStringsDueDate } from "@/lib/setup/stringLife";
@@ -17,14 +17,20 @@ export function selectDeliveryProblem(state: RootState): DeliveryProblem | null 
   return hasSchedulingFailed ? "failed" : null;
 }
 
+/** Memoized, so that an edit of one profile parses only its own date. */
+const getDueDate = weakMapMemoize((profile: Profile): LocalDate | null => {
+  const dueDate = getStringsDueDate(profile);
+  return dueDate && getLocalDate(dueDate.getTime());
+});
+
 /** Each guitar that has a last restring date, with the day on which it is due. Earliest first. */
 export const selectStringChanges = createSelector(
   [(state: RootState) => state.profiles],
   (profiles): { profile: Profile; dueDate: LocalDate }[] =>
     Object.values(profiles)
       .flatMap((profile) => {
-        const dueDate = getStringsDueDate(profile);
-        return dueDate === null ? [] : { profile, dueDate: getLocalDate(dueDate.getTime()) };
+        const dueDate = getDueDate(profile);
+        return dueDate === null ? [] : { profile, dueDate };
       })
       .sort((first, second) => Date.parse(first.dueDate) - Date.parse(second.dueDate)),
 );

@@ -1,7 +1,12 @@
 import { createId } from "../createId";
 import type { AppThunk } from "../types";
 import type { Song } from "./schema";
-import { selectCurrentEntryIndex, selectEntries, selectSetlist, selectSetlists } from "./selectors";
+import {
+  selectCurrentEntryIndex,
+  selectEntries,
+  selectOrphanedSongs,
+  selectSetlist,
+} from "./selectors";
 import { deleteSetlistRecord, insertSongId, removeSongId, saveSetlist } from "./slice";
 import { deleteSongs, saveSongs } from "./songsSlice";
 
@@ -35,12 +40,10 @@ export function addNewSong(setlistId: string, fields: Omit<Song, "id">): AppThun
   };
 }
 
-/** Deletes those of `songIds` that no setlist refers to, and returns their records. */
+/** Returns the deleted records. */
 function deleteOrphanedSongs(songIds: string[]): AppThunk<Song[]> {
   return (dispatch, getState) => {
-    const state = getState();
-    const usedIds = new Set(selectSetlists(state).flatMap((setlist) => setlist.songIds));
-    const orphans = songIds.filter((id) => !usedIds.has(id)).flatMap((id) => state.songs[id] ?? []);
+    const orphans = selectOrphanedSongs(getState(), songIds);
     dispatch(deleteSongs(orphans));
     return orphans;
   };

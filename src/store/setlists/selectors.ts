@@ -31,6 +31,12 @@ export function selectSetlist(state: RootState, setlistId: string): Setlist | un
   return selectSetlists(state).find(({ id }) => id === setlistId);
 }
 
+/** Returns the songs of `songIds` that no setlist refers to. */
+export function selectOrphanedSongs(state: RootState, songIds: string[]): Song[] {
+  const usedIds = new Set(selectSetlists(state).flatMap((setlist) => setlist.songIds));
+  return songIds.filter((id) => !usedIds.has(id)).flatMap((id) => state.songs[id] ?? []);
+}
+
 export function selectLastPlayedSetlist(state: RootState): Setlist | undefined {
   const setlists = selectSetlists(state);
   const latestMs = Math.max(...setlists.map(({ playedAtMs }) => playedAtMs ?? 0));
