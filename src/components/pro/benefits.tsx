@@ -9,6 +9,14 @@ import { useTranslation } from "react-i18next";
 import { HStack, Text, VStack } from "@/components/ui";
 import { usePalette } from "@/themes";
 
+/** `feature` names the picture that stands for the benefit. */
+export const PRO_BENEFITS = [
+  { name: "workshop", icon: WrenchIcon, feature: "intonationMap" },
+  { name: "tuner", icon: AudioLinesIcon, feature: "strum" },
+  { name: "instruments", icon: GuitarIcon, feature: "instruments" },
+  { name: "practice", icon: ListMusicIcon, feature: "stageMode" },
+] as const;
+
 export function Benefit({ icon: Icon, text }: { icon: LucideIcon; text: string }): ReactElement {
   const palette = usePalette();
 
@@ -27,10 +35,9 @@ export function ProBenefits(): ReactElement {
 
   return (
     <VStack gap="sm">
-      <Benefit icon={WrenchIcon} text={t("pro.benefits.workshop")} />
-      <Benefit icon={AudioLinesIcon} text={t("pro.benefits.tuner")} />
-      <Benefit icon={GuitarIcon} text={t("pro.benefits.instruments")} />
-      <Benefit icon={ListMusicIcon} text={t("pro.benefits.practice")} />
+      {PRO_BENEFITS.map(({ name, icon }) => (
+        <Benefit key={name} icon={icon} text={t(`pro.benefits.${name}`)} />
+      ))}
     </VStack>
   );
 }

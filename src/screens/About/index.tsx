@@ -4,6 +4,7 @@ import HeartHandshakeIcon from "lucide-react-native/icons/heart-handshake";
 import ShieldCheckIcon from "lucide-react-native/icons/shield-check";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { StackScreen } from "@/components/StackScreen";
 import { TourTarget } from "@/components/tour";
@@ -21,9 +22,11 @@ export function AboutScreen(): ReactElement {
       title={t("about.title")}
       tour={{ id: "About", steps: t("about.tour", { returnObjects: true }) }}
     >
-      <TourTarget name="version">
-        <AppIdentity />
-      </TourTarget>
+      <View style={styles.identity}>
+        <TourTarget name="version">
+          <AppIdentity />
+        </TourTarget>
+      </View>
       <PrinciplesCard />
       <TourTarget name="documents">
         <RowGroup>
@@ -50,3 +53,7 @@ export function AboutScreen(): ReactElement {
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  identity: { flexGrow: 1, justifyContent: "center" },
+});

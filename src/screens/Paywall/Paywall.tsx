@@ -7,6 +7,7 @@ import { FeaturePicture } from "@/components/pro/FeaturePicture";
 import { TourTarget } from "@/components/tour";
 import { Screen, Text, VStack } from "@/components/ui";
 import { useProducts } from "@/hooks/useProducts";
+import { useSafeAreaHeight } from "@/hooks/useSafeAreaHeight";
 import type { PlanId } from "@/services/billing/BillingService";
 import type { ProFeature } from "@/types/proFeatures";
 
@@ -15,12 +16,16 @@ import { PaywallHeader } from "./PaywallHeader";
 import { PlanList } from "./PlanList";
 import { PurchaseTerms } from "./PurchaseTerms";
 
+/** In a shorter safe area, the benefits would push the plans out of sight, so they follow them. */
+const MIN_TALL_SCREEN_HEIGHT = 700;
+
 export function Paywall({ feature }: { feature: ProFeature }): ReactElement {
   const { t } = useTranslation();
   const catalog = useProducts();
   const [chosenPlanId, setChosenPlanId] = useState<PlanId>("yearly");
   const product = catalog.findProduct(chosenPlanId) ?? catalog.products.at(0);
   const planId = product?.planId ?? chosenPlanId;
+  const isShortScreen = useSafeAreaHeight() < MIN_TALL_SCREEN_HEIGHT;
 
   return (
     <Screen
@@ -38,10 +43,11 @@ export function Paywall({ feature }: { feature: ProFeature }): ReactElement {
           <Text color="secondaryLabel">{t(`pro.headlines.${feature}`)}</Text>
         </VStack>
         <FeaturePicture feature={feature} />
-        <ProBenefits />
+        {!isShortScreen && <ProBenefits />}
         <TourTarget name="plans">
           <PlanList catalog={catalog} selectedPlanId={planId} onSelect={setChosenPlanId} />
         </TourTarget>
+        {isShortScreen && <ProBenefits />}
         <PurchaseTerms planId={planId} />
       </VStack>
     </Screen>

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ProBenefits } from "@/components/pro/benefits";
 import { StackScreen } from "@/components/StackScreen";
 import { TourTarget } from "@/components/tour";
-import { Card, Section } from "@/components/ui";
+import { Section } from "@/components/ui";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { selectOwnedPlan } from "@/store/entitlement/selectors";
 
+import { PlanBenefits } from "./PlanBenefits";
 import { PlanCard } from "./PlanCard";
 import { PlanNotice } from "./PlanNotice";
 import { PlanOffers } from "./PlanOffers";
@@ -33,9 +33,7 @@ export function SubscriptionScreen(): ReactElement {
       </TourTarget>
       {isSubscriber && !isStoreUnreachable && <PlanOffers canSwitchToYearly={plan === "monthly"} />}
       <Section title={t(plan === null ? "subscription.offered" : "subscription.included")}>
-        <Card>
-          <ProBenefits />
-        </Card>
+        <PlanBenefits />
       </Section>
     </StackScreen>
   );
