@@ -29,6 +29,24 @@ for (const [toneHz, expectedSide] of [
   });
 }
 
+test("the low string stays above the now-playing bar on a small phone", async ({
+  page,
+  preview,
+}) => {
+  await page.setViewportSize({ width: 320, height: 548 });
+  await preview.open("/metronome");
+  await page.getByRole("button", { name: "Start", exact: true }).click();
+
+  await page.getByRole("tab", { name: "Tuner" }).click();
+
+  async function getClearancePx() {
+    const string = (await page.getByRole("button", { name: "String 6, E2" }).boundingBox())!;
+    const bar = (await page.getByRole("button", { name: /^Stop/ }).boundingBox())!;
+    return bar.y - (string.y + string.height);
+  }
+  await expect.poll(getClearancePx).toBeGreaterThan(0);
+});
+
 test("the dev panel stands beside the app in a wide window", async ({ page, preview }) => {
   await page.setViewportSize({ width: 1280, height: 900 });
   await preview.open();

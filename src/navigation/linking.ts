@@ -42,6 +42,6 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
       IntonationMap: "intonation-map",
       Saddles: "saddles",
       PickupBalance: "pickup-balance",
-    },
+    } satisfies Record<keyof RootStackParamList, unknown>,
   },
 };

@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { TabScreen } from "@/components/TabScreen";
+import { TourTarget } from "@/components/tour";
 import { Button, Card, ProBadge, Text, VStack } from "@/components/ui";
 import { useAppSelector } from "@/hooks/useAppStore";
 import type { ProFeature } from "@/types/proFeatures";
@@ -23,17 +24,25 @@ export function LockedSetlistsTab({ feature }: { feature: ProFeature }): ReactEl
   );
 
   const unlockButton = (
-    <Button
-      label={t("pro.unlock")}
-      icon={LockOpenIcon}
-      onPress={() => navigation.navigate("Paywall", { feature })}
-    />
+    <TourTarget name="unlock">
+      <Button
+        label={t("pro.unlock")}
+        icon={LockOpenIcon}
+        onPress={() => navigation.navigate("Paywall", { feature })}
+      />
+    </TourTarget>
   );
 
   return (
-    <TabScreen title={t("tabs.Setlists")} footer={unlockButton}>
+    <TabScreen
+      title={t("tabs.Setlists")}
+      tour={{ id: "LockedSetlists", steps: t("pro.lockedSetlists.tour", { returnObjects: true }) }}
+      footer={unlockButton}
+    >
       <VStack gap="xl" justify="center" style={styles.content}>
-        <FeaturePicture feature="stageMode" />
+        <TourTarget name="picture">
+          <FeaturePicture feature="stageMode" />
+        </TourTarget>
         <VStack gap="sm" align="center">
           <ProBadge />
           <Text role="heading" variant="title" isCentered>

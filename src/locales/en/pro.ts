@@ -36,6 +36,16 @@ export const pro = {
     songs: "A tuning and capo for each song",
     stage: "A tuner you can read from the floor",
     pedal: "Hands-free with a page-turner pedal",
+    tour: {
+      picture: {
+        title: "This is Stage Mode",
+        message: "One song at a time, with its own tuning and capo.",
+      },
+      unlock: {
+        title: "Part of Pro",
+        message: "See the plans and their prices before you decide.",
+      },
+    },
   },
   pictures: {
     steps: {

@@ -30,8 +30,11 @@ export const strum = {
   tour: {
     columns: {
       title: "One column for each string",
-      message:
-        "A mark below the band is too low, and one above it is too high. Pluck a string alone while you turn its peg, then strum again.",
+      message: "A mark below the band is too low, and one above it is too high.",
+    },
+    hint: {
+      title: "Pluck, then strum again",
+      message: "Play a string alone while you turn its peg. This line says what to do next.",
     },
   },
   suggestion: { prefix: "Sounds like ", suffix: "", switch: "Switch", dismiss: "Keep my tuning" },

@@ -29,6 +29,10 @@ export const tuner = {
       message:
         "Truepeg finds the string for you. Tap one to stay on it, which helps with new strings.",
     },
+    toolbar: {
+      title: "Your instrument and tuning",
+      message: "Choose them here. Advanced adds a capo, the reference pitch and a graph.",
+    },
     input: {
       title: "What the tuner hears",
       message:

@@ -38,6 +38,16 @@ export const pro: typeof en.pro = {
     songs: "Her şarkıya ayrı akort ve kapo",
     stage: "Yerden bile okunan akort ekranı",
     pedal: "Sayfa çevirme pedalıyla eller serbest",
+    tour: {
+      picture: {
+        title: "İşte Sahne Modu",
+        message: "Her şarkı kendi akordu ve kaposuyla, sırayla gelir.",
+      },
+      unlock: {
+        title: "Pro’ya dahil",
+        message: "Karar vermeden önce planları ve fiyatlarını gör.",
+      },
+    },
   },
   pictures: {
     steps: {

@@ -33,8 +33,11 @@ export const strum: typeof en.strum = {
   tour: {
     columns: {
       title: "Her tele bir sütun",
-      message:
-        "İşaret şeridin altındaysa tel pes, üstündeyse tizdir. Burguyu çevirirken o teli tek başına çal, sonra yine hepsine vur.",
+      message: "İşaret şeridin altındaysa tel pes, üstündeyse tizdir.",
+    },
+    hint: {
+      title: "Tek tek çal, sonra yine vur",
+      message: "Burguyu çevirirken o teli tek başına çal. Sıradaki adım bu satırda yazar.",
     },
   },
   suggestion: { prefix: "", suffix: " gibi duyuluyor", switch: "Geç", dismiss: "Akordum kalsın" },

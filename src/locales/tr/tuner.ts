@@ -30,6 +30,10 @@ export const tuner: typeof en.tuner = {
       message:
         "Truepeg teli kendi bulur. Tek telde kalmak için ona dokun; yeni tellerde işine yarar.",
     },
+    toolbar: {
+      title: "Çalgın ve akordun",
+      message: "İkisini de buradan seç. Gelişmiş modda kapo, referans frekansı ve grafik var.",
+    },
     input: {
       title: "Akort aleti ne duyuyor?",
       message:

@@ -29,9 +29,7 @@ export function AdvancedMode({ session, strum, onOpenAdjustment }: ModeProps): R
   if (strum.isOn) {
     return (
       <>
-        <TourTarget name="columns" style={styles.flexible}>
-          <StrumCard readings={strum.readings} strings={session.strings} />
-        </TourTarget>
+        <StrumCard readings={strum.readings} strings={session.strings} />
         {strip}
       </>
     );
@@ -39,7 +37,7 @@ export function AdvancedMode({ session, strum, onOpenAdjustment }: ModeProps): R
 
   return (
     <>
-      <DisplayFrame session={session} isFlexible={makamScale !== null} />
+      <DisplayFrame session={session} />
       <StringRow {...session} />
       {makamScale && <HorizontalLadder tuner={session.tuner} scale={makamScale} />}
       <TourTarget name="graph" style={styles.flexible}>

@@ -1,30 +1,48 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { TourTarget } from "@/components/tour";
 import { TUNER_DISPLAY_ASPECT_RATIO, TunerDisplay } from "@/components/tuner/TunerDisplay";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { SPACING } from "@/themes";
 
 import type { TunerSession } from "./useTunerSession";
 
+/** Below these heights the screen scrolls instead. The retro meters need the regular one. */
+const MIN_HEIGHT = { regular: 184, compact: 148 };
+
 interface DisplayFrameProps {
   session: TunerSession;
-  /** Takes the screen's free height, instead of a height that follows its width. */
-  isFlexible: boolean;
+  /** Shares the screen's free height, instead of stopping at the height that its width gives. */
+  isFlexible?: boolean;
+  isCompact?: boolean;
 }
 
 export function DisplayFrame({
   session: { tuner, lockedTarget, prompt },
   isFlexible,
+  isCompact,
 }: DisplayFrameProps): ReactElement {
+  const [{ width }, handleLayout] = useLayoutSize(useSafeAreaFrame());
+  const height = isCompact ? MIN_HEIGHT.compact : MIN_HEIGHT.regular;
+  const maxHeight = isFlexible ? undefined : width / TUNER_DISPLAY_ASPECT_RATIO;
+
   return (
-    <TourTarget name="display" style={isFlexible ? styles.flexible : styles.fixed}>
-      <TunerDisplay tuner={tuner} lockedTarget={lockedTarget} prompt={prompt} />
-    </TourTarget>
+    <View
+      onLayout={handleLayout}
+      style={[isFlexible ? styles.flexible : styles.bounded, { height, maxHeight }]}
+    >
+      <TourTarget name="display" style={styles.target}>
+        <TunerDisplay tuner={tuner} lockedTarget={lockedTarget} prompt={prompt} />
+      </TourTarget>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  fixed: { width: "100%", aspectRatio: TUNER_DISPLAY_ASPECT_RATIO, marginBottom: -SPACING.xs },
-  flexible: { flexGrow: 3, minHeight: 208 },
+  // The display reaches its `maxHeight` before a sibling grows.
+  bounded: { flexGrow: 1000, marginBottom: -SPACING.xs },
+  flexible: { flexGrow: 3 },
+  target: { flex: 1 },
 });

@@ -45,7 +45,9 @@ export function TunerScreen(): ReactElement {
       tour={tour}
     >
       <MicrophoneGate>
-        <TunerToolbar />
+        <TourTarget name="toolbar">
+          <TunerToolbar />
+        </TourTarget>
         <SuggestionBanner />
         <Mode session={session} strum={strum} onOpenAdjustment={setOpenAdjustmentId} />
         <Feedback tuner={session.tuner} />

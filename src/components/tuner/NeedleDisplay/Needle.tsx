@@ -8,7 +8,8 @@ import { applyOpacity, CORNERS, usePalette } from "@/themes";
 import { getDirectionColor, type TunerProps, useDirection } from "../useTunerSelectors";
 import { GAUGE, MAX_ANGLE_DEG } from "./geometry";
 
-const NEEDLE = { width: 5.5, length: 70, top: 17 };
+/** The tip ends with the ticks, clear of the labels outside them. */
+const NEEDLE = { width: 5.5, length: 63, top: GAUGE.pivot.y - GAUGE.radius - 1 };
 
 export function Needle({ tuner, scale }: TunerProps & { scale: number }): ReactElement {
   const palette = usePalette();

@@ -72,7 +72,7 @@ export function OctaveKeyboard({ tuner, isCompact }: OctaveKeyboardProps): React
 
 const useStyles = createStylesHook((palette) => ({
   keyboard: { flexDirection: "row", gap: SPACING.xs, overflow: "hidden" },
-  regular: { flexGrow: 1, minHeight: 84, maxHeight: 170 },
+  regular: { flexGrow: 1, minHeight: 84, maxHeight: 220 },
   compact: { height: 54 },
   key: { ...CORNERS.sm, alignItems: "center", justifyContent: "flex-end" },
   whiteKey: {

@@ -9,7 +9,7 @@ import { CORNERS, createStylesHook, SPACING } from "@/themes";
 
 import { type LadderProps, type RungProps, useRung } from "./useRung";
 
-const RUNG_SIZE = { width: 26, height: 78 };
+const RUNG_SIZE = { width: 26, height: 66 };
 const LABEL_SIZE = { width: 72, height: 20 };
 
 /** The ladder without perde names and frequencies, for a screen that has no height to spare. */
@@ -68,7 +68,7 @@ const useStyles = createStylesHook((palette) => ({
   card: {
     flexDirection: "row",
     gap: 0,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.xs,
     paddingHorizontal: SPACING.lg,
   },
   // The negative margin extends the rails to the lines of the neighbouring rungs.
@@ -80,7 +80,7 @@ const useStyles = createStylesHook((palette) => ({
     marginHorizontal: -SPACING.sm,
   },
   rail: { flex: 1, height: 1, backgroundColor: palette.track },
-  rung: { ...RUNG_SIZE, alignItems: "center", gap: SPACING.xs, paddingVertical: SPACING.xxs },
+  rung: { ...RUNG_SIZE, alignItems: "center", gap: SPACING.xxs, paddingVertical: SPACING.xxs },
   highlight: { ...CORNERS.md, position: "absolute", top: 0, bottom: 0, left: -6, right: -6 },
   label: { ...LABEL_SIZE, alignItems: "center", justifyContent: "center" },
   line: { ...CORNERS.full, flex: 1, width: 3 },

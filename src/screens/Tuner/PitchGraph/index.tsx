@@ -17,7 +17,7 @@ import { PitchTrace } from "./PitchTrace";
 /** The graph magnifies this part of the display's scale: ±20 cents, or ±1 comma. */
 const MAX_DEFLECTION = 0.4;
 
-const INITIAL_PLOT_SIZE = { width: 300, height: 64 };
+const INITIAL_PLOT_SIZE = { width: 300, height: 44 };
 
 export function PitchGraph({ tuner }: TunerProps): ReactElement {
   const { t } = useTranslation();

@@ -34,10 +34,13 @@ function getBadge() {
   return screen.getByRole("button", { name: /^Input: / });
 }
 
-it("acceptance 7: the badge names a USB interface when it is plugged in", async () => {
-  await renderWithInputs(usb);
+it("acceptance 7: plugging in a USB interface changes the badge and the input", async () => {
+  const { connectInput, inputState } = await renderWithInputs();
+
+  await connectInput(usb);
 
   expect(getBadge()).toHaveTextContent("Scarlett Solo USB");
+  expect(inputState.capturedInputId).toBe("usb");
 });
 
 it("acceptance 7: unplugging the interface shows a toast and uses the phone mic", async () => {

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
-import { Chip, HStack } from "@/components/ui";
+import { ChipStrip } from "@/components/ChipStrip";
+import { Chip } from "@/components/ui";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { selectIsPrecisionOn } from "@/store/scale/selectors";
 
@@ -14,11 +15,11 @@ export function ActiveAdjustments({ onOpen }: AdjustmentListProps): ReactNode {
   if (adjustments.length === 0 && !isPrecisionOn) return null;
 
   return (
-    <HStack isWrapping>
+    <ChipStrip tourTargetName="adjustments">
       {adjustments.map(({ id, summary }) => (
         <Chip key={id} label={summary} onPress={() => onOpen(id)} />
       ))}
       {isPrecisionOn && <PrecisionChip />}
-    </HStack>
+    </ChipStrip>
   );
 }

@@ -1,8 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { ReferencePicker } from "@/components/pitchSystem/ReferencePicker";
 import { Sheet } from "@/components/ui";
+import { useIsWideScreen } from "@/hooks/useIsWideScreen";
 
 import { CapoPicker } from "./CapoPicker";
 import { ScalePicker } from "./ScalePicker";
@@ -15,6 +17,7 @@ interface AdjustmentSheetsProps {
 
 export function AdjustmentSheets({ openId, onClose }: AdjustmentSheetsProps): ReactElement {
   const { t } = useTranslation();
+  const isWideScreen = useIsWideScreen();
 
   return (
     <>
@@ -28,9 +31,22 @@ export function AdjustmentSheets({ openId, onClose }: AdjustmentSheetsProps): Re
       >
         <ReferencePicker />
       </Sheet>
-      <Sheet isOpen={openId === "scale"} title={t("scale.title")} isFullHeight onClose={onClose}>
-        <ScalePicker />
+      <Sheet
+        isOpen={openId === "scale"}
+        title={t("scale.title")}
+        isFullHeight={!isWideScreen}
+        onClose={onClose}
+      >
+        <View style={isWideScreen ? styles.wideScalePicker : styles.scalePicker}>
+          <ScalePicker />
+        </View>
       </Sheet>
     </>
   );
 }
+
+// A height that ignores the content keeps the picker's segments under the finger.
+const styles = StyleSheet.create({
+  scalePicker: { flex: 1 },
+  wideScalePicker: { height: 560, flexShrink: 1 },
+});

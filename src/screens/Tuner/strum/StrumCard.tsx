@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { TourTarget } from "@/components/tour";
 import { Card, HStack, Text } from "@/components/ui";
 import { useSetting } from "@/hooks/useAppStore";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
@@ -23,26 +24,30 @@ export function StrumCard({ readings, strings }: StrumProps): ReactElement {
   useStrumFeedback({ readings, strings });
 
   return (
-    <Card style={styles.card}>
+    <Card style={styles.flexible}>
       <HStack justify="space-between">
         <Text variant="headline" role="heading" maxFontSizeMultiplier={MAX_FONT_SCALE.fixedControl}>
           {t("strum.title")}
         </Text>
         <StrumSummary readings={readings} strings={strings} />
       </HStack>
-      <View onLayout={handleLayout} style={[styles.columns, isLeftHanded && styles.mirrored]}>
-        {strings.map(({ frequencyHz }, stringIndex) => (
-          <StringColumn
-            // A marker follows the readings only, so a new target needs a new column.
-            key={`${stringIndex}/${frequencyHz}`}
-            readings={readings}
-            strings={strings}
-            stringIndex={stringIndex}
-            isNarrow={width / strings.length < MIN_WIDE_COLUMN_WIDTH}
-          />
-        ))}
-      </View>
-      <StrumHint readings={readings} strings={strings} />
+      <TourTarget name="columns" style={styles.flexible}>
+        <View onLayout={handleLayout} style={[styles.columns, isLeftHanded && styles.mirrored]}>
+          {strings.map(({ frequencyHz }, stringIndex) => (
+            <StringColumn
+              // A marker follows the readings only, so a new target needs a new column.
+              key={`${stringIndex}/${frequencyHz}`}
+              readings={readings}
+              strings={strings}
+              stringIndex={stringIndex}
+              isNarrow={width / strings.length < MIN_WIDE_COLUMN_WIDTH}
+            />
+          ))}
+        </View>
+      </TourTarget>
+      <TourTarget name="hint">
+        <StrumHint readings={readings} strings={strings} />
+      </TourTarget>
     </Card>
   );
 }
@@ -95,7 +100,7 @@ function StrumHint({ readings, strings }: StrumProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
+  flexible: { flexGrow: 1 },
   columns: { flexGrow: 1, flexDirection: "row", marginHorizontal: -SPACING.sm },
   mirrored: { flexDirection: "row-reverse" },
 });

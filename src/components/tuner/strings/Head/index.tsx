@@ -8,6 +8,7 @@ import { clamp } from "@/lib/math";
 import { applyOpacity, MIN_TARGET_SIZE, SPACING, usePalette } from "@/themes";
 
 import { CourseButtons } from "../CourseButtons";
+import { StringRow } from "../StringRow";
 import type { StringSelectorProps } from "../types";
 import { getCourses } from "../useStringState";
 import { BUTTON_SIZE, HEAD_WIDTH, type HeadShape, layOutHead } from "./geometry";
@@ -20,6 +21,7 @@ const MIN_SCALE = MIN_TARGET_SIZE / BUTTON_SIZE;
 const BADGE_CLEARANCE = SPACING.sm;
 const ROW_HALF_HEIGHT = BUTTON_SIZE / 2 + 5;
 
+/** A headstock with a button at each peg. In a height that cuts a button off, the buttons form a row. */
 export function Head({
   shape,
   ...props
@@ -36,12 +38,20 @@ export function Head({
   const rowYs = layout.courses.map(({ y }) => y);
   const buttonsTopY = Math.min(...rowYs) - ROW_HALF_HEIGHT;
   const buttonsBottomY = Math.max(...rowYs) + ROW_HALF_HEIGHT;
-  const minHeight = (buttonsBottomY - buttonsTopY) * MIN_SCALE;
+  const minHeight = Math.floor((buttonsBottomY - buttonsTopY) * MIN_SCALE);
   const topCrop = clamp(buttonsBottomY * scale - size.height, 0, buttonsTopY * scale);
   const transparent = applyOpacity(palette.background, 0);
 
+  if (size.height < minHeight) {
+    return (
+      <View onLayout={handleLayout} style={[styles.container, styles.rowContainer]}>
+        <StringRow {...props} />
+      </View>
+    );
+  }
+
   return (
-    <View onLayout={handleLayout} style={[styles.container, { minHeight }]}>
+    <View onLayout={handleLayout} style={[styles.container, styles.drawingContainer]}>
       <View
         style={[
           styles.layer,
@@ -81,11 +91,8 @@ export function Head({
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flexGrow: 1,
-    alignItems: "center",
-    marginHorizontal: -BADGE_CLEARANCE,
-    overflow: "hidden",
-  },
+  container: { flexGrow: 1, minHeight: MIN_TARGET_SIZE, marginHorizontal: -BADGE_CLEARANCE },
+  rowContainer: { justifyContent: "center", paddingHorizontal: BADGE_CLEARANCE },
+  drawingContainer: { alignItems: "center", overflow: "hidden" },
   layer: { position: "absolute" },
 });
