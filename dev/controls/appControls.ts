@@ -1,4 +1,4 @@
-import { updateSettings } from "@/store/settings/slice";
+import { REFERENCE_RANGE_HZ, updateSettings } from "@/store/settings/slice";
 
 import { createChoiceControl, type DevContext, type DevControl } from "./DevControl";
 
@@ -42,6 +42,15 @@ export function createAppControls({ services, store }: DevContext): DevControl[]
         if (value === "off") store.dispatch(updateSettings({ areToursEnabled: false }));
         if (value === "replay")
           store.dispatch(updateSettings({ areToursEnabled: true, toursSeen: {} }));
+      },
+    }),
+    createChoiceControl({
+      name: "invalidEdit",
+      label: "Make an edit that its schema rejects",
+      options: ["off", "on"],
+      applyValue(value) {
+        if (value === "on")
+          store.dispatch(updateSettings({ refHz: REFERENCE_RANGE_HZ.maximum + 1 }));
       },
     }),
     createChoiceControl({

@@ -33,6 +33,8 @@ scene("advanced mode and displays", async ({ page, preview, captureScreen, press
 
   await preview.setControls({ sound: "guitar" });
   await page.getByLabel(t("tuner.string.tunedLabel", { number: 6, note: "E2" })).waitFor();
+  await playTone(110.02, "inTune");
+  await page.getByLabel(t("tuner.string.tunedLabel", { number: 5, note: "A2" })).waitFor();
   await captureScreen("advanced-in-tune");
 
   for (const display of ["led", "wave"]) {
@@ -119,4 +121,11 @@ scene("advanced tour without Pro", async ({ preview, captureTour, pressButton, t
   await pressButton(t("advanced.modes.advanced"));
   await pressButton(t("menu.title"));
   await captureTour("advanced", 3);
+});
+
+scene("scales without Pro", async ({ page, preview, captureScreen, pressButton, t }) => {
+  await preview.open();
+  await pressButton(t("advanced.modes.advanced"));
+  await pressCell(page, t("scale.title"));
+  await captureScreen("adjust-scale-locked");
 });

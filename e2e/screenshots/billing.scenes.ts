@@ -1,12 +1,14 @@
 import { PRO_FEATURES } from "../../src/types/proFeatures";
 import { scene } from "./scene";
 
-scene("paywall states", async ({ page, preview, captureScreen, t }) => {
+scene("paywall states", async ({ page, preview, captureScreen, captureTour, t }) => {
   const pressButton = (name) => page.getByRole("button", { name }).click();
   const pressPurchase = () => pressButton("$19.99");
 
   await preview.open("/setlists", { billing: "unreachable" });
   await captureScreen("setlists-locked");
+  await pressButton(t("menu.title"));
+  await captureTour("setlists-locked", 2);
 
   await pressButton(t("pro.unlock"));
   await captureScreen("paywall-unreachable");
@@ -26,10 +28,7 @@ scene("paywall states", async ({ page, preview, captureScreen, t }) => {
   await pressButton(t("billing.restore"));
   await captureScreen("paywall-nothing-to-restore");
 
-  await pressButton(t("tour.replay"));
-  await page.getByText(t("billing.tour.plans.title")).waitFor();
-  await captureScreen("paywall-tour");
-  await pressButton(t("tour.skip"));
+  await captureTour("paywall", 2);
 
   await preview.setControls({ billing: "slow" });
   await pressPurchase();
@@ -52,11 +51,12 @@ scene("paywall pictures", async ({ page, preview, captureScreen, t }) => {
   }
 });
 
-scene("subscription states", async ({ page, preview, captureScreen, t }) => {
+scene("subscription states", async ({ page, preview, captureScreen, captureTour, t }) => {
   const pressButton = (name) => page.getByRole("button", { name }).click();
 
   await preview.open("/subscription", { time: "2027-03-01T12:00" });
   await captureScreen("subscription-free");
+  await captureTour("subscription", 2);
 
   await page.getByLabel(t("common.back"), { exact: true }).click();
   await pressButton(t("menu.title"));

@@ -28,19 +28,26 @@ scene("inputs", async ({ page, preview, captureScreen, t }) => {
   await preview.setControls({ usb: "disconnected" });
   await page.getByText(t("microphone.removal.usingPhoneMic")).waitFor();
   await captureScreen("input-removed");
+});
 
-  await preview.setControls({ bluetooth: "failing" });
-  await getBadge(t("microphone.inputs.phoneMic.name")).click();
+scene("inputs that fail", async ({ page, preview, captureScreen, t }) => {
+  const fallbackToast = page.getByText(t("microphone.removal.usingPhoneMic"));
+  const phoneMic = { name: t("microphone.inputs.phoneMic.name") };
+
+  await preview.open("/", { bluetooth: "failing" });
+  await page.getByLabel(t("microphone.inputLabel", phoneMic)).click();
   await preview.setControls({ inputStart: "slow" });
   await page.getByRole("radio", { name: FAKE_INPUTS.bluetooth.name }).click();
+  await page.getByText(t("microphone.picker.connecting")).waitFor();
   await captureScreen("input-connecting");
 
   await preview.setControls({ inputStart: "instant" });
-  await page.getByText(t("microphone.removal.usingPhoneMic")).waitFor();
+  await fallbackToast.waitFor();
   await captureScreen("input-bluetooth-unavailable");
 
-  await page.getByText(t("microphone.removal.usingPhoneMic")).waitFor({ state: "hidden" });
+  await fallbackToast.waitFor({ state: "hidden" });
   await preview.setControls({ usb: "failing" });
+  await page.getByText(t("microphone.picker.failed")).waitFor();
   await captureScreen("input-failed");
 });
 

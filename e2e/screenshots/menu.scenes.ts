@@ -4,7 +4,7 @@ scene("menu", async ({ preview, captureScreen, captureTour, pressButton, t }) =>
   await preview.open();
   await pressButton(t("menu.title"));
   await captureScreen("menu");
-  await captureTour("tuner", 4);
+  await captureTour("tuner", 5);
 });
 
 scene("settings", async ({ page, preview, captureScreen, captureTour, pressButton, t }) => {

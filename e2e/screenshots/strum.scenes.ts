@@ -1,6 +1,6 @@
 import { scene } from "./scene";
 
-scene("strum results", async ({ page, preview, captureScreen, pressButton, t }) => {
+scene("strum results", async ({ page, preview, captureScreen, captureTour, pressButton, t }) => {
   const waitForSummary = (tunedCount, stringCount = 6) =>
     page.getByText(t("strum.summary", { tunedCount, stringCount })).waitFor();
 
@@ -33,9 +33,8 @@ scene("strum results", async ({ page, preview, captureScreen, pressButton, t }) 
   await waitForSummary(1, 4);
   await captureScreen("strum-ukulele");
 
-  await preview.setControls({ tours: "replay" });
-  await page.getByText(t("strum.tour.columns.title")).waitFor();
-  await captureScreen("tour-strum-1");
+  await pressButton(t("menu.title"));
+  await captureTour("strum", 2);
 });
 
 scene("recognition in Simple mode", async ({ page, preview, captureScreen, t }) => {
@@ -51,7 +50,15 @@ scene("strum toggle", async ({ page, preview, captureScreen, pressButton, t }) =
   await page.getByLabel(toggleName).evaluate((cell) => cell.scrollIntoView({ block: "center" }));
   await captureScreen("strum-locked");
 
-  await preview.setControls({ tuningId: "guitar-12-standard" });
-  await pressButton(toggleName);
-  await captureScreen("strum-unison");
+  await preview.setControls({ plan: "yearly" });
+  for (const [name, tuningId] of [
+    ["unison", "guitar-12-standard"],
+    ["no-strings", "chromatic-standard"],
+    ["too-many-strings", "pedal-harp-c"],
+  ]) {
+    await preview.setControls({ tuningId });
+    await pressButton(toggleName);
+    await captureScreen(`strum-${name}`);
+    await pressButton(t("strum.restriction.confirm"));
+  }
 });

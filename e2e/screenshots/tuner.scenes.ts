@@ -29,3 +29,13 @@ for (const microphone of ["undetermined", "denied", "busy"]) {
     await captureScreen(`microphone-${microphone}`);
   });
 }
+
+scene("tuner with the metronome on", async ({ page, preview, captureScreen, pressButton, t }) => {
+  await preview.open("/metronome");
+  await pressButton(t("metronome.start"));
+  await page.getByRole("tab", { name: t("tabs.Tuner") }).click();
+  await captureScreen("tuner-now-playing");
+
+  await pressButton(t("advanced.modes.advanced"));
+  await captureScreen("advanced-now-playing");
+});
