@@ -1,5 +1,8 @@
 import { type Page, test as baseTest, expect } from "@playwright/test";
 
+/** Chromium only logs these, but the same values crash the app on Android. */
+const INVALID_SVG_PATTERN = /^Error: <\w+> attribute (d:|points:|.*(NaN|Infinity))/;
+
 /** Drives the browser preview through the dev panel's controls. */
 function createPreview(page: Page, defaultControls: Record<string, string>) {
   return {
@@ -33,6 +36,9 @@ export const test = baseTest.extend<{
   async preview({ page, defaultControls }, runTest) {
     const pageErrors: Error[] = [];
     page.on("pageerror", (error) => pageErrors.push(error));
+    page.on("console", (message) => {
+      if (INVALID_SVG_PATTERN.test(message.text())) pageErrors.push(new Error(message.text()));
+    });
     await runTest(createPreview(page, defaultControls));
     expect(pageErrors).toEqual([]);
   },

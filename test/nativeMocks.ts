@@ -1,5 +1,6 @@
 import "react-native-gesture-handler/jestSetup";
 import { View } from "react-native";
+import { Path } from "react-native-svg";
 
 // Libraries that components use directly. Everything behind a service has a stand-in in dev/.
 jest.mock("expo-haptics", () => ({
@@ -26,6 +27,15 @@ jest.mock("expo-audio", () => ({ setAudioModeAsync: jest.fn() }));
 jest.mock("@react-native-segmented-control/segmented-control", () =>
   jest.requireActual("@react-native-segmented-control/segmented-control/js/SegmentedControl.js"),
 );
+
+// A browser skips path data that it cannot parse, such as NaN. Android's parser crashes the app.
+const PATH_PATTERN = /^\s*(m\s*[-+.\d][-+.,e\d\smlhvcsqtaz]*)?$/i;
+const renderPath = Path.prototype.render;
+Path.prototype.render = function () {
+  const { d = "" } = this.props;
+  if (!PATH_PATTERN.test(d)) throw new Error(`Path has an invalid d: "${d}"`);
+  return renderPath.call(this);
+};
 
 // Jest has no layout, and the preset's mock never calls back.
 jest

@@ -4,6 +4,7 @@ import { Animated, Easing } from "react-native";
 import type { Observable } from "@/lib/observable";
 
 import { useAnimatedValue } from "./useAnimatedValue";
+import { useIsScreenFocused } from "./useIsScreenFocused";
 import { useObservableListener } from "./useObservable";
 
 /** Each animation is replaced after a few frames, which together act as a low-pass filter. */
@@ -12,7 +13,11 @@ const SMOOTHING = { duration: 140, easing: Easing.out(Easing.quad), useNativeDri
 /** Under a pixel on any meter, so not worth a new animation. */
 const MIN_CHANGE = 0.003;
 
-/** Follows a meter's position, from −1 to 1, on the native driver and without a render. */
+/**
+ * Follows a meter's position, from −1 to 1, on the native driver while the screen is focused.
+ * The caller does not re-render. Each `Animated.View` that uses the value does, whenever an
+ * animation is replaced, so a meter should have few.
+ */
 export function useLiveAnimatedValue<Value>(
   observable: Observable<Value>,
   selectPosition: (value: Value) => number,
@@ -20,10 +25,11 @@ export function useLiveAnimatedValue<Value>(
   const initialPosition = selectPosition(observable.getValue());
   const animatedValue = useAnimatedValue(initialPosition);
   const lastPositionRef = useRef(initialPosition);
+  const isFocused = useIsScreenFocused();
 
   useObservableListener(observable, (value) => {
     const toValue = selectPosition(value);
-    if (Math.abs(toValue - lastPositionRef.current) < MIN_CHANGE) return;
+    if (!isFocused || Math.abs(toValue - lastPositionRef.current) < MIN_CHANGE) return;
     lastPositionRef.current = toValue;
     Animated.timing(animatedValue, { toValue, ...SMOOTHING }).start();
   });

@@ -52,7 +52,8 @@ const ProStageModeScreen = withProGate(StageModeScreen, "stageMode", {
 export function RootStack(): ReactElement {
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      // On iOS 26, a swipe from anywhere goes back, which takes over sliders, markers and rows.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       screenLayout={({ children }) => <TourHost>{children}</TourHost>}
     >
       <Stack.Screen name="Tabs" component={Tabs} />
@@ -72,12 +73,7 @@ export function RootStack(): ReactElement {
         options={{ animation: "slide_from_bottom" }}
       />
       <Stack.Screen name="Licenses" component={LicensesScreen} />
-      <Stack.Screen
-        name="NeckRelief"
-        component={GatedNeckReliefScreen}
-        // On iOS 26, a swipe from anywhere goes back, which would take over the drag of a marker.
-        options={{ fullScreenGestureEnabled: false }}
-      />
+      <Stack.Screen name="NeckRelief" component={GatedNeckReliefScreen} />
       <Stack.Screen name="IntonationMap" component={GatedIntonationMapScreen} />
       <Stack.Screen name="Saddles" component={GatedSaddlesScreen} />
       <Stack.Screen name="PickupBalance" component={GatedPickupBalanceScreen} />
@@ -88,12 +84,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="FullSetup" component={ProFullSetupScreen} />
       <Stack.Screen name="StringTension" component={ProStringTensionScreen} />
       <Stack.Screen name="SetupLog" component={ProSetupLogScreen} />
-      <Stack.Screen
-        name="Setlist"
-        component={ProSetlistScreen}
-        // On iOS 26, a swipe from anywhere goes back, which would take over the swipe that closes a row.
-        options={{ fullScreenGestureEnabled: false }}
-      />
+      <Stack.Screen name="Setlist" component={ProSetlistScreen} />
       <Stack.Screen
         name="StageMode"
         component={ProStageModeScreen}

@@ -31,6 +31,9 @@ export const MAX_FONT_SCALE = { fixedControl: 1.2, control: 1.5, text: 2 } as co
 
 export const DURATION_MS = { short: 120, medium: 200, long: 260 } as const;
 
+/** The opacity of a text colour that also tints the surface behind the text. */
+export const TINT_OPACITY = 0.1;
+
 export const MIN_TARGET_SIZE = 44;
 
 /** On a tablet, content keeps this width and is centred. */

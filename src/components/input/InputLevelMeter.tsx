@@ -1,17 +1,18 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Animated, View } from "react-native";
+import { Animated, StyleSheet, View } from "react-native";
 
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useLiveAnimatedValue } from "@/hooks/useLiveAnimatedValue";
 import { useObservable } from "@/hooks/useObservable";
 import { useServices } from "@/hooks/useServices";
+import { createRange } from "@/lib/math";
 import type { MicrophoneStatus } from "@/services/audioInput/microphone";
-import { CORNERS, createStylesHook, SPACING } from "@/themes";
+import { type ColorName, CORNERS, usePalette } from "@/themes";
 
 import { Card, Text } from "../ui";
 
-const SEGMENT_COUNT = 28;
-const SEGMENT_LEVELS = Array.from({ length: SEGMENT_COUNT }, (_, index) => index / SEGMENT_COUNT);
+const SEGMENT_INDEXES = createRange(0, 28);
 
 function getCaptionKey(status: MicrophoneStatus): "levelHint" | "connecting" | "failed" {
   if (status === "listening") return "levelHint";
@@ -21,26 +22,23 @@ function getCaptionKey(status: MicrophoneStatus): "levelHint" | "connecting" | "
 /** Lets the player see that the active input carries the instrument. */
 export function InputLevelMeter(): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { microphone } = useServices();
   const captionKey = getCaptionKey(useObservable(microphone.status));
   const level = useLiveAnimatedValue(microphone.level, (value) => value);
+  const [{ width }, handleLayout] = useLayoutSize();
+  // The mask slides over the lit segments, which slide back by as much and so stand still.
+  const maskOffset = level.interpolate({ inputRange: [0, 1], outputRange: [-width, 0] });
+  const contentOffset = Animated.multiply(maskOffset, -1);
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.segments}>
-        {SEGMENT_LEVELS.map((segmentLevel) => {
-          const opacity = level.interpolate({
-            inputRange: [segmentLevel, segmentLevel + 1 / SEGMENT_COUNT],
-            outputRange: [0, 1],
-            extrapolate: "clamp",
-          });
-          return (
-            <View key={segmentLevel} style={styles.segment}>
-              <Animated.View style={[styles.segmentFill, { opacity }]} />
-            </View>
-          );
-        })}
+    <Card>
+      <View onLayout={handleLayout}>
+        <Segments color="highlight" />
+        <Animated.View style={[styles.mask, { width, transform: [{ translateX: maskOffset }] }]}>
+          <Animated.View style={{ transform: [{ translateX: contentOffset }] }}>
+            <Segments color="inTune" />
+          </Animated.View>
+        </Animated.View>
       </View>
       <Text
         variant="callout"
@@ -53,9 +51,20 @@ export function InputLevelMeter(): ReactElement {
   );
 }
 
-const useStyles = createStylesHook((palette) => ({
-  card: { gap: SPACING.md },
+function Segments({ color }: { color: ColorName }): ReactElement {
+  const backgroundColor = usePalette()[color];
+
+  return (
+    <View style={styles.segments}>
+      {SEGMENT_INDEXES.map((index) => (
+        <View key={index} style={[styles.segment, { backgroundColor }]} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  mask: { position: "absolute", overflow: "hidden" },
   segments: { height: 28, flexDirection: "row", justifyContent: "space-between" },
-  segment: { ...CORNERS.full, width: "1.8%", backgroundColor: palette.highlight },
-  segmentFill: { ...CORNERS.full, flex: 1, backgroundColor: palette.inTune },
-}));
+  segment: { ...CORNERS.full, width: "1.8%" },
+});

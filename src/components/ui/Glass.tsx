@@ -9,7 +9,7 @@ interface GlassProps extends ViewProps {
   opaqueStyle?: StyleProp<ViewStyle>;
 }
 
-/** Liquid Glass stops rendering under an ancestor with zero opacity, so never fade it in. */
+/** UIKit renders glass wrongly, or not at all, when it or an ancestor has an opacity below 1. */
 export function Glass({ opaqueStyle, style, ...viewProps }: GlassProps): ReactElement {
   const { colorScheme } = usePalette();
   const styles = useStyles();

@@ -1,6 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { MIN_TARGET_SIZE, usePalette } from "@/themes";
 
@@ -29,11 +29,15 @@ export function IconButton({
     <Touchable
       disabled={isDisabled}
       onPress={() => onPress()}
+      // The default styles are translucent, which `Glass` does not support.
       pressedStyle={styles.pressed}
+      disabledStyle={null}
       {...touchableProps}
     >
       <Glass style={[styles.circle, { width: size, height: size, borderRadius: size / 2 }]}>
-        <Icon size={20} color={palette.label} />
+        <View style={isDisabled && styles.disabledIcon}>
+          <Icon size={20} color={palette.label} />
+        </View>
       </Glass>
     </Touchable>
   );
@@ -41,5 +45,6 @@ export function IconButton({
 
 const styles = StyleSheet.create({
   circle: { alignItems: "center", justifyContent: "center" },
+  disabledIcon: { opacity: 0.3 },
   pressed: { transform: [{ scale: 0.9 }] },
 });

@@ -1,4 +1,11 @@
-import { type ReactElement, type Ref, useState } from "react";
+import {
+  type ReactElement,
+  type Ref,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from "react";
 import {
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
@@ -9,6 +16,7 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import {
   CORNERS,
   createStylesHook,
+  DURATION_MS,
   MAX_FONT_SCALE,
   MIN_TARGET_SIZE,
   SPACING,
@@ -20,16 +28,28 @@ import { VStack } from "./layout";
 import { Text } from "./Text";
 
 interface TextInputProps extends NativeTextInputProps {
-  ref?: Ref<NativeTextInput>;
+  ref?: Ref<NativeTextInput | null>;
 }
 
 /** The bare themed input inside `TextField` and `SearchField`. */
-export function TextInput({ style, ...inputProps }: TextInputProps): ReactElement {
+export function TextInput({ autoFocus, ref, style, ...inputProps }: TextInputProps): ReactElement {
   const palette = usePalette();
   const styles = useStyles();
+  const inputRef = useRef<NativeTextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current, []);
+
+  // In a sheet on Android, the native `autoFocus` precedes the window's focus and opens no keyboard.
+  useEffect(() => {
+    if (!autoFocus) return undefined;
+    const timer = setTimeout(() => inputRef.current?.focus(), DURATION_MS.long);
+    return () => clearTimeout(timer);
+  }, [autoFocus, inputRef]);
 
   return (
     <NativeTextInput
+      ref={inputRef}
+      // On iOS, a multiline field that scrolls by itself is not scrolled above the keyboard.
+      scrollEnabled={!inputProps.multiline}
       keyboardAppearance={palette.colorScheme}
       placeholderTextColor={palette.secondaryLabel}
       // An iOS number pad has no return key, and gets a Done button only with `returnKeyType`.

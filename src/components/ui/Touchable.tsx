@@ -16,6 +16,7 @@ interface TouchableProps extends Omit<PressableProps, "style"> {
   hasHaptic?: boolean;
   style?: StyleProp<ViewStyle>;
   pressedStyle?: StyleProp<ViewStyle>;
+  disabledStyle?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
 }
 
@@ -25,6 +26,7 @@ export function Touchable({
   onPress,
   style,
   pressedStyle = styles.pressed,
+  disabledStyle = styles.disabled,
   ...pressableProps
 }: TouchableProps): ReactElement {
   function handlePress(event: GestureResponderEvent): void {
@@ -39,7 +41,7 @@ export function Touchable({
       style={({ pressed }) => [
         style,
         pressed && pressedStyle,
-        pressableProps.disabled && !pressableProps["aria-busy"] && styles.disabled,
+        pressableProps.disabled && !pressableProps["aria-busy"] && disabledStyle,
       ]}
       {...pressableProps}
     />

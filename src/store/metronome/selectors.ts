@@ -2,6 +2,7 @@ import { createSelector } from "@reduxjs/toolkit";
 
 import { createBasicPattern } from "@/lib/metronome/pattern";
 import { createTimeSignature } from "@/lib/metronome/timeSignature";
+import { sortByName } from "@/lib/text/sortByName";
 
 import { selectIsPro } from "../entitlement/selectors";
 import type { RootState } from "../rootReducer";
@@ -23,5 +24,5 @@ export const selectTimeSignature = createSelector(
 
 export const selectPresets = createSelector(
   [(state: RootState) => state.metronomePresets],
-  (presets) => Object.values(presets).sort((left, right) => left.name.localeCompare(right.name)),
+  (presets) => sortByName(Object.values(presets)),
 );

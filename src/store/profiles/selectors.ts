@@ -2,6 +2,7 @@ import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 
 import { CATALOG_TUNINGS, type Tuning } from "@/data/instruments";
 import { type Note, parseNote } from "@/lib/music/note";
+import { sortByName } from "@/lib/text/sortByName";
 
 import type { RootState } from "../rootReducer";
 import { selectTuningsById } from "../tuning/selectors";
@@ -15,7 +16,7 @@ export interface Guitar extends Profile {
 
 /** Sorted by name. */
 export const selectProfiles = createSelector([(state: RootState) => state.profiles], (profiles) =>
-  Object.values(profiles).sort((first, second) => first.name.localeCompare(second.name)),
+  sortByName(Object.values(profiles)),
 );
 
 /** Stands in for a custom tuning whose stored record is unreadable. */

@@ -9,6 +9,7 @@ import {
   type Tuning,
 } from "@/data/instruments";
 import { getSoundingNotes } from "@/data/instruments/soundingNotes";
+import { sortByName } from "@/lib/text/sortByName";
 
 import { selectIsPro } from "../entitlement/selectors";
 import type { RootState } from "../rootReducer";
@@ -16,9 +17,13 @@ import { DEFAULT_SELECTION, type TuningSelection } from "./slice";
 
 /** Sorted by name, deleted ones included. */
 const selectCustomTunings = createSelector([(state: RootState) => state.customTunings], (records) =>
-  Object.values(records)
-    .map((record) => ({ ...record, isCustom: true, pro: getTuningInstrument(record).pro }))
-    .sort((first, second) => first.name.localeCompare(second.name)),
+  sortByName(
+    Object.values(records).map((record) => ({
+      ...record,
+      isCustom: true,
+      pro: getTuningInstrument(record).pro,
+    })),
+  ),
 );
 
 /** Every tuning that a stored id can refer to: catalog, custom and deleted custom tunings. */

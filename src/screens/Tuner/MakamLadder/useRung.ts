@@ -11,7 +11,7 @@ import {
   type MakamDegree,
   type MakamScale,
 } from "@/lib/music/makam";
-import { applyOpacity, type ColorName, usePalette } from "@/themes";
+import { applyOpacity, type ColorName, TINT_OPACITY, usePalette } from "@/themes";
 
 export interface LadderProps extends TunerProps {
   scale: MakamScale;
@@ -62,7 +62,7 @@ export function useRung({ tuner, scale, degree }: RungProps): RungState {
     isSounding,
     color,
     lineColor: isSounding || role ? palette[color] : palette.track,
-    backgroundColor: isSounding ? applyOpacity(palette[color], 0.1) : undefined,
+    backgroundColor: isSounding ? applyOpacity(palette[color], TINT_OPACITY) : undefined,
     accessibilityProps: { accessible: true, "aria-label": label, "aria-selected": isSounding },
   };
 }
