@@ -28,7 +28,7 @@ import { VStack } from "./layout";
 import { Text } from "./Text";
 
 interface TextInputProps extends NativeTextInputProps {
-  ref?: Ref<NativeTextInput | null>;
+  ref?: Ref<NativeTextInput>;
 }
 
 /** The bare themed input inside `TextField` and `SearchField`. */
@@ -36,14 +36,14 @@ export function TextInput({ autoFocus, ref, style, ...inputProps }: TextInputPro
   const palette = usePalette();
   const styles = useStyles();
   const inputRef = useRef<NativeTextInput>(null);
-  useImperativeHandle(ref, () => inputRef.current, []);
+  useImperativeHandle<NativeTextInput | null, NativeTextInput | null>(ref, () => inputRef.current);
 
   // In a sheet on Android, the native `autoFocus` precedes the window's focus and opens no keyboard.
   useEffect(() => {
     if (!autoFocus) return undefined;
     const timer = setTimeout(() => inputRef.current?.focus(), DURATION_MS.long);
     return () => clearTimeout(timer);
-  }, [autoFocus, inputRef]);
+  }, [autoFocus]);
 
   return (
     <NativeTextInput
