@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import { TERM_DRAWINGS } from "@/components/glossary/drawings";
 import { HasCanvasLabelsContext } from "@/components/pro/pictures/Canvas";
 import { TourTarget } from "@/components/tour";
-import { HStack, ScreenScrollView, Section, useBottomClearance } from "@/components/ui";
+import { ScreenScrollView, Section, TileGrid, useBottomClearance } from "@/components/ui";
 import { TERM_IDS_BY_TOPIC, type TermId, type Topic, TOPICS } from "@/data/glossary/terms";
 import { SPACING } from "@/themes";
 
@@ -43,7 +43,7 @@ export function Overview({ onOpenTerm, onOpenTopic }: OverviewProps): ReactEleme
       </TourTarget>
       <Section title={t("glossary.byTopic")}>
         <HasCanvasLabelsContext value={false}>
-          <HStack gap="md" align="stretch" isWrapping>
+          <TileGrid>
             {TOPICS.map((topic) => (
               <TourTarget key={topic} name={`${topic}Topic`} style={styles.cell}>
                 <PictureCard
@@ -56,7 +56,7 @@ export function Overview({ onOpenTerm, onOpenTopic }: OverviewProps): ReactEleme
                 />
               </TourTarget>
             ))}
-          </HStack>
+          </TileGrid>
         </HasCanvasLabelsContext>
       </Section>
     </ScreenScrollView>
@@ -65,7 +65,7 @@ export function Overview({ onOpenTerm, onOpenTopic }: OverviewProps): ReactEleme
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, paddingTop: SPACING.sm, paddingHorizontal: SPACING.lg },
-  // Gives two columns on a phone, and four on a tablet.
-  cell: { flexBasis: 136, flexGrow: 1 },
+  // A basis over a third of the row gives two columns.
+  cell: { flexBasis: "40%", flexGrow: 1 },
   card: { flexGrow: 1 },
 });

@@ -9,6 +9,7 @@ import { TourTarget } from "@/components/tour";
 import { SearchField } from "@/components/ui";
 import { createGlossarySearch } from "@/data/glossary/search";
 import { type TermId, type Topic, TOPICS } from "@/data/glossary/terms";
+import { useLanguage } from "@/hooks/useLanguage";
 import { SPACING } from "@/themes";
 import type { RootStackParamList } from "@/types/routes";
 
@@ -21,8 +22,8 @@ export function GlossaryScreen({
   navigation,
   route,
 }: NativeStackScreenProps<RootStackParamList, "Glossary">): ReactElement {
-  const { t, i18n } = useTranslation();
-  const language = i18n.language === "tr" ? "tr" : "en";
+  const { t } = useTranslation();
+  const language = useLanguage();
   const searchTerms = useMemo(() => createGlossarySearch(language), [language]);
   const [searchText, setSearchText] = useState("");
   const [history, setHistory] = useState<TermId[]>([]);
@@ -35,6 +36,7 @@ export function GlossaryScreen({
   }
 
   function openTopic(topic: Topic): void {
+    Keyboard.dismiss();
     navigation.push("Glossary", { topic });
   }
 

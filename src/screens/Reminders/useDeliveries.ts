@@ -5,13 +5,14 @@ import { useTranslation } from "react-i18next";
 
 import { useAppSelector } from "@/hooks/useAppStore";
 import { useClockValue } from "@/hooks/useClockValue";
+import { useLanguage } from "@/hooks/useLanguage";
 import type { RootState } from "@/store/rootReducer";
 
 import { type Delivery, listDeliveries } from "./listDeliveries";
 
 export function useDeliveries(): Delivery[] {
-  const { t, i18n } = useTranslation();
-  const language = i18n.language === "tr" ? "tr" : "en";
+  const { t } = useTranslation();
+  const language = useLanguage();
   const nowMs = useClockValue((timeMs) => startOfMinute(timeMs).getTime());
   const selectDeliveries = useMemo(
     () => lruMemoize((state: RootState) => listDeliveries({ state, nowMs, language, t })),
