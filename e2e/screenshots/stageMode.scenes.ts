@@ -46,6 +46,7 @@ scene(
 
 scene("stage mode, Bluetooth lost", async ({ page, preview, captureScreen, pressButton, t }) => {
   const { name } = FAKE_INPUTS.bluetooth;
+  const inTuneLabel = page.getByTestId("stage").getByText(t("tuner.direction.inTune"));
   await preview.open("/", { ...SAMPLE_CONTROLS, bluetooth: "connected" });
   await page.getByRole("button", { name: t("microphone.inputs.phoneMic.name") }).click();
   await page.getByRole("radio", { name }).click();
@@ -54,10 +55,11 @@ scene("stage mode, Bluetooth lost", async ({ page, preview, captureScreen, press
   await page.getByRole("tab", { name: t("tabs.Setlists") }).click();
   await pressButton(t("setlists.playLabel", { name: "Friday set" }));
   await preview.setControls({ sound: "tone", toneHz: "110" });
-  await page.getByTestId("stage").getByText(t("tuner.direction.inTune")).waitFor();
+  await inTuneLabel.waitFor();
 
-  await preview.setControls({ bluetooth: "disconnected" });
+  await preview.setControls({ bluetooth: "disconnected", sound: "silence" });
   await page.getByText(t("stage.inputWarning.bluetooth")).waitFor();
+  await inTuneLabel.waitFor({ state: "hidden" });
   await captureScreen("stage-portrait-bluetooth-lost");
 });
 

@@ -12,8 +12,10 @@ import { SPACING } from "@/themes";
 
 import type { ChordSection } from "./useChordSections";
 
-/** Gives three columns on most phones, and six on a tablet. */
+/** Gives three columns on most phones. */
 const MIN_COLUMN_WIDTH = 108;
+/** A tablet stands further away, so its cards are larger. */
+const MAX_COLUMN_COUNT = 4;
 
 const CELL_PADDING = SPACING.xs;
 
@@ -40,7 +42,7 @@ export function ChordGrid({
   const [{ width }, handleLayout] = useLayoutSize({ width: 3 * MIN_COLUMN_WIDTH, height: 0 });
   const listRef = useRef<FlashListRef<GridItem>>(null);
   const paddingBottom = useBottomClearance();
-  const columnCount = Math.floor(width / MIN_COLUMN_WIDTH);
+  const columnCount = Math.min(Math.floor(width / MIN_COLUMN_WIDTH), MAX_COLUMN_COUNT);
   const items = sections.flatMap(({ title, chords }): GridItem[] =>
     chords.length === 0 ? [] : [title, ...chords],
   );

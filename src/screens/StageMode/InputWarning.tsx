@@ -46,6 +46,7 @@ const useStyles = createStylesHook((palette) => ({
     ...CORNERS.full,
     flex: 1,
     alignSelf: "stretch",
+    paddingVertical: SPACING.xxs,
     paddingHorizontal: SPACING.md,
     backgroundColor: palette.danger,
   },

@@ -37,7 +37,7 @@ export function selectOrphanedSongs(state: RootState, songIds: string[]): Song[]
   return songIds.filter((id) => !usedIds.has(id)).flatMap((id) => state.songs[id] ?? []);
 }
 
-export function selectLastPlayedSetlist(state: RootState): Setlist | undefined {
+function selectLastPlayedSetlist(state: RootState): Setlist | undefined {
   const setlists = selectSetlists(state);
   const latestMs = Math.max(...setlists.map(({ playedAtMs }) => playedAtMs ?? 0));
   return setlists.find(({ playedAtMs }) => playedAtMs === latestMs);
