@@ -1,3 +1,4 @@
+import { createEmitter } from "@/lib/emitter";
 import type {
   AudioCapture,
   AudioInputService,
@@ -82,7 +83,7 @@ export function createFakeAudioInputService(): FakeAudioInputService {
     capturedInputId: null,
   };
   const externalInputs = new Map<string, FakeInput>();
-  const deviceListeners = new Set<() => void>();
+  const deviceChanges = createEmitter();
   let currentSignal = createSilence();
   let signalSampleRate = DEFAULT_SAMPLE_RATE;
   let generateSample = currentSignal(signalSampleRate);
@@ -113,10 +114,6 @@ export function createFakeAudioInputService(): FakeAudioInputService {
     interruptionCount += 1;
   }
 
-  function emitDeviceChange(): void {
-    deviceListeners.forEach((listener) => listener());
-  }
-
   return {
     ...createFakePermissionRequester("granted"),
     state,
@@ -129,10 +126,10 @@ export function createFakeAudioInputService(): FakeAudioInputService {
     },
     connectInput(input) {
       externalInputs.set(input.id, input);
-      emitDeviceChange();
+      deviceChanges.emit();
     },
     disconnectInput(input) {
-      if (externalInputs.delete(input.id)) emitDeviceChange();
+      if (externalInputs.delete(input.id)) deviceChanges.emit();
     },
     async startCapture({ selectInput, onBuffer, onDeviceChange }) {
       await new Promise((resolve) => setTimeout(resolve, state.startDelayMs));
@@ -149,12 +146,12 @@ export function createFakeAudioInputService(): FakeAudioInputService {
         const channels = input.channelGains.map((gain) => samples.map((sample) => gain * sample));
         onBuffer({ channels, sampleRate });
       }, input.sampleRate);
-      deviceListeners.add(onDeviceChange);
+      const unsubscribe = deviceChanges.subscribe(onDeviceChange);
       state.capturedInputId = id;
       state.openStreamCount += 1;
       return {
         async stop() {
-          deviceListeners.delete(onDeviceChange);
+          unsubscribe();
           await capture.stop();
           state.openStreamCount -= 1;
         },

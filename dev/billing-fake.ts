@@ -1,6 +1,6 @@
 import { addMonths } from "date-fns/addMonths";
 
-import { createObservable } from "@/lib/observable";
+import { createEmitter } from "@/lib/emitter";
 import {
   type BillingService,
   calculateGuaranteeEnd,
@@ -45,13 +45,9 @@ export function createFakeBillingService(clock: Clock): FakeBillingService {
     purchaseCount: 0,
     openManageCount: 0,
   };
-  const updateCount = createObservable(0);
+  const { emit: emitUpdate, subscribe: subscribeToUpdates } = createEmitter();
   let entitlement = FREE_ENTITLEMENT;
   let pendingPlanId: PlanId | null = null;
-
-  function emitUpdate(): void {
-    updateCount.setValue(updateCount.getValue() + 1);
-  }
 
   function grantPlan(plan: PlanId): void {
     const nowMs = clock.getNowMs();
@@ -93,7 +89,7 @@ export function createFakeBillingService(clock: Clock): FakeBillingService {
     purchase,
     restore: getEntitlement,
     switchToYearly: () => purchase("yearly"),
-    subscribeToUpdates: updateCount.subscribe,
+    subscribeToUpdates,
     async getProducts() {
       await waitForResponse();
       return PRODUCTS;

@@ -1,3 +1,4 @@
+import { createEmitter } from "@/lib/emitter";
 import type {
   MediaControlsService,
   NowPlayingInfo,
@@ -11,17 +12,14 @@ export interface FakeMediaControlsService extends MediaControlsService {
 
 export function createFakeMediaControlsService(): FakeMediaControlsService {
   const state: FakeMediaControlsService["state"] = { nowPlaying: null };
-  const listeners = new Set<() => void>();
+  const stopRequests = createEmitter();
 
   return {
     state,
-    requestStop: () => listeners.forEach((listener) => listener()),
+    requestStop: stopRequests.emit,
     setNowPlaying(info) {
       state.nowPlaying = info;
     },
-    subscribeToStopRequests(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribeToStopRequests: stopRequests.subscribe,
   };
 }

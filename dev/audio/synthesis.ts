@@ -1,5 +1,6 @@
 import { shiftByCents } from "@/lib/music/cents";
 import { createRandomGenerator } from "@/lib/random";
+import { calculatePartialRatio } from "@/lib/strings/partialRatio";
 
 /** Returns the next sample on each call. */
 export type SampleGenerator = () => number;
@@ -67,10 +68,6 @@ export function createPluck(frequencyHz: number, options: PluckOptions = {}): Si
       return sample;
     };
   };
-}
-
-function calculatePartialRatio(partialNumber: number, inharmonicity: number): number {
-  return partialNumber * Math.sqrt((1 + inharmonicity * partialNumber ** 2) / (1 + inharmonicity));
 }
 
 /** A steady harmonic tone: a sine unless `options.partialAmplitudes` is given. */

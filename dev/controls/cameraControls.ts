@@ -1,5 +1,5 @@
 import { parseDecimal } from "@/lib/text/decimal";
-import { addAppListener } from "@/store/listeners";
+import { watchSelector } from "@/store/listeners";
 import { selectCurrentGuitar } from "@/store/profiles/selectors";
 
 import { DEFAULT_NECK_SCENE } from "../camera/renderNeck";
@@ -32,13 +32,7 @@ function followCurrentGuitar({ services, store }: DevContext): void {
   }
 
   updateScene();
-  store.dispatch(
-    addAppListener({
-      predicate: (_action, state, previousState) =>
-        selectCurrentGuitar(state) !== selectCurrentGuitar(previousState),
-      effect: updateScene,
-    }),
-  );
+  store.dispatch(watchSelector(selectCurrentGuitar, updateScene));
 }
 
 export function createCameraControls(context: DevContext): DevControl[] {

@@ -1,3 +1,5 @@
+import { calculatePartialRatio } from "@/lib/strings/partialRatio";
+
 import type { ModelledInstrument } from "./modelledInstruments";
 import { applyRelease, DECAYING_FRAME_COUNT, SAMPLE_RATE } from "./signal";
 
@@ -37,8 +39,7 @@ function calculateBridgeForce(
 ): Float32Array {
   const force = new Float32Array(DECAYING_FRAME_COUNT);
   for (let modeNumber = 1; modeNumber * fundamentalHz < MAX_MODE_HZ; modeNumber++) {
-    const stretch = Math.sqrt((1 + inharmonicity * modeNumber ** 2) / (1 + inharmonicity));
-    const modeHz = modeNumber * fundamentalHz * stretch;
+    const modeHz = fundamentalHz * calculatePartialRatio(modeNumber, inharmonicity);
     const pluckGain = 1 / (1 + (modeHz / pluckCutoffHz) ** 2);
     const modeGain = (pluckGain * Math.sin(Math.PI * modeNumber * pluckPosition)) / modeNumber;
     const decayPerS =

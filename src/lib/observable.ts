@@ -1,4 +1,4 @@
-export type Unsubscribe = () => void;
+import { createEmitter, type Unsubscribe } from "./emitter";
 
 /** A value that changes too often for Redux, or that a service owns. */
 export interface Observable<Value> {
@@ -12,7 +12,7 @@ export interface MutableObservable<Value> extends Observable<Value> {
 }
 
 export function createObservable<Value>(initialValue: Value): MutableObservable<Value> {
-  const listeners = new Set<(value: Value) => void>();
+  const changes = createEmitter<Value>();
   let currentValue = initialValue;
 
   return {
@@ -20,11 +20,8 @@ export function createObservable<Value>(initialValue: Value): MutableObservable<
     setValue(value) {
       if (Object.is(value, currentValue)) return;
       currentValue = value;
-      listeners.forEach((listener) => listener(value));
+      changes.emit(value);
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe: changes.subscribe,
   };
 }

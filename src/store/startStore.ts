@@ -5,9 +5,9 @@ import { watchMetronome } from "./metronome/watchMetronome";
 import { startPersistence } from "./persistence/startPersistence";
 import { watchLateLoad } from "./practiceDays/watchLateLoad";
 import { watchPracticeTime } from "./practiceDays/watchPracticeTime";
-import { watchReminders } from "./reminders/operations";
+import { watchReminders } from "./reminders/watchReminders";
 import { watchInputPreference } from "./settings/watchInputPreference";
-import { watchTones } from "./tones/operations";
+import { watchTones } from "./tones/watchTones";
 import type { AppStore, AppThunk } from "./types";
 import { watchWidget } from "./widget/watchWidget";
 

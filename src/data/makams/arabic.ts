@@ -1,4 +1,4 @@
-import type { Makam } from "@/lib/music/makam";
+import { defineMakams, type MakamRow } from "./defineMakams";
 
 /** Quarter tones above C4. */
 const TONIC_STEPS = { bHalfFlat: -3, c: 0, d: 4, eHalfFlat: 7 };
@@ -6,15 +6,8 @@ const TONIC_STEPS = { bHalfFlat: -3, c: 0, d: 4, eHalfFlat: 7 };
 /** Arabic music sounds as written, so the reference is at A4. */
 export const ARABIC_REFERENCE_STEP = 18;
 
-type Row = [
-  id: string,
-  name: string,
-  tonic: keyof typeof TONIC_STEPS,
-  dominantDegreeNumber: number,
-  intervalQuarterTones: number[],
-];
-
-const ROWS: Row[] = [
+/** Intervals are in quarter tones. */
+const ROWS: MakamRow<keyof typeof TONIC_STEPS>[] = [
   ["ajam", "ʿAjam", "c", 5, [4, 4, 2, 4, 4, 4, 2]],
   ["bayati", "Bayati", "d", 4, [3, 3, 4, 4, 2, 4, 4]],
   ["bayati-shuri", "Bayati Shuri", "d", 4, [3, 3, 4, 2, 6, 2, 4]],
@@ -32,13 +25,4 @@ const ROWS: Row[] = [
   ["suznak", "Suznak", "c", 5, [4, 3, 3, 4, 2, 6, 2]],
 ];
 
-export const ARABIC_MAQAMS = ROWS.map(
-  ([id, name, tonic, dominantDegreeNumber, intervalSteps]): Makam => ({
-    id: `arabic-${id}`,
-    name,
-    tradition: "arabic",
-    tonicStep: TONIC_STEPS[tonic],
-    dominantDegreeIndex: dominantDegreeNumber - 1,
-    intervalSteps,
-  }),
-);
+export const ARABIC_MAQAMS = defineMakams("arabic", TONIC_STEPS, ROWS);

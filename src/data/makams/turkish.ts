@@ -1,4 +1,4 @@
-import type { Makam } from "@/lib/music/makam";
+import { defineMakams, type MakamRow } from "./defineMakams";
 
 /** Commas above kaba çargâh. */
 export const PERDE_STEPS = {
@@ -37,15 +37,8 @@ export const AHENKS: Record<(typeof AHENK_IDS)[number], { name: string; referenc
   supurde: { name: "Süpürde", referenceStep: PERDE_STEPS.huseyniAsiran },
 };
 
-type Row = [
-  id: string,
-  name: string,
-  karar: keyof typeof PERDE_STEPS,
-  dominantDegreeNumber: number,
-  intervalCommas: number[],
-];
-
-const ROWS: Row[] = [
+/** Intervals are in commas. */
+const ROWS: MakamRow<keyof typeof PERDE_STEPS>[] = [
   ["acemasiran", "Acemaşîran", "acemAsiran", 8, [9, 9, 4, 9, 9, 9, 4]],
   ["beyati", "Beyâtî", "dugah", 4, [8, 5, 9, 9, 4, 9, 9]],
   ["buselik", "Bûselik", "dugah", 5, [9, 4, 9, 9, 4, 9, 9]],
@@ -73,13 +66,4 @@ const ROWS: Row[] = [
   ["zirguleli-hicaz", "Zirgüleli Hicaz", "dugah", 5, [5, 12, 5, 9, 5, 12, 5]],
 ];
 
-export const TURKISH_MAKAMS = ROWS.map(
-  ([id, name, karar, dominantDegreeNumber, intervalSteps]): Makam => ({
-    id: `turkish-${id}`,
-    name,
-    tradition: "turkish",
-    tonicStep: PERDE_STEPS[karar],
-    dominantDegreeIndex: dominantDegreeNumber - 1,
-    intervalSteps,
-  }),
-);
+export const TURKISH_MAKAMS = defineMakams("turkish", PERDE_STEPS, ROWS);

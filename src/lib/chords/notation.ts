@@ -1,7 +1,6 @@
-import { createRange } from "../math";
-import { SEMITONES_PER_OCTAVE } from "../music/cents";
 import type { Note } from "../music/note";
 import { getNoteName, type NoteNameSystem } from "../music/noteName";
+import { PITCH_CLASSES } from "../music/pitchSystem";
 import { normalizeSearchText } from "../text/search";
 import { CHORD_TYPE_IDS, CHORD_TYPES, type ChordTypeId } from "./chordTypes";
 
@@ -143,7 +142,7 @@ export function createRootTable(preferredSystem: NoteNameSystem): Map<string, No
   const roots = new Map(ENHARMONIC_ROOTS);
   // A later system overwrites an earlier one.
   for (const system of ["german", "solfege", "letters", preferredSystem] as const) {
-    for (const midi of createRange(0, SEMITONES_PER_OCTAVE)) {
+    for (const midi of PITCH_CLASSES) {
       const [sharpName, flatName] = (["sharp", "flat"] as const).map((defaultSpelling) => {
         const { base, accidental } = getNoteName({ midi }, { system, defaultSpelling });
         return normalizeChordText(base + accidental);

@@ -1,4 +1,4 @@
-import type { Point } from "../geometry";
+import { type Point, toDegrees } from "../geometry";
 import { calculateModulo } from "../math";
 import { BPM_RANGE, clampBpm } from "./tempo";
 
@@ -14,7 +14,7 @@ export function calculateDialAngleDeg(bpm: number): number {
 }
 
 function calculatePointAngleDeg({ x, y }: Point): number {
-  return (Math.atan2(x, -y) * 180) / Math.PI;
+  return toDegrees(Math.atan2(x, -y));
 }
 
 /**

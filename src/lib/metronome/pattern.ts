@@ -1,3 +1,4 @@
+import { createRange } from "../math";
 import { getGroupStartIndexes, type TimeSignature } from "./timeSignature";
 import type { Trainer } from "./trainer";
 
@@ -20,9 +21,7 @@ export interface Pattern extends TimeSignature {
 
 export function createDefaultAccents({ beats, groups }: TimeSignature): Accent[] {
   const startIndexes = getGroupStartIndexes(groups);
-  return Array.from({ length: beats }, (_, index) =>
-    startIndexes.includes(index) ? "strong" : "normal",
-  );
+  return createRange(0, beats).map((index) => (startIndexes.includes(index) ? "strong" : "normal"));
 }
 
 /** Returns a pattern without subdivision, edited accents or trainer. */

@@ -1,3 +1,4 @@
+import { createRange } from "../math";
 import type { Pattern } from "./pattern";
 import type { TickSound } from "./tickSounds";
 import { calculateTrainerBpm } from "./trainer";
@@ -64,7 +65,7 @@ export function listTicks(beat: Beat): Tick[] {
   const { accents, subdivision } = beat.pattern;
   if (accents[beat.indexInBar] === "mute") return [];
 
-  return Array.from({ length: subdivision }, (_, tickIndex) => ({
+  return createRange(0, subdivision).map((tickIndex) => ({
     sound: tickIndex === 0 ? getOnsetSound(beat) : "subdivision",
     timeS: calculateBeatTimeS(beat, tickIndex / subdivision),
   }));

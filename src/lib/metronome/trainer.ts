@@ -1,3 +1,4 @@
+import { createRange } from "../math";
 import { BPM_RANGE } from "./tempo";
 
 export const TRAINER_RANGES = {
@@ -25,7 +26,7 @@ export function calculateTrainerBpm({ start, end, step, bars }: Trainer, barInde
 /** Returns each tempo that `trainer` plays, from `start` to `end`. */
 export function listTrainerTempos(trainer: Trainer): number[] {
   const stepCount = Math.ceil(Math.abs(trainer.end - trainer.start) / trainer.step);
-  return Array.from({ length: stepCount + 1 }, (_, stepIndex) =>
+  return createRange(0, stepCount + 1).map((stepIndex) =>
     calculateTrainerBpm(trainer, stepIndex * trainer.bars),
   );
 }

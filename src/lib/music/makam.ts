@@ -1,4 +1,5 @@
-import { calculateModulo, createRange } from "../math";
+import { calculateModulo, createRange, findMinimumBy } from "../math";
+import { calculateSum } from "../statistics";
 import { CENTS_PER_OCTAVE, SEMITONES_PER_OCTAVE } from "./cents";
 
 export type Tradition = "turkish" | "arabic";
@@ -52,7 +53,7 @@ function spellDegrees(makam: Makam, tonicLetterIndex: number): MakamDegree[] {
   const { tradition, tonicStep, intervalSteps } = makam;
 
   return createRange(0, intervalSteps.length + 1).map((degreeIndex) => {
-    const step = intervalSteps.slice(0, degreeIndex).reduce((sum, steps) => sum + steps, tonicStep);
+    const step = tonicStep + calculateSum(intervalSteps.slice(0, degreeIndex));
     const octaveIndex = Math.floor((tonicLetterIndex + degreeIndex) / LETTER_COUNT);
     const letterIndex = calculateModulo(tonicLetterIndex + degreeIndex, LETTER_COUNT);
     const naturalMidi =
@@ -69,10 +70,9 @@ export function listDegrees(makam: Makam): MakamDegree[] {
     (LETTER_COUNT * makam.tonicStep) / STEPS_PER_OCTAVE[makam.tradition],
   );
   const spellings = [0, 1, -1].map((offset) => spellDegrees(makam, nearestLetterIndex + offset));
-  const costs = spellings.map((degrees) =>
+  return findMinimumBy(spellings, (degrees) =>
     Math.hypot(...degrees.map((degree) => degree.accidentalSteps)),
   );
-  return spellings[costs.indexOf(Math.min(...costs))];
 }
 
 export function shiftDegreeByOctaves(degree: MakamDegree, octaveCount: number): MakamDegree {
@@ -85,7 +85,7 @@ export function shiftDegreeByOctaves(degree: MakamDegree, octaveCount: number): 
 
 /** Returns the index in `listDegrees` that stands for `degree`, which may lie in any octave. */
 export function findLadderIndex({ tonicStep, intervalSteps }: Makam, degree: MakamDegree): number {
-  const topStep = intervalSteps.reduce((sum, steps) => sum + steps, tonicStep);
+  const topStep = tonicStep + calculateSum(intervalSteps);
   return degree.step === topStep ? intervalSteps.length : degree.degreeIndex;
 }
 

@@ -1,6 +1,6 @@
-import { createRange } from "../math";
 import { calculateCents, CENTS_PER_SEMITONE, SEMITONES_PER_OCTAVE } from "./cents";
 import { getPitchClass, parseNote } from "./note";
+import { EQUAL_OFFSETS_CENTS } from "./pitchSystem";
 
 export const PYTHAGOREAN_COMMA_CENTS = calculateCents(3 ** 12, 2 ** 19);
 export const SYNTONIC_COMMA_CENTS = calculateCents(81, 80);
@@ -19,7 +19,7 @@ interface Narrowing {
 
 /** Returns cents from equal temperament by pitch class, with C at 0. Unlisted fifths are pure. */
 export function deriveOffsetsFromFifths(...narrowings: Narrowing[]): number[] {
-  const offsetsCents = createRange(0, SEMITONES_PER_OCTAVE).fill(0);
+  const offsetsCents = [...EQUAL_OFFSETS_CENTS];
   for (const fifth of FIFTHS) {
     const lowerMidi = parseNote(`${fifth}4`).midi;
     const narrowingCents = narrowings.find(({ fifths }) => fifths.includes(fifth))?.cents ?? 0;

@@ -1,7 +1,7 @@
 import type { Point } from "@/lib/geometry";
-import { clamp, createRange } from "@/lib/math";
+import { clamp, createRange, findMaximumBy } from "@/lib/math";
 
-import { type Curve, findBestCandidate } from "./curves";
+import type { Curve } from "./curves";
 import { FRET_HALF_WIDTH } from "./frets";
 import { getProfile, type StraightStrip } from "./straightStrip";
 
@@ -61,7 +61,7 @@ function measureCrown(
   );
 
   const getError = (row: number): number => fitOccluder(profile, reference, rows, row).squaredError;
-  const crownRow = findBestCandidate(
+  const crownRow = findMaximumBy(
     CANDIDATE_HEIGHTS.map((height) => edgeRow - height),
     (row) => -getError(row),
   );

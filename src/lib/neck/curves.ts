@@ -43,13 +43,3 @@ export function interpolateQuadratic(first: Point, middle: Point, last: Point): 
   const curvature = (middle.y - chord(middle.x)) / ((middle.x - first.x) * (middle.x - last.x));
   return (x) => chord(x) + curvature * (x - first.x) * (x - last.x);
 }
-
-/** Returns the first candidate with the highest score. `candidates` must not be empty. */
-export function findBestCandidate<Candidate>(
-  candidates: readonly Candidate[],
-  calculateScore: (candidate: Candidate) => number,
-): Candidate {
-  const scores = candidates.map(calculateScore);
-  const bestScore = scores.reduce((best, score) => Math.max(best, score), -Infinity);
-  return candidates[scores.indexOf(bestScore)];
-}

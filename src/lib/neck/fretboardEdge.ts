@@ -1,8 +1,8 @@
-import { createRange } from "@/lib/math";
+import { createRange, findMaximumBy } from "@/lib/math";
 import { createRandomGenerator } from "@/lib/random";
 import { calculateMedian } from "@/lib/statistics";
 
-import { type Curve, findBestCandidate, interpolateQuadratic } from "./curves";
+import { type Curve, interpolateQuadratic } from "./curves";
 import { getProfile, type StraightStrip } from "./straightStrip";
 
 const BLOCK_WIDTH = 32;
@@ -41,7 +41,7 @@ export function findFretboardEdge(strip: StraightStrip, stringRowCount: number):
     const x = (index + 0.5) * BLOCK_WIDTH;
     const profile = getProfile(strip, x, BLOCK_WIDTH);
     const scores = calculateStepScores(profile, stringRowCount + MIN_CLEARANCE_ROWS);
-    return { x, y: findBestCandidate(rows, (row) => scores[row]), profile, scores };
+    return { x, y: findMaximumBy(rows, (row) => scores[row]), profile, scores };
   });
 
   const getRandom = createRandomGenerator(1);
@@ -52,7 +52,7 @@ export function findFretboardEdge(strip: StraightStrip, stringRowCount: number):
     );
     return interpolateQuadratic(first, middle, last);
   });
-  const getRow = findBestCandidate(hypotheses, (curve) =>
+  const getRow = findMaximumBy(hypotheses, (curve) =>
     blocks.reduce((sum, { x, scores }) => sum + (scores[Math.round(curve(x))] ?? 0), 0),
   );
 

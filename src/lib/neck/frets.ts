@@ -1,6 +1,6 @@
-import { clamp, createRange } from "@/lib/math";
+import { clamp, createRange, findMaximumBy } from "@/lib/math";
 
-import { type Curve, findBestCandidate, solveLeastSquares } from "./curves";
+import { type Curve, solveLeastSquares } from "./curves";
 import { getFretPosition, MEASURED_FRETS } from "./fretGeometry";
 import type { Region } from "./region";
 import type { StraightStrip } from "./straightStrip";
@@ -116,7 +116,7 @@ export function findFrets(
   const scores = calculateFlankScores(strip, getEdgeRow, axisColumn);
 
   const observations = matchFretPattern(region, scores).flatMap((patternColumn, index) => {
-    const column = findBestCandidate(
+    const column = findMaximumBy(
       createRange(patternColumn - REFINEMENT_RADIUS, patternColumn + REFINEMENT_RADIUS + 1),
       (candidate) => scores[candidate] ?? 0,
     );

@@ -1,8 +1,8 @@
 import type { Point } from "@/lib/geometry";
-import { createRange } from "@/lib/math";
+import { createRange, findMaximumBy } from "@/lib/math";
 import { calculateMean, calculateMedian } from "@/lib/statistics";
 
-import { type Curve, findBestCandidate, fitQuadratic, interpolateLine } from "./curves";
+import { type Curve, fitQuadratic, interpolateLine } from "./curves";
 import { averageColumns, type Region, sampleColumn } from "./region";
 
 const PROBE_COUNT = 48;
@@ -61,7 +61,7 @@ function findCollinearPoints(points: Point[]): Point[] {
       .slice(index + minimumSpan)
       .map((second) => selectInliers(points, interpolateLine(first, second), LINE_TOLERANCE_ROWS)),
   );
-  return findBestCandidate([[], ...inlierSets], (inliers) => inliers.length);
+  return findMaximumBy([[], ...inlierSets], (inliers) => inliers.length);
 }
 
 /** Returns the fractional index at which `values` falls to half of its value at `peakIndex`. */
@@ -85,7 +85,7 @@ function probeEdge(region: Region, coarseCurve: Curve, column: number): EdgeProb
     ),
   );
   const gradient = profile.slice(1).map((luma, index) => profile[index] - luma);
-  const peakIndex = findBestCandidate(
+  const peakIndex = findMaximumBy(
     createRange(FINE_PROBE_RADIUS - LINE_TOLERANCE_ROWS, FINE_PROBE_RADIUS + LINE_TOLERANCE_ROWS),
     (index) => gradient[index],
   );

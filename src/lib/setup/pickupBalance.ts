@@ -1,3 +1,4 @@
+import { roundToDigits } from "@/lib/math";
 import { calculateMean } from "@/lib/statistics";
 
 import type { Pluck } from "./pluck/measurePluck";
@@ -30,7 +31,7 @@ export function applyLevelPluck(check: LevelCheck, pluck: Pluck, stringHz: numbe
 
 /** Returns the string's mean level to 0.1 dB, or null while plucks are missing. */
 export function getStringLevelDb({ levelsDb }: LevelCheck): number | null {
-  return levelsDb.length < PLUCKS_PER_STRING ? null : Number(calculateMean(levelsDb).toFixed(1));
+  return levelsDb.length < PLUCKS_PER_STRING ? null : roundToDigits(calculateMean(levelsDb), 1);
 }
 
 export function isPickupMeasured(levelsDb: (number | null)[]): levelsDb is number[] {
@@ -82,7 +83,7 @@ export function normalizePickupLevels<Position>(
   const meanDb = calculateMean(pickups.flatMap((pickup) => pickup.levelsDb));
   return pickups.map(({ position, levelsDb }) => ({
     position,
-    levelsDb: levelsDb.map((levelDb) => Number((levelDb - meanDb).toFixed(1))),
+    levelsDb: levelsDb.map((levelDb) => roundToDigits(levelDb - meanDb, 1)),
   }));
 }
 

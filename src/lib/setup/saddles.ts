@@ -1,3 +1,4 @@
+import { roundToDigits } from "@/lib/math";
 import { CENTS_PER_OCTAVE, CENTS_PER_SEMITONE, shiftByCents } from "@/lib/music/cents";
 
 import type { Pluck } from "./pluck/measurePluck";
@@ -62,7 +63,7 @@ function calculateSaddleMoveMm(scaleLengthMm: number, offsetCents: number): numb
 
 /** Returns the move to advise, to 0.1 mm, or 0 when the saddle is fine. */
 export function suggestSaddleMoveMm(scaleLengthMm: number, reading: SaddleReading): number {
-  const offsetCents = Number((reading.frettedCents - reading.harmonicCents).toFixed(1));
+  const offsetCents = roundToDigits(reading.frettedCents - reading.harmonicCents, 1);
   if (Math.abs(offsetCents) <= SADDLE_TOLERANCE_CENTS) return 0;
-  return Number(calculateSaddleMoveMm(scaleLengthMm, offsetCents).toFixed(1));
+  return roundToDigits(calculateSaddleMoveMm(scaleLengthMm, offsetCents), 1);
 }

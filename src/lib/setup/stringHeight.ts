@@ -1,3 +1,4 @@
+import { roundToDigits } from "../math";
 import type { LengthRange } from "../units/parseLength";
 import type { SetupTargets } from "./targets";
 
@@ -20,7 +21,7 @@ export function getTargetHeightMm(
   stringCount: number,
 ): number {
   const trebleShare = stringIndex / (stringCount - 1);
-  return Number((action.bassMm + (action.trebleMm - action.bassMm) * trebleShare).toFixed(1));
+  return roundToDigits(action.bassMm + (action.trebleMm - action.bassMm) * trebleShare, 1);
 }
 
 /** Returns the good heights of the bass-side string at fret 12. */
@@ -33,7 +34,7 @@ export function getBassHeightRange({ action }: SetupTargets): LengthRange {
 
 /** Returns how far to raise the saddle, to 0.1 mm. Negative lowers it, and 0 is a good height. */
 export function suggestSaddleRaiseMm(heightMm: number, targetMm: number): number {
-  const changeMm = Number((targetMm - heightMm).toFixed(2));
+  const changeMm = roundToDigits(targetMm - heightMm, 2);
   if (Math.abs(changeMm) <= HEIGHT_TOLERANCE_MM) return 0;
-  return Number((SADDLE_TO_OCTAVE_FRET_RATIO * changeMm).toFixed(1));
+  return roundToDigits(SADDLE_TO_OCTAVE_FRET_RATIO * changeMm, 1);
 }

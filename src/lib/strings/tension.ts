@@ -1,3 +1,4 @@
+import { findMinimumBy } from "../math";
 import { calculateNoteHz, type Note, STANDARD_REFERENCE_HZ } from "../music/note";
 import { calculateSum } from "../statistics";
 import { KG_PER_POUND, MM_PER_INCH } from "../units/format";
@@ -90,9 +91,6 @@ export function suggestStrings(current: Stringing, notes: Note[]): GuitarString[
     const note = notes[index];
     const getErrorKg = (string: GuitarString): number =>
       Math.abs(calculateTensionKg(string, note, current) - tensionKg);
-    return listStockStrings(note, current).reduce(
-      (best, string) => (getErrorKg(string) < getErrorKg(best) ? string : best),
-      current.strings[index],
-    );
+    return findMinimumBy([current.strings[index], ...listStockStrings(note, current)], getErrorKg);
   });
 }

@@ -1,3 +1,4 @@
+import { findMinimumBy } from "../math";
 import { SEMITONES_PER_OCTAVE } from "../music/cents";
 import { calculateNoteHz, STANDARD_REFERENCE_HZ } from "../music/note";
 
@@ -21,9 +22,7 @@ export interface Tone {
 }
 
 export function findNearestSampleMidi({ sampleMidis }: Voice, midi: number): number {
-  return sampleMidis.reduce((nearestMidi, sampleMidi) =>
-    Math.abs(sampleMidi - midi) < Math.abs(nearestMidi - midi) ? sampleMidi : nearestMidi,
-  );
+  return findMinimumBy(sampleMidis, (sampleMidi) => Math.abs(sampleMidi - midi));
 }
 
 export function calculateSampleHz(sampleMidi: number): number {

@@ -1,3 +1,4 @@
+import { findMinimumBy } from "../math";
 import { calculateCents } from "../music/cents";
 import type { Target, TargetSet } from "./targets";
 
@@ -31,6 +32,5 @@ export function selectTarget(
   );
   const candidates =
     targets.areStringsPreferred && nearStrings.length > 0 ? nearStrings : targets.scale;
-  const distancesCents = candidates.map(getDistanceCents);
-  return candidates[distancesCents.indexOf(Math.min(...distancesCents))];
+  return findMinimumBy(candidates, getDistanceCents);
 }

@@ -1,3 +1,4 @@
+import { roundToDigits } from "../math";
 import { formatDecimal } from "../text/decimal";
 
 export type UnitSystem = "metric" | "imperial";
@@ -33,7 +34,7 @@ export function formatLengthValue(
 ): string {
   const { minimum, maximum } = getFractionDigits(lengthMm, kind, system);
   const value = system === "metric" ? lengthMm : lengthMm / MM_PER_INCH;
-  const roundedValue = Number(value.toFixed(maximum));
+  const roundedValue = roundToDigits(value, maximum);
   const [, fraction = ""] = String(roundedValue).split(".");
   return formatDecimal(roundedValue, Math.max(minimum, fraction.length), separator);
 }

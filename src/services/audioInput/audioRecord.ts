@@ -1,4 +1,5 @@
 import type { AndroidRoutingModule, RecordingOptions } from "../../../modules/audio-routing";
+import { applyTimeout } from "../timeout";
 import type { AudioCapture, CaptureCallbacks } from "./AudioInputService";
 
 /** A Bluetooth link takes a few seconds to open. Until then Android records another device. */
@@ -44,17 +45,13 @@ export async function startAudioRecord(
 }
 
 function waitForRoute(routing: AndroidRoutingModule, deviceId: number): Promise<void> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => {
-      subscription.remove();
-      reject(new Error(`No buffer from deviceId ${deviceId} within ${ROUTING_TIMEOUT_MS} ms`));
-    }, ROUTING_TIMEOUT_MS);
-
-    const subscription = routing.addListener("onRecordedBuffer", ({ routedDeviceId }) => {
-      if (routedDeviceId !== deviceId) return;
-      clearTimeout(timer);
-      subscription.remove();
-      resolve();
+  let subscription: { remove: () => void };
+  const firstBuffer = new Promise<void>((resolve) => {
+    subscription = routing.addListener("onRecordedBuffer", ({ routedDeviceId }) => {
+      if (routedDeviceId === deviceId) resolve();
     });
   });
+  return applyTimeout(firstBuffer, ROUTING_TIMEOUT_MS, `Routing to deviceId ${deviceId}`).finally(
+    () => subscription.remove(),
+  );
 }

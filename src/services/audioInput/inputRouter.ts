@@ -1,4 +1,5 @@
-import { createObservable, type Observable, type Unsubscribe } from "@/lib/observable";
+import { createEmitter, type Unsubscribe } from "@/lib/emitter";
+import { createObservable, type Observable } from "@/lib/observable";
 
 import { type InputDevice, isWiredInput, PHONE_MIC } from "./inputDevice";
 
@@ -37,7 +38,7 @@ function findInput(inputs: InputDevice[], id: string | null): InputDevice | unde
 export function createInputRouter(onReroute: () => void): InputRouter {
   const inputs = createObservable([PHONE_MIC]);
   const activeInput = createObservable(PHONE_MIC);
-  const removalListeners = new Set<(removal: InputRemoval) => void>();
+  const removals = createEmitter<InputRemoval>();
   let isAutoSwitchEnabled = true;
   let chosenInputId: string | null = null;
   let isInputInUse = false;
@@ -66,8 +67,7 @@ export function createInputRouter(onReroute: () => void): InputRouter {
   }
 
   function emitRemoval(removedInput: InputDevice): void {
-    const removal = { removedInput, fallbackInput: activeInput.getValue() };
-    removalListeners.forEach((listener) => listener(removal));
+    removals.emit({ removedInput, fallbackInput: activeInput.getValue() });
   }
 
   return {
@@ -80,10 +80,7 @@ export function createInputRouter(onReroute: () => void): InputRouter {
         isAutoSwitchEnabled = isEnabled;
         setChosenInputId(null);
       },
-      subscribeToInputRemoval(listener) {
-        removalListeners.add(listener);
-        return () => void removalListeners.delete(listener);
-      },
+      subscribeToInputRemoval: removals.subscribe,
     },
     selectInput(externalInputs) {
       const previousInput = activeInput.getValue();

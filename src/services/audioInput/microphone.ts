@@ -1,4 +1,5 @@
-import { createObservable, type Observable, type Unsubscribe } from "@/lib/observable";
+import type { Unsubscribe } from "@/lib/emitter";
+import { createObservable, type Observable } from "@/lib/observable";
 import { calculateMeterLevel } from "@/lib/tuner/meterLevel";
 
 import type { PermissionStatus } from "../permission";

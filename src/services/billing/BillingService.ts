@@ -1,6 +1,6 @@
 import { addYears } from "date-fns/addYears";
 
-import type { Unsubscribe } from "@/lib/observable";
+import type { Unsubscribe } from "@/lib/emitter";
 
 /** In the order of the paywall. */
 export const PLAN_IDS = ["yearly", "monthly", "lifetime"] as const;

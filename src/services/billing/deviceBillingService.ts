@@ -1,4 +1,5 @@
 import { requireBillingModule, type StorePurchase } from "../../../modules/truepeg-billing";
+import { applyTimeout } from "../timeout";
 import {
   type BillingService,
   type Entitlement,
@@ -18,13 +19,7 @@ function throwStoreUnavailable(cause: unknown): never {
 }
 
 function awaitQuery<Result>(query: Promise<Result>): Promise<Result> {
-  return new Promise<Result>((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error(`The query timed out after ${QUERY_TIMEOUT_MS} ms`)),
-      QUERY_TIMEOUT_MS,
-    );
-    void query.then(resolve, reject).finally(() => clearTimeout(timer));
-  }).catch(throwStoreUnavailable);
+  return applyTimeout(query, QUERY_TIMEOUT_MS, "The query").catch(throwStoreUnavailable);
 }
 
 export function createDeviceBillingService(): BillingService {

@@ -1,5 +1,5 @@
+import type { Unsubscribe } from "@/lib/emitter";
 import type { Tilt } from "@/lib/neck/tilt";
-import type { Unsubscribe } from "@/lib/observable";
 
 export interface MotionSensorService {
   /** The sensor runs only while it has a listener. */

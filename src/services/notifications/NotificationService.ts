@@ -1,4 +1,4 @@
-import type { Unsubscribe } from "@/lib/observable";
+import type { Unsubscribe } from "@/lib/emitter";
 
 import type { PermissionRequester } from "../permission";
 

@@ -1,6 +1,7 @@
+import { createEmitter, type Unsubscribe } from "@/lib/emitter";
 import type { Pattern } from "@/lib/metronome/pattern";
 import { type Beat, calculateBeatTimeS } from "@/lib/metronome/timeline";
-import { createObservable, type Observable, type Unsubscribe } from "@/lib/observable";
+import { createObservable, type Observable } from "@/lib/observable";
 
 import type { MediaControlsService } from "../mediaControls/MediaControlsService";
 import { createOperationQueue } from "../operationQueue";
@@ -29,7 +30,7 @@ export function createMetronome(
 ): Metronome {
   const isPlaying = createObservable(false);
   const beat = createObservable<Beat | null>(null);
-  const progress = createObservable({ elapsedMs: 0 });
+  const progress = createEmitter<number>();
   const enqueueOperation = createOperationQueue();
   /** Null while stopped. */
   let pattern: Pattern | null = null;
@@ -41,7 +42,7 @@ export function createMetronome(
     beat.setValue(nextBeat);
     if (previousBeat === null) return;
     const elapsedS = calculateBeatTimeS(nextBeat) - calculateBeatTimeS(previousBeat);
-    progress.setValue({ elapsedMs: elapsedS * 1000 });
+    progress.emit(elapsedS * 1000);
   }
 
   async function openOutput(): Promise<void> {
@@ -76,7 +77,7 @@ export function createMetronome(
     isPlaying,
     beat,
     stop,
-    subscribeToProgress: (listener) => progress.subscribe(({ elapsedMs }) => listener(elapsedMs)),
+    subscribeToProgress: progress.subscribe,
 
     async start(initialPattern) {
       if (pattern !== null) return;

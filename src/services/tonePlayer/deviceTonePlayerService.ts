@@ -2,24 +2,20 @@ import { type AudioPlayer, createAudioPlayer } from "expo-audio";
 
 import { SAMPLE_ASSETS } from "../../../assets/generated/voices";
 import type { PlaybackSession } from "../audioSession/audioSession";
+import { applyTimeout } from "../timeout";
 import type { SamplePlayer, TonePlayerService } from "./TonePlayerService";
 
 /** A player whose source does not resolve reports no error. */
 const LOAD_TIMEOUT_MS = 10_000;
 
 function waitUntilLoaded(player: AudioPlayer): Promise<void> {
-  let timer: ReturnType<typeof setTimeout>;
-  return new Promise<void>((resolve, reject) => {
-    timer = setTimeout(
-      () => reject(new Error(`The sample did not load within ${LOAD_TIMEOUT_MS} ms`)),
-      LOAD_TIMEOUT_MS,
-    );
+  return new Promise((resolve, reject) => {
     player.addListener("playbackStatusUpdate", ({ error, isLoaded }) => {
       if (error) reject(new Error(error));
       else if (isLoaded) resolve();
     });
     if (player.isLoaded) resolve();
-  }).finally(() => clearTimeout(timer));
+  });
 }
 
 function releasePlayer(player: AudioPlayer): void {
@@ -75,7 +71,7 @@ export function createDeviceTonePlayerService(session: PlaybackSession): TonePla
     async loadSample(sampleName) {
       const player = createAudioPlayer(SAMPLE_ASSETS[sampleName], { keepAudioSessionActive: true });
       try {
-        await waitUntilLoaded(player);
+        await applyTimeout(waitUntilLoaded(player), LOAD_TIMEOUT_MS, `Loading "${sampleName}"`);
       } catch (error) {
         releasePlayer(player);
         throw error;

@@ -4,15 +4,13 @@ import { z } from "zod";
 import { CHORD_INSTRUMENTS, type ChordInstrument } from "@/data/chords/instruments";
 import { type Chord, removeDuplicateChords } from "@/lib/chords/chord";
 import { CHORD_TYPE_IDS } from "@/lib/chords/chordTypes";
-import { SEMITONES_PER_OCTAVE } from "@/lib/music/cents";
 
 import { defineFieldsFormat } from "../persistence/format";
+import { PITCH_CLASS_SCHEMA } from "../schemas";
 import { SETTINGS_SCHEMA } from "../settings/slice";
 
 /** One row of diagrams on the Practice tab. */
 export const MAX_RECENT_CHORD_COUNT = 3;
-
-const PITCH_CLASS_SCHEMA = z.int().min(0).lt(SEMITONES_PER_OCTAVE);
 
 const CHORD_SCHEMA = z.object({
   rootPitchClass: PITCH_CLASS_SCHEMA,

@@ -1,15 +1,12 @@
 import { z } from "zod";
 
-import type { IntegerRange } from "@/lib/metronome/parseInteger";
 import { ACCENTS, type Pattern, SUBDIVISIONS } from "@/lib/metronome/pattern";
 import { BPM_RANGE } from "@/lib/metronome/tempo";
 import { BEAT_UNITS, MAX_BEAT_COUNT } from "@/lib/metronome/timeSignature";
 import { TRAINER_RANGES } from "@/lib/metronome/trainer";
 import { calculateSum } from "@/lib/statistics";
 
-function createIntegerSchema({ minimum, maximum }: IntegerRange): z.ZodInt {
-  return z.int().min(minimum).max(maximum);
-}
+import { createIntegerSchema } from "../schemas";
 
 export const TRAINER_SCHEMA = z.object({
   start: createIntegerSchema(TRAINER_RANGES.start),

@@ -1,5 +1,6 @@
 import type { Store } from "@reduxjs/toolkit";
 
+import { createOperationQueue } from "@/services/operationQueue";
 import type { Services } from "@/services/services";
 
 import type { RootState } from "../rootReducer";
@@ -16,7 +17,7 @@ export async function startPersistence(
   { storage, system }: Pick<Services, "storage" | "system">,
 ): Promise<void> {
   const synchronizeState = createSynchronizer(store, storage);
-  let runQueue = Promise.resolve();
+  const enqueueOperation = createOperationQueue();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   async function runSynchronizer(): Promise<void> {
@@ -29,8 +30,7 @@ export async function startPersistence(
   function enqueueRun(): Promise<void> {
     clearTimeout(timer);
     timer = undefined;
-    runQueue = runQueue.then(runSynchronizer);
-    return runQueue;
+    return enqueueOperation(runSynchronizer);
   }
 
   function scheduleRun(delayMs: number): void {

@@ -10,6 +10,7 @@ import {
 } from "@/lib/setup/guitar";
 
 import { defineRecordsFormat } from "../persistence/format";
+import { createIntegerSchema } from "../schemas";
 
 export const STRING_COUNT_RANGE = { minimum: 4, maximum: 12 } as const;
 export const FRET_COUNT_RANGE = { minimum: 12, maximum: 27 } as const;
@@ -21,9 +22,9 @@ export const PROFILE_SCHEMA = z
     name: z.string().min(1).max(MAX_NAME_LENGTH),
     type: z.enum(GUITAR_TYPES),
     style: z.enum(GUITAR_STYLES),
-    stringCount: z.int().min(STRING_COUNT_RANGE.minimum).max(STRING_COUNT_RANGE.maximum),
+    stringCount: createIntegerSchema(STRING_COUNT_RANGE),
     scaleLengthMm: z.number().positive(),
-    fretCount: z.int().min(FRET_COUNT_RANGE.minimum).max(FRET_COUNT_RANGE.maximum),
+    fretCount: createIntegerSchema(FRET_COUNT_RANGE),
     /** In inches. */
     gauges: z.array(z.number().positive()),
     /** Whether each string is wound. Gauges from .017 to .026 are made both ways. */

@@ -5,20 +5,18 @@ import { AHENK_IDS, MAKAMS } from "@/data/makams";
 import { TEMPERAMENT_IDS, type TemperamentId } from "@/data/temperaments";
 
 import { defineFieldsFormat } from "../persistence/format";
+import { createIntegerSchema, PITCH_CLASS_SCHEMA } from "../schemas";
 
 /** Reaches each of the twelve tonics, near the maqam's usual register. */
 export const MAQAM_SHIFT_RANGE_SEMITONES = { minimum: -4, maximum: 7 } as const;
 
 const SCALE_SCHEMA = z.object({
   temperamentId: z.enum(TEMPERAMENT_IDS),
-  rootPitchClass: z.int().min(0).max(11),
+  rootPitchClass: PITCH_CLASS_SCHEMA,
   makamId: z.enum(MAKAMS.map((makam) => makam.id)).nullable(),
   ahenkId: z.enum(AHENK_IDS),
   /** The distance of an Arabic maqam from its usual tonic. */
-  maqamShiftSemitones: z
-    .int()
-    .min(MAQAM_SHIFT_RANGE_SEMITONES.minimum)
-    .max(MAQAM_SHIFT_RANGE_SEMITONES.maximum),
+  maqamShiftSemitones: createIntegerSchema(MAQAM_SHIFT_RANGE_SEMITONES),
   isPrecisionOn: z.boolean(),
 });
 

@@ -1,4 +1,4 @@
-import { addAppListener } from "../listeners";
+import { watchSelector } from "../listeners";
 import type { AppThunk } from "../types";
 
 /** Passes `inputPref`, and every change of it, to the microphone. */
@@ -8,11 +8,5 @@ export const watchInputPreference: AppThunk = (dispatch, getState, { microphone 
   }
 
   applyPreference();
-  dispatch(
-    addAppListener({
-      predicate: (_, state, previousState) =>
-        state.settings.inputPref !== previousState.settings.inputPref,
-      effect: applyPreference,
-    }),
-  );
+  dispatch(watchSelector((state) => state.settings.inputPref, applyPreference));
 };

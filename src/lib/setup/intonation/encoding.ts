@@ -1,4 +1,4 @@
-import { createRange } from "@/lib/math";
+import { createRange, roundToDigits } from "@/lib/math";
 
 import { PITCH_WINDOW } from "../pluck/measurePluck";
 import type { Cell, IntonationMap } from "./map";
@@ -11,7 +11,7 @@ const READING_PATTERN = /^(x|-?\d+(?:\.\d)?)(?:@(\d+))?$/;
 function encodeCell(cell: Cell): string {
   if (cell === "empty") return "";
   if (cell === "skipped") return "s";
-  const cents = cell.cents === null ? "x" : String(Number(cell.cents.toFixed(1)));
+  const cents = cell.cents === null ? "x" : String(roundToDigits(cell.cents, 1));
   return cell.sustainMs < PITCH_WINDOW.endMs ? `${cents}@${cell.sustainMs}` : cents;
 }
 

@@ -1,0 +1,14 @@
+/** Settles as `promise` does, or rejects after `timeoutMs`. The operation itself is not cancelled. */
+export function applyTimeout<Result>(
+  promise: Promise<Result>,
+  timeoutMs: number,
+  operationName: string,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`${operationName} timed out after ${timeoutMs} ms`)),
+      timeoutMs,
+    );
+    void promise.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
