@@ -1,20 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import ChevronLeftIcon from "lucide-react-native/icons/chevron-left";
-import CircleQuestionMarkIcon from "lucide-react-native/icons/circle-question-mark";
-import XIcon from "lucide-react-native/icons/x";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { StorageNotice } from "./StorageNotice";
-import { type Tour, useTour } from "./tour";
+import { ReplayTourButton, type Tour, useTour } from "./tour";
 import { IconButton, Screen, ScreenHeader, type ScreenProps } from "./ui";
 
 interface StackScreenProps extends Omit<ScreenProps, "header"> {
   title: string;
   headerActions?: ReactNode;
   tour?: Tour;
-  /** Shows a close button instead of the back button. */
-  hasCloseButton?: boolean;
 }
 
 /** The frame of a pushed screen. A deep link puts the tabs below it, so it can always go back. */
@@ -22,7 +18,6 @@ export function StackScreen({
   title,
   headerActions,
   tour,
-  hasCloseButton,
   ...screenProps
 }: StackScreenProps): ReactElement {
   const { t } = useTranslation();
@@ -31,22 +26,15 @@ export function StackScreen({
 
   const leading = (
     <IconButton
-      icon={hasCloseButton ? XIcon : ChevronLeftIcon}
-      accessibilityLabel={hasCloseButton ? t("common.close") : t("common.back")}
+      icon={ChevronLeftIcon}
+      accessibilityLabel={t("common.back")}
       onPress={navigation.goBack}
     />
   );
   const trailing = (
     <>
       {headerActions}
-      {tour && (
-        <IconButton
-          icon={CircleQuestionMarkIcon}
-          accessibilityLabel={t("tour.replay")}
-          isDisabled={!canReplayTour}
-          onPress={replayTour}
-        />
-      )}
+      {tour && <ReplayTourButton isDisabled={!canReplayTour} onPress={replayTour} />}
     </>
   );
   const header = (

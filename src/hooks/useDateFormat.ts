@@ -23,7 +23,7 @@ const MAX_EXACT_DAY_COUNT = 90;
 /** A date, milliseconds since the Unix epoch, or ISO 8601 text. `2027-02-10` is a local day. */
 type DateInput = Date | number | string;
 
-export interface DateFormat {
+interface DateFormat {
   /** `10 February`, with the year when it is not the current one. */
   formatDate: (date: DateInput) => string;
   /** By calendar day: `today`, `yesterday`, `3 days ago`, `in 4 months`. */

@@ -5,7 +5,7 @@ import { getNoteName, type NoteName } from "@/lib/music/noteName";
 
 import { useSetting } from "./useAppStore";
 
-export interface NoteNames {
+interface NoteNames {
   getName: (note: Note) => NoteName;
   /** Without the octave: `F♯`. */
   formatPitchClass: (note: Note) => string;

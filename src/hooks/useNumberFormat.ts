@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { formatDecimal, formatSignedDecimal } from "@/lib/text/decimal";
 
-export interface NumberFormat {
+interface NumberFormat {
   formatNumber: (value: number, fractionDigits?: number) => string;
   formatSigned: (value: number, fractionDigits?: number) => string;
 }

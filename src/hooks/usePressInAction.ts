@@ -6,7 +6,7 @@ interface PressHandlers {
   onPress: () => void;
 }
 
-/** Returns handlers that run `action`, with a haptic, when the finger lands instead of when it lifts. */
+/** Returns handlers that run `action`, with a haptic, on press-in instead of on release. */
 export function usePressInAction(action: () => void): PressHandlers {
   const hasRunRef = useRef(false);
 

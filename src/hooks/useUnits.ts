@@ -14,7 +14,7 @@ type LengthInput =
   | { lengthMm?: undefined; error: string };
 
 /** `kind` defaults to "small". */
-export interface Units {
+interface Units {
   lengthUnit: string;
   tensionUnit: string;
   /** `0.40 mm` or `0.016 in`, and for a scale `648 mm` or `25.5 in`. */

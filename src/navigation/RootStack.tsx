@@ -33,12 +33,12 @@ import { withProGate } from "./withProGate";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-const GatedIntonationMapScreen = withProGate(IntonationMapScreen, "intonationMap");
-const GatedSaddlesScreen = withProGate(SaddlesScreen, "saddles");
-const GatedPickupBalanceScreen = withProGate(PickupBalanceScreen, "pickupBalance");
-const GatedDroneScreen = withProGate(DroneScreen, "drone");
-const GatedToneGeneratorScreen = withProGate(ToneGeneratorScreen, "toneGenerator");
-const GatedNeckReliefScreen = withProGate(NeckReliefScreen, "neckRelief");
+const ProIntonationMapScreen = withProGate(IntonationMapScreen, "intonationMap");
+const ProSaddlesScreen = withProGate(SaddlesScreen, "saddles");
+const ProPickupBalanceScreen = withProGate(PickupBalanceScreen, "pickupBalance");
+const ProDroneScreen = withProGate(DroneScreen, "drone");
+const ProToneGeneratorScreen = withProGate(ToneGeneratorScreen, "toneGenerator");
+const ProNeckReliefScreen = withProGate(NeckReliefScreen, "neckRelief");
 
 const ProFullSetupScreen = withProGate(FullSetupScreen, "fullSetup");
 const ProStringTensionScreen = withProGate(StringTensionScreen, "stringTension");
@@ -59,8 +59,8 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Reminders" component={RemindersScreen} />
-      <Stack.Screen name="ToneGenerator" component={GatedToneGeneratorScreen} />
-      <Stack.Screen name="Drone" component={GatedDroneScreen} />
+      <Stack.Screen name="ToneGenerator" component={ProToneGeneratorScreen} />
+      <Stack.Screen name="Drone" component={ProDroneScreen} />
       <Stack.Screen name="Chords" component={ChordsScreen} />
       <Stack.Screen name="Glossary" component={GlossaryScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
@@ -73,10 +73,10 @@ export function RootStack(): ReactElement {
         options={{ animation: "slide_from_bottom" }}
       />
       <Stack.Screen name="Licenses" component={LicensesScreen} />
-      <Stack.Screen name="NeckRelief" component={GatedNeckReliefScreen} />
-      <Stack.Screen name="IntonationMap" component={GatedIntonationMapScreen} />
-      <Stack.Screen name="Saddles" component={GatedSaddlesScreen} />
-      <Stack.Screen name="PickupBalance" component={GatedPickupBalanceScreen} />
+      <Stack.Screen name="NeckRelief" component={ProNeckReliefScreen} />
+      <Stack.Screen name="IntonationMap" component={ProIntonationMapScreen} />
+      <Stack.Screen name="Saddles" component={ProSaddlesScreen} />
+      <Stack.Screen name="PickupBalance" component={ProPickupBalanceScreen} />
       <Stack.Screen name="Guitars" component={GuitarsScreen} />
       <Stack.Screen name="GuitarForm" component={GuitarFormScreen} />
       <Stack.Screen name="GuitarTuner" component={GuitarTunerScreen} />

@@ -9,6 +9,12 @@ export function usePalette(): Palette {
   return use(PaletteContext);
 }
 
+/** Returns the current palette if it is dark, as the retro one is, and otherwise `DARK_PALETTE`. */
+export function useDarkPalette(): Palette {
+  const palette = usePalette();
+  return palette.colorScheme === "dark" ? palette : DARK_PALETTE;
+}
+
 /** Returns a hook for a style sheet that is built once per palette. */
 export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   createStyles: (palette: Palette) => Styles,

@@ -29,7 +29,7 @@ export type TextVariant = keyof typeof TYPOGRAPHY;
 /** Limits on the system's text size: text in a control of fixed size grows less than running text. */
 export const MAX_FONT_SCALE = { fixedControl: 1.2, control: 1.5, text: 2 } as const;
 
-export const DURATION_MS = { short: 120, medium: 200, long: 260 } as const;
+export const DURATION_MS = { short: 120, long: 260 } as const;
 
 /** The opacity of a text colour that also tints the surface behind the text. */
 export const TINT_OPACITY = 0.1;

@@ -26,7 +26,7 @@ export function InputLevelMeter(): ReactElement {
   const captionKey = getCaptionKey(useObservable(microphone.status));
   const level = useLiveAnimatedValue(microphone.level, (value) => value);
   const [{ width }, handleLayout] = useLayoutSize();
-  // The mask slides over the lit segments, which slide back by as much and so stand still.
+  // `contentOffset` cancels `maskOffset`, so the mask moves and the lit segments do not.
   const maskOffset = level.interpolate({ inputRange: [0, 1], outputRange: [-width, 0] });
   const contentOffset = Animated.multiply(maskOffset, -1);
 

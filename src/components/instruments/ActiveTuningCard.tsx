@@ -13,16 +13,8 @@ import { setTransposition } from "@/store/tuning/operations";
 import { selectActiveTuning, selectTransposition } from "@/store/tuning/selectors";
 import { SPACING } from "@/themes";
 
-import {
-  ActionRow,
-  ConfirmSheet,
-  ControlRow,
-  Notice,
-  RowGroup,
-  Stepper,
-  ValueRow,
-  VStack,
-} from "../ui";
+import { ActionRow, ControlRow, Notice, RowGroup, Stepper, ValueRow, VStack } from "../ui";
+import { OvertightSheet } from "./OvertightSheet";
 
 /** The tuner's instrument, and the stepper that moves its tuning by semitones. */
 export function ActiveTuningCard({
@@ -75,11 +67,8 @@ export function ActiveTuningCard({
           message={t("instruments.tension.message")}
         />
       )}
-      <ConfirmSheet
+      <OvertightSheet
         isOpen={isConfirmingRaise}
-        title={t("instruments.tension.title")}
-        message={t("instruments.tension.message")}
-        confirmLabel={t("instruments.tension.confirm")}
         onConfirm={() => dispatch(setTransposition(transposition + 1))}
         onClose={() => setIsConfirmingRaise(false)}
       />

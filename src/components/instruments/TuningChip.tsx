@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 
 import type { Instrument, Tuning } from "@/data/instruments";
 import { canBreakStrings } from "@/data/instruments/pitchLimits";
@@ -12,15 +11,14 @@ import {
 } from "@/store/tuning/selectors";
 import { setInstrument } from "@/store/tuning/slice";
 
-import { ConfirmSheet } from "../ui";
 import { ActiveTuningCard } from "./ActiveTuningCard";
 import { InstrumentPickerSheet } from "./InstrumentPickerSheet";
+import { OvertightSheet } from "./OvertightSheet";
 import { TuningButton } from "./TuningButton";
 import { TuningPickerSheet } from "./TuningPickerSheet";
 
 /** Names the tuner's instrument, tuning and transposition, and opens the sheets that change them. */
 export function TuningChip(): ReactElement {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const tuning = useAppSelector(selectActiveTuning);
   const transposition = useAppSelector(selectTransposition);
@@ -66,11 +64,8 @@ export function TuningChip(): ReactElement {
         onSelect={handleInstrumentSelect}
         onClose={() => setIsPickingInstrument(false)}
       />
-      <ConfirmSheet
+      <OvertightSheet
         isOpen={unconfirmedTuningId !== null}
-        title={t("instruments.tension.title")}
-        message={t("instruments.tension.message")}
-        confirmLabel={t("instruments.tension.confirm")}
         onConfirm={confirmTuning}
         onClose={() => setUnconfirmedTuningId(null)}
       />

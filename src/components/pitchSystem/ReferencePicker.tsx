@@ -18,6 +18,7 @@ import {
 import { useChangeAnnouncement } from "@/hooks/useAnnouncement";
 import { useAppDispatch, useSetting } from "@/hooks/useAppStore";
 import { useNumberFormat } from "@/hooks/useNumberFormat";
+import { usePitchFormat } from "@/hooks/usePitchFormat";
 import { calculateCents } from "@/lib/music/cents";
 import { STANDARD_REFERENCE_HZ } from "@/lib/music/note";
 import { REFERENCE_RANGE_HZ, updateSettings } from "@/store/settings/slice";
@@ -28,19 +29,20 @@ const COMMON_REFERENCES_HZ = [415, 432, 442, 443];
 /** The body of a sheet. `children` are further sections. */
 export function ReferencePicker({ children }: { children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber, formatSigned } = useNumberFormat();
+  const { formatSigned } = useNumberFormat();
+  const { formatFrequency } = usePitchFormat();
   const dispatch = useAppDispatch();
   const referenceHz = useSetting("refHz");
   const { minimum, maximum } = REFERENCE_RANGE_HZ;
   const name = t("advanced.reference.title");
-  const standardFrequency = t("tuner.frequency", { value: STANDARD_REFERENCE_HZ });
+  const standardFrequency = formatFrequency(STANDARD_REFERENCE_HZ, 0);
 
   function setReference(frequencyHz: number): void {
     // The native slider reports single-precision values, such as 432.100006.
     dispatch(updateSettings({ refHz: Number(frequencyHz.toFixed(1)) }));
   }
 
-  const frequency = t("tuner.frequency", { value: formatNumber(referenceHz, 1) });
+  const frequency = formatFrequency(referenceHz);
   useChangeAnnouncement(frequency);
 
   return (

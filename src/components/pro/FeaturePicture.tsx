@@ -1,7 +1,7 @@
 import type { ComponentType, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { CORNERS, DARK_PALETTE, PaletteContext, usePalette } from "@/themes";
+import { CORNERS, PaletteContext, useDarkPalette } from "@/themes";
 import type { ProFeature } from "@/types/proFeatures";
 
 import {
@@ -52,8 +52,7 @@ const PICTURES: Record<ProFeature, ComponentType> = {
 
 /** A drawing of `feature`, on a panel that is dark in every palette. */
 export function FeaturePicture({ feature }: { feature: ProFeature }): ReactElement {
-  const screenPalette = usePalette();
-  const palette = screenPalette.colorScheme === "dark" ? screenPalette : DARK_PALETTE;
+  const palette = useDarkPalette();
   const Picture = PICTURES[feature];
 
   return (

@@ -4,7 +4,7 @@ import useLatestCallback from "use-latest-callback";
 
 import { useShowToast } from "@/components/ui";
 import type { ChordInstrument } from "@/data/chords/instruments";
-import { useAppSelector } from "@/hooks/useAppStore";
+import { useSetting } from "@/hooks/useAppStore";
 import { useServices } from "@/hooks/useServices";
 import { calculateNoteHz } from "@/lib/music/note";
 
@@ -17,7 +17,7 @@ const STRUM_INTERVAL_MS = 45;
 export function usePlayChord(instrument: ChordInstrument): (midiNotes: readonly number[]) => void {
   const { t } = useTranslation();
   const { chordSampler } = useServices();
-  const referenceHz = useAppSelector((state) => state.settings.refHz);
+  const referenceHz = useSetting("refHz");
   const showToast = useShowToast();
 
   return useLatestCallback(async (midiNotes: readonly number[]) => {

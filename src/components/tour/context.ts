@@ -27,7 +27,7 @@ export interface ActiveTour {
   onEnd: () => void;
 }
 
-export interface TourHostState {
+interface TourHostState {
   targets: MutableObservable<MountedTarget[]>;
   activeTour: MutableObservable<ActiveTour | null>;
   isTransitioning: MutableObservable<boolean>;

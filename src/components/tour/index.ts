@@ -1,3 +1,4 @@
+export { ReplayTourButton } from "./ReplayTourButton";
 export { TourHost } from "./TourHost";
 export { TourTarget } from "./TourTarget";
 export { type Tour, useIsTourActive, useTour } from "./useTour";

@@ -10,7 +10,7 @@ import type { MountedTarget } from "./context";
 /** No event reports that a view moved with an ancestor, so its position is polled. */
 const MEASURE_INTERVAL_MS = 60;
 
-export interface TargetLayout {
+interface TargetLayout {
   target: MountedTarget;
   /** Relative to the overlay, which cancels any offset of the system bars or a modal screen. */
   targetRect: Rect;

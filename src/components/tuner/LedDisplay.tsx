@@ -5,7 +5,7 @@ import Svg, { Path } from "react-native-svg";
 import { useObservableSelector } from "@/hooks/useObservable";
 import { createRange } from "@/lib/math";
 import { calculateLedIndex, LEDS_PER_SIDE } from "@/lib/tuner/deflection";
-import { applyOpacity, CORNERS, DARK_PALETTE, PaletteContext, usePalette } from "@/themes";
+import { applyOpacity, CORNERS, PaletteContext, useDarkPalette, usePalette } from "@/themes";
 
 import type { DisplayProps } from "./displayLayout";
 import { LiveNote } from "./LiveNote";
@@ -22,12 +22,12 @@ const ARROW = {
 };
 const PANEL_PADDING = 16;
 
-/** A stage pedal's panel. It is dark in every theme, because an LED needs a dark ground. */
+/** A stage pedal's panel. It is dark in every theme, because an LED needs a dark background. */
 export function LedDisplay(props: DisplayProps): ReactElement {
-  const palette = usePalette();
+  const palette = useDarkPalette();
 
   return (
-    <PaletteContext value={palette.colorScheme === "dark" ? palette : DARK_PALETTE}>
+    <PaletteContext value={palette}>
       <LedPanel {...props} />
     </PaletteContext>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
+import { FittedDrawing } from "@/components/drawing/FittedDrawing";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { clamp } from "@/lib/math";
@@ -8,7 +9,6 @@ import { selectDisplay, selectIsRetroDisplay } from "@/store/scale/selectors";
 import { SPACING } from "@/themes";
 
 import { DISPLAY_SIZE, type ReadoutProps } from "./displayLayout";
-import { FittedDrawing } from "./FittedDrawing";
 import { LedDisplay } from "./LedDisplay";
 import { NeedleDisplay } from "./NeedleDisplay";
 import { RetroDisplay } from "./RetroDisplay";

@@ -11,7 +11,8 @@ import { isStringTooTight } from "@/lib/tuner/tunerState";
 import { KeepAwake } from "../KeepAwake";
 import { useIsTourActive } from "../tour";
 import { useIsAnySheetOpen } from "../ui";
-import { type TunerProps, useGuidanceFormat } from "./useTunerSelectors";
+import { useGuidanceFormat } from "./useGuidanceFormat";
+import type { TunerProps } from "./useTunerSelectors";
 
 /** A screen reader needs about this long to speak one reading. */
 export const ANNOUNCEMENT_INTERVAL_MS = 1500;

@@ -6,8 +6,9 @@ import { isStringTooTight } from "@/lib/tuner/tunerState";
 import { MAX_FONT_SCALE, TYPOGRAPHY, usePalette } from "@/themes";
 
 import { HStack, Text, VStack } from "../ui";
+import { useGuidanceFormat } from "./useGuidanceFormat";
 import { useSampledReading } from "./useSampledReading";
-import { getDirectionColor, type TunerProps, useGuidanceFormat } from "./useTunerSelectors";
+import { getDirectionColor, type TunerProps } from "./useTunerSelectors";
 
 /** Includes the warning's line, so that the display keeps its size when the warning appears. */
 export const GUIDANCE_HEIGHT = 40;

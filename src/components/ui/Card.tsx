@@ -14,6 +14,11 @@ export function createCardSurface(palette: Palette): ViewStyle {
   };
 }
 
+/** Marks a card surface as selected. The shadow thickens its border without changing its layout. */
+export function createSelectedOutline(palette: Palette): ViewStyle {
+  return { borderColor: palette.label, boxShadow: `0 0 0 1px ${palette.label}` };
+}
+
 export function Card({ style, ...viewProps }: ViewProps): ReactElement {
   const styles = useStyles();
   return <View style={[styles.card, style]} {...viewProps} />;

@@ -6,15 +6,18 @@ import { SheetBody } from "./SheetBody";
 import { SheetFrame } from "./SheetFrame";
 import { Text } from "./Text";
 
-interface ConfirmSheetProps {
+export interface ConfirmationProps {
   isOpen: boolean;
+  onConfirm: () => void;
+  /** Called after either answer. */
+  onClose: () => void;
+}
+
+interface ConfirmSheetProps extends ConfirmationProps {
   title: string;
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
-  onConfirm: () => void;
-  /** Called after either answer. */
-  onClose: () => void;
 }
 
 /** Asks before an action that destroys something. */

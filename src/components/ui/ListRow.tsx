@@ -10,7 +10,7 @@ import { Text } from "./Text";
 interface ListRowProps extends RecordProps {
   subtitle: string;
   leading?: ReactNode;
-  /** Stands outside the pressable area, so it can be a control of its own. */
+  /** Rendered outside the pressable area, so it can be a control of its own. */
   trailing?: ReactNode;
 }
 

@@ -1,11 +1,8 @@
 import { createContext, type ReactElement, use, useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
-import { ConfirmSheet } from "./ConfirmSheet";
+import { DiscardSheet } from "./DiscardSheet";
 import { SheetFrame, type SheetProps } from "./SheetFrame";
-
-export { SheetBody } from "./SheetBody";
 
 const UnsavedChangesContext = createContext<(hasUnsavedChanges: boolean) => void>(() => {
   throw new Error("useDiscardGuard was called outside Sheet");
@@ -22,7 +19,6 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): void {
 }
 
 export function Sheet({ onClose, children, ...frameProps }: SheetProps): ReactElement {
-  const { t } = useTranslation();
   const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -37,12 +33,8 @@ export function Sheet({ onClose, children, ...frameProps }: SheetProps): ReactEl
       <SheetFrame {...frameProps} hasUnsavedChanges={hasUnsavedChanges} onClose={requestClose}>
         <UnsavedChangesContext value={setHasUnsavedChanges}>{children}</UnsavedChangesContext>
       </SheetFrame>
-      <ConfirmSheet
+      <DiscardSheet
         isOpen={isConfirming}
-        title={t("common.discard.title")}
-        message={t("common.discard.message")}
-        confirmLabel={t("common.discard.confirm")}
-        cancelLabel={t("common.discard.cancel")}
         onConfirm={onClose}
         onClose={() => setIsConfirming(false)}
       />

@@ -11,8 +11,7 @@ type RequiredPropName =
   | "maximumValue"
   | "onValueChange";
 
-type Props = Required<Pick<SliderProps, RequiredPropName>> &
-  Pick<SliderProps, "step" | "onSlidingComplete">;
+type Props = Required<Pick<SliderProps, RequiredPropName>> & Pick<SliderProps, "step">;
 
 export function Slider(props: Props): ReactElement {
   const palette = usePalette();

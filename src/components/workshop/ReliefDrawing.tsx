@@ -2,10 +2,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Path } from "react-native-svg";
 
+import { HandedCanvas } from "@/components/drawing/HandedCanvas";
 import { clamp } from "@/lib/math";
 import { type ColorName, usePalette } from "@/themes";
 
-import { HandedCanvas } from "../HandedCanvas";
 import { getFretX, NeckProfile, STRING_Y } from "./NeckProfile";
 
 /** The drawing exaggerates the bow, in canvas units. */

@@ -5,8 +5,8 @@ import { Animated, View } from "react-native";
 import { useSetting } from "@/hooks/useAppStore";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useLiveAnimatedValue } from "@/hooks/useLiveAnimatedValue";
-import { useNumberFormat } from "@/hooks/useNumberFormat";
 import { useObservableSelector } from "@/hooks/useObservable";
+import { usePitchFormat } from "@/hooks/usePitchFormat";
 import { clamp } from "@/lib/math";
 import { calculateCents } from "@/lib/music/cents";
 import { calculateNoteHz, type Note } from "@/lib/music/note";
@@ -25,7 +25,7 @@ export const TUNING_METER_HEIGHT = 18;
 /** A slim tuner for one string, so that the player need not leave the tool to retune it. */
 export function TuningMeter({ status, note }: PluckStatusProps & { note: Note }): ReactElement {
   const { t } = useTranslation();
-  const { formatSigned } = useNumberFormat();
+  const { formatCents } = usePitchFormat();
   const targetHz = calculateNoteHz(note.midi, useSetting("refHz"));
   const palette = usePalette();
   const styles = useStyles();
@@ -65,9 +65,7 @@ export function TuningMeter({ status, note }: PluckStatusProps & { note: Note })
         maxFontSizeMultiplier={MAX_FONT_SCALE.fixedControl}
         style={styles.value}
       >
-        {cents === undefined
-          ? t("pluck.tuner")
-          : t("tuner.cents", { count: Math.abs(cents), value: formatSigned(cents) })}
+        {cents === undefined ? t("pluck.tuner") : formatCents(cents)}
       </Text>
     </HStack>
   );

@@ -12,7 +12,7 @@ import type { SetupToolParams } from "@/types/routes";
 import { useShowToast } from "../ui";
 
 interface ToolResultSaver {
-  /** The step of the Full setup that opened the tool. Undefined when the tool stands alone. */
+  /** The step of the Full setup that opened the tool. Undefined when the tool was opened directly. */
   setupStep: FullSetupStep | undefined;
   saveLabel: string;
   /** `initialResult` is what the tool measured before the player adjusted anything. */

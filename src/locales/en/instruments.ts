@@ -27,7 +27,7 @@ export const instruments = {
     emptyMessage: "The chromatic tuner hears any note, on any instrument.",
     useChromatic: "Use Chromatic",
   },
-  chromatic: { heard: "Heard", target: "Target", written: "Written", frequency: "{{value}} Hz" },
+  chromatic: { heard: "Heard", target: "Target", written: "Written" },
   transposition: { title: "Move by semitones", name: "all strings", notes: "Open strings" },
   tension: {
     title: "Strings may break",

@@ -27,7 +27,6 @@ export const pluck = {
     wrongNote: "That was {{heard}}, not {{expected}}. Play it again.",
   },
   tuner: "Tuner",
-  cents: "{{value}} cents",
   measureAgain: "Measure again",
   moreActions: "More",
   startOver: {

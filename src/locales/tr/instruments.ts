@@ -29,7 +29,7 @@ export const instruments: typeof en.instruments = {
     emptyMessage: "Kromatik akort aleti her çalgıda her notayı duyar.",
     useChromatic: "Kromatik kullan",
   },
-  chromatic: { heard: "Duyulan", target: "Hedef", written: "Yazılışı", frequency: "{{value}} Hz" },
+  chromatic: { heard: "Duyulan", target: "Hedef", written: "Yazılışı" },
   transposition: { title: "Yarım ses kaydır", name: "tüm teller", notes: "Boş teller" },
   tension: {
     title: "Teller kopabilir",

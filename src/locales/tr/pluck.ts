@@ -29,7 +29,6 @@ export const pluck: typeof en.pluck = {
     wrongNote: "{{expected}} yerine {{heard}} duyuldu. Yeniden çal.",
   },
   tuner: "Akort",
-  cents: "{{value}} sent",
   measureAgain: "Yeniden ölç",
   moreActions: "Diğer",
   startOver: {

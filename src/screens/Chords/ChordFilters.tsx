@@ -13,8 +13,7 @@ import {
   type ChordTypeId,
   TYPE_IDS_BY_FAMILY,
 } from "@/lib/chords/chordTypes";
-import { createRange } from "@/lib/math";
-import { SEMITONES_PER_OCTAVE } from "@/lib/music/cents";
+import { PITCH_CLASSES } from "@/lib/music/pitchSystem";
 
 import type { ChordFilter } from "./useChordSections";
 
@@ -44,7 +43,7 @@ export function ChordFilters({ instrument, filter, onChange }: ChordFiltersProps
           hasChevron
           onPress={() => setIsPickerOpen(true)}
         />
-        {createRange(0, SEMITONES_PER_OCTAVE).map((rootPitchClass) => (
+        {PITCH_CLASSES.map((rootPitchClass) => (
           <NoteCapsule
             key={rootPitchClass}
             label={formatPitchClass({ midi: rootPitchClass })}

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Circle, G, Path } from "react-native-svg";
 
+import { HandedCanvas } from "@/components/drawing/HandedCanvas";
 import { GUITAR_HEIGHT, GuitarShapes } from "@/components/glossary/drawings/GuitarParts";
-import { HandedCanvas } from "@/components/HandedCanvas";
 import { Button, Card, HStack, Text } from "@/components/ui";
 import type { TermId } from "@/data/glossary/terms";
 import { useSetting } from "@/hooks/useAppStore";

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { HasCanvasLabelsContext } from "@/components/drawing/Canvas";
 import { TERM_DRAWINGS } from "@/components/glossary/drawings";
-import { HasCanvasLabelsContext } from "@/components/pro/pictures/Canvas";
 import { TourTarget } from "@/components/tour";
 import { ScreenScrollView, Section, TileGrid, useBottomClearance } from "@/components/ui";
 import { TERM_IDS_BY_TOPIC, type TermId, type Topic, TOPICS } from "@/data/glossary/terms";

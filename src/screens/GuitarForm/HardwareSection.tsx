@@ -1,36 +1,22 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
-  ActionRow,
   Chip,
   ControlRow,
   HStack,
-  OptionRow,
+  OptionSheetRow,
   RowGroup,
   Section,
-  Sheet,
-  SheetBody,
   SwitchRow,
 } from "@/components/ui";
-import {
-  BRIDGE_TYPES,
-  type BridgeType,
-  PICKUP_POSITIONS,
-  type PickupPosition,
-} from "@/lib/setup/guitar";
+import { BRIDGE_TYPES, PICKUP_POSITIONS, type PickupPosition } from "@/lib/setup/guitar";
 
 import type { DraftProps } from "./draft";
 
 export function HardwareSection({ draft, onChange }: DraftProps): ReactElement {
   const { t } = useTranslation();
-  const [isBridgeOpen, setIsBridgeOpen] = useState(false);
   const hasPickup = (position: PickupPosition): boolean => draft.pickupPositions.includes(position);
-
-  function selectBridge(bridgeType: BridgeType): void {
-    onChange({ bridgeType });
-    setIsBridgeOpen(false);
-  }
 
   function togglePickup(toggledPosition: PickupPosition): void {
     const pickupPositions = PICKUP_POSITIONS.filter((position) =>
@@ -42,11 +28,15 @@ export function HardwareSection({ draft, onChange }: DraftProps): ReactElement {
   return (
     <Section title={t("guitars.hardware")}>
       <RowGroup>
-        <ActionRow
+        <OptionSheetRow
           title={t("guitars.bridge")}
-          value={t(`guitars.bridges.${draft.bridgeType}.name`)}
-          hasChevron
-          onPress={() => setIsBridgeOpen(true)}
+          options={BRIDGE_TYPES.map((value) => ({
+            value,
+            label: t(`guitars.bridges.${value}.name`),
+          }))}
+          value={draft.bridgeType}
+          onChange={(bridgeType) => onChange({ bridgeType })}
+          getDescription={(bridgeType) => t(`guitars.bridges.${bridgeType}.description`)}
         />
         <SwitchRow
           title={t("guitars.trussRod")}
@@ -67,25 +57,6 @@ export function HardwareSection({ draft, onChange }: DraftProps): ReactElement {
           </HStack>
         </ControlRow>
       </RowGroup>
-      <Sheet
-        isOpen={isBridgeOpen}
-        title={t("guitars.bridge")}
-        onClose={() => setIsBridgeOpen(false)}
-      >
-        <SheetBody>
-          <RowGroup>
-            {BRIDGE_TYPES.map((bridgeType) => (
-              <OptionRow
-                key={bridgeType}
-                title={t(`guitars.bridges.${bridgeType}.name`)}
-                subtitle={t(`guitars.bridges.${bridgeType}.description`)}
-                isSelected={bridgeType === draft.bridgeType}
-                onPress={() => selectBridge(bridgeType)}
-              />
-            ))}
-          </RowGroup>
-        </SheetBody>
-      </Sheet>
     </Section>
   );
 }

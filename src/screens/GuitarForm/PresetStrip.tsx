@@ -2,7 +2,7 @@ import { type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 
-import { createCardSurface, Text, Touchable } from "@/components/ui";
+import { createCardSurface, createSelectedOutline, Text, Touchable } from "@/components/ui";
 import { GuitarDrawing } from "@/components/workshop/GuitarDrawing";
 import { GUITAR_PRESET_IDS, GUITAR_PRESETS, type GuitarPresetId } from "@/data/guitarPresets";
 import { createStylesHook, MAX_FONT_SCALE, SPACING } from "@/themes";
@@ -58,5 +58,5 @@ const useStyles = createStylesHook((palette) => ({
     gap: SPACING.sm,
     padding: SPACING.md,
   },
-  selectedPreset: { borderColor: palette.label, boxShadow: `0 0 0 1px ${palette.label}` },
+  selectedPreset: createSelectedOutline(palette),
 }));

@@ -10,6 +10,7 @@ import { useCellColors } from "@/components/workshop/useCellColors";
 import { useChangeAnnouncement } from "@/hooks/useAnnouncement";
 import { useNoteNames } from "@/hooks/useNoteNames";
 import { useNumberFormat } from "@/hooks/useNumberFormat";
+import { usePitchFormat } from "@/hooks/usePitchFormat";
 import type { Note } from "@/lib/music/note";
 import { diagnoseCell, type IntonationResult } from "@/lib/setup/intonation/diagnosis";
 import type { CellPosition } from "@/lib/setup/intonation/map";
@@ -59,13 +60,14 @@ function ReadingCard({ result, note }: { result: IntonationResult; note: Note })
   const { t } = useTranslation();
   const { formatNote } = useNoteNames();
   const { formatNumber, formatSigned } = useNumberFormat();
+  const { formatPreciseCents } = usePitchFormat();
   const { cents, sustainMs, verdict } = result;
   const { fill, outline, label } = useCellColors()[verdict];
   const direction = cents !== null && cents < 0 ? "flat" : "sharp";
   const detail =
     cents === null
       ? t("intonation.cell.sustain", { seconds: formatNumber(sustainMs / 1000, 1) })
-      : t("pluck.cents", { value: formatSigned(cents, 1) });
+      : formatPreciseCents(cents);
   const title =
     verdict === "ok" || verdict === "dead"
       ? t(`intonation.verdicts.${verdict}`)

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { Text, Touchable } from "@/components/ui";
 import { useCellColors } from "@/components/workshop/useCellColors";
 import { useNumberFormat } from "@/hooks/useNumberFormat";
+import { usePitchFormat } from "@/hooks/usePitchFormat";
 import { type CellPosition, getVerdict } from "@/lib/setup/intonation/map";
 import { createStylesHook } from "@/themes";
 
@@ -31,6 +32,7 @@ export const MapCell = memo(function MapCellView({
 }: MapCellProps): ReactElement {
   const { t } = useTranslation();
   const { formatSigned } = useNumberFormat();
+  const { formatCents } = usePitchFormat();
   const styles = useStyles();
   const isHighlighted = highlightedNote !== null;
   const colors = useCellColors()[typeof value === "string" ? "empty" : getVerdict(value)];
@@ -41,11 +43,7 @@ export const MapCell = memo(function MapCellView({
       const symbol = highlightedNote ?? (value === "skipped" ? "–" : "");
       return { symbol, state: t(`intonation.cell.${value}`) };
     }
-    const symbol = formatSigned(value);
-    return {
-      symbol,
-      state: t("tuner.cents", { count: Math.round(Math.abs(value)), value: symbol }),
-    };
+    return { symbol: formatSigned(value), state: formatCents(value) };
   }
 
   const { symbol, state } = getTexts();

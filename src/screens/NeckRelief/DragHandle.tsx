@@ -2,9 +2,8 @@ import type { ReactElement, ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
+import { createAdjustableProps } from "@/components/ui";
 import { MIN_TARGET_SIZE } from "@/themes";
-
-const ACCESSIBILITY_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
 interface DragHandleProps {
   axis: "x" | "y";
@@ -35,15 +34,9 @@ export function DragHandle({
   return (
     <GestureDetector gesture={dragGesture}>
       <View
-        accessible
-        // On iOS, `role="slider"` does not enable VoiceOver's adjust gesture.
-        accessibilityRole="adjustable"
+        {...createAdjustableProps((sign) => onMove(sign * stepDistance))}
         aria-label={accessibilityLabel}
         aria-valuetext={accessibilityValue}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          onMove(nativeEvent.actionName === "increment" ? stepDistance : -stepDistance)
-        }
         style={[styles.handle, style]}
       >
         {children}

@@ -4,7 +4,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { createCardSurface, HStack, Text, Touchable, VStack } from "@/components/ui";
+import {
+  createCardSurface,
+  createSelectedOutline,
+  HStack,
+  Text,
+  Touchable,
+  VStack,
+} from "@/components/ui";
 import type { PlanId } from "@/services/billing/BillingService";
 import { CORNERS, createStylesHook, MAX_FONT_SCALE, SPACING, usePalette } from "@/themes";
 
@@ -85,7 +92,7 @@ const useStyles = createStylesHook((palette) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  selected: { borderColor: palette.label, boxShadow: `0 0 0 1px ${palette.label}` },
+  selected: createSelectedOutline(palette),
   nameLine: { rowGap: SPACING.xxs },
   saving: {
     ...CORNERS.full,

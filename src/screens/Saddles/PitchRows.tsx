@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ValueRow } from "@/components/ui";
-import { useNumberFormat } from "@/hooks/useNumberFormat";
+import { usePitchFormat } from "@/hooks/usePitchFormat";
 import type { SaddleCheck } from "@/lib/setup/saddles";
 
 interface PitchRowsProps {
@@ -12,7 +12,7 @@ interface PitchRowsProps {
 
 export function PitchRows({ check, isSaddleFine }: PitchRowsProps): ReactElement[] {
   const { t } = useTranslation();
-  const { formatSigned } = useNumberFormat();
+  const { formatPreciseCents } = usePitchFormat();
   const rows = [
     { title: t("saddles.harmonic"), cents: check.harmonicCents, color: "label" },
     {
@@ -26,7 +26,7 @@ export function PitchRows({ check, isSaddleFine }: PitchRowsProps): ReactElement
     <ValueRow
       key={title}
       title={title}
-      value={cents === null ? "–" : t("pluck.cents", { value: formatSigned(cents, 1) })}
+      value={cents === null ? "–" : formatPreciseCents(cents)}
       valueColor={cents === null ? "secondaryLabel" : color}
     />
   ));

@@ -3,13 +3,13 @@ import { setBackgroundColorAsync } from "expo-system-ui";
 import { type PropsWithChildren, type ReactElement, useEffect } from "react";
 
 import { useIsScreenFocused } from "@/hooks/useIsScreenFocused";
-import { DARK_PALETTE, PaletteContext, usePalette } from "@/themes";
+import { PaletteContext, useDarkPalette, usePalette } from "@/themes";
 
-/** Replaces the light palette with the dark one. The retro palette is dark already, and stays. */
+/** Applies a dark palette to `children`, the status bar and the root view. */
 export function DarkTheme({ children }: PropsWithChildren): ReactElement {
   const isFocused = useIsScreenFocused();
   const appPalette = usePalette();
-  const palette = appPalette.colorScheme === "dark" ? appPalette : DARK_PALETTE;
+  const palette = useDarkPalette();
 
   // The root view shows during a rotation, and would flash white.
   useEffect(() => {

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { TemperamentId } from "@/data/temperaments";
-import { useNumberFormat } from "@/hooks/useNumberFormat";
+import { usePitchFormat } from "@/hooks/usePitchFormat";
 import { STANDARD_REFERENCE_HZ } from "@/lib/music/note";
 
 import { StageText } from "./StageText";
@@ -18,10 +18,9 @@ export function PitchSystemCaption({
   temperamentId,
 }: PitchSystemCaptionProps): ReactElement | null {
   const { t } = useTranslation();
-  const { formatNumber } = useNumberFormat();
+  const { formatFrequency } = usePitchFormat();
   const labels = [
-    referenceHz !== STANDARD_REFERENCE_HZ &&
-      t("tuner.frequency", { value: formatNumber(referenceHz, 1) }),
+    referenceHz !== STANDARD_REFERENCE_HZ && formatFrequency(referenceHz),
     temperamentId !== "equal" && t(`scale.temperaments.${temperamentId}.shortName`),
   ].filter(Boolean);
   if (labels.length === 0) return null;

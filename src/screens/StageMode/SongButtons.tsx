@@ -71,7 +71,7 @@ export function SongButtons({ entries, index, onStep }: SongButtonsProps): React
 }
 
 const useStyles = createStylesHook((palette) => ({
-  // In landscape the buttons give up height before the song does.
+  // In landscape the buttons shrink before the song panel does.
   row: { flexShrink: 100, flexDirection: "row", gap: SPACING.md },
   button: {
     ...CORNERS.xl,

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { BillingButton } from "@/components/pro/BillingButton";
 import { BillingNotice } from "@/components/pro/BillingNotice";
 import { useBillingOperation } from "@/components/pro/useBillingOperation";
 import { TourTarget } from "@/components/tour";
@@ -13,7 +14,7 @@ export function SubscriptionFooter(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const cache = useAppSelector((state) => state.entitlement.cache);
-  const { operation, isBusy, runOperation } = useBillingOperation();
+  const { isBusy } = useBillingOperation();
   const hasSubscription = cache !== null && (cache.plan !== "lifetime" || cache.isRenewing);
 
   return (
@@ -29,20 +30,18 @@ export function SubscriptionFooter(): ReactElement {
             />
           )}
           {hasSubscription && (
-            <Button
+            <BillingButton
               label={t("subscription.manage")}
-              isDisabled={isBusy}
-              isBusy={operation === "manage"}
-              onPress={() => runOperation(manageSubscription())}
+              operation="manage"
+              thunk={manageSubscription()}
             />
           )}
-          <Button
+          <BillingButton
             label={t("subscription.restore")}
             variant="plain"
             isCompact
-            isDisabled={isBusy}
-            isBusy={operation === "restore"}
-            onPress={() => runOperation(restorePurchases())}
+            operation="restore"
+            thunk={restorePurchases()}
           />
         </VStack>
       </TourTarget>

@@ -6,7 +6,7 @@ import { TemperamentPicker } from "@/components/pitchSystem/TemperamentPicker";
 import { CaptionedChip, Section, Sheet } from "@/components/ui";
 import { useAppSelector, useSetting } from "@/hooks/useAppStore";
 import { useNoteNames } from "@/hooks/useNoteNames";
-import { useNumberFormat } from "@/hooks/useNumberFormat";
+import { usePitchFormat } from "@/hooks/usePitchFormat";
 import { parseNote } from "@/lib/music/note";
 import { selectTemperamentId } from "@/store/scale/selectors";
 
@@ -21,12 +21,12 @@ interface PitchSystemChipProps {
 export function PitchSystemChip({ frequencies }: PitchSystemChipProps): ReactElement {
   const { t } = useTranslation();
   const { formatNote } = useNoteNames();
-  const { formatNumber } = useNumberFormat();
+  const { formatFrequency } = usePitchFormat();
   const referenceHz = useSetting("refHz");
   const temperamentId = useAppSelector(selectTemperamentId);
   const [isOpen, setIsOpen] = useState(false);
-  const value = formatNumber(referenceHz, Number.isInteger(referenceHz) ? 0 : 1);
-  const reference = `${formatNote(REFERENCE_NOTE)} = ${t("tuner.frequency", { value })}`;
+  const frequency = formatFrequency(referenceHz, Number.isInteger(referenceHz) ? 0 : 1);
+  const reference = `${formatNote(REFERENCE_NOTE)} = ${frequency}`;
   const temperament = t(`scale.temperaments.${temperamentId}.shortName`);
 
   return (

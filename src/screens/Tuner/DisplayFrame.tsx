@@ -4,10 +4,9 @@ import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { TourTarget } from "@/components/tour";
 import { TUNER_DISPLAY_ASPECT_RATIO, TunerDisplay } from "@/components/tuner/TunerDisplay";
+import type { TunerSession } from "@/components/tuner/useStringTuner";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { SPACING } from "@/themes";
-
-import type { TunerSession } from "./useTunerSession";
 
 /** Below these heights the screen scrolls instead. The retro meters need the regular one. */
 const MIN_HEIGHT = { regular: 184, compact: 148 };

@@ -1,6 +1,7 @@
+import type { TunerSession } from "@/components/tuner/useStringTuner";
+
 import type { AdjustmentId } from "./adjustments/useAdjustments";
 import type { StrumSession } from "./strum/useStrumSession";
-import type { TunerSession } from "./useTunerSession";
 
 export interface ModeProps {
   session: TunerSession;

@@ -3,8 +3,6 @@ import { useAppSelector } from "@/hooks/useAppStore";
 import { selectMakamScale, selectPitchSystem, selectToleranceCents } from "@/store/scale/selectors";
 import { selectActiveTuning, selectSoundingNotes } from "@/store/tuning/selectors";
 
-export type { TunerSession };
-
 /** Listens for the active tuning's strings, in the chosen scale and precision. */
 export function useTunerSession(): TunerSession {
   return useStringTuner({

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { createCardSurface, HStack, Touchable } from "@/components/ui";
+import { createCardSurface, createSelectedOutline, HStack, Touchable } from "@/components/ui";
 import type { Voicing } from "@/lib/chords/voicing";
 import { CORNERS, createStylesHook, MIN_TARGET_SIZE, SPACING } from "@/themes";
 
@@ -51,5 +51,5 @@ const useStyles = createStylesHook((palette) => ({
     paddingTop: SPACING.sm + 2,
     paddingBottom: SPACING.sm,
   },
-  selected: { borderColor: palette.label, boxShadow: `0 0 0 1px ${palette.label}` },
+  selected: createSelectedOutline(palette),
 }));

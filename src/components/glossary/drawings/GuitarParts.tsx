@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Circle, Path, Rect } from "react-native-svg";
 
-import { HandedCanvas } from "@/components/HandedCanvas";
+import { HandedCanvas } from "@/components/drawing/HandedCanvas";
 import { createRange } from "@/lib/math";
 import { SEMITONES_PER_OCTAVE } from "@/lib/music/cents";
 import { type ColorName, usePalette } from "@/themes";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Path } from "react-native-svg";
 
-import { HandedCanvas } from "@/components/HandedCanvas";
+import { HandedCanvas } from "@/components/drawing/HandedCanvas";
 import { createRange } from "@/lib/math";
 import { usePalette } from "@/themes";
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Path } from "react-native-svg";
 
-import { Canvas, CANVAS, type CanvasLabel } from "@/components/pro/pictures/Canvas";
+import { Canvas, CANVAS, type CanvasLabel } from "@/components/drawing/Canvas";
 import { useNoteNames } from "@/hooks/useNoteNames";
 import { createRange } from "@/lib/math";
 import { usePalette } from "@/themes";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Circle, Path } from "react-native-svg";
 
-import { Canvas, CANVAS } from "@/components/pro/pictures/Canvas";
+import { Canvas, CANVAS } from "@/components/drawing/Canvas";
 import { createRange } from "@/lib/math";
 import { usePalette } from "@/themes";
 

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Circle, Path } from "react-native-svg";
 
-import { Canvas, CANVAS, CANVAS_CENTER } from "@/components/pro/pictures/Canvas";
+import { Canvas, CANVAS, CANVAS_CENTER } from "@/components/drawing/Canvas";
 import { clamp, createRange } from "@/lib/math";
 import { type ColorName, usePalette } from "@/themes";
 

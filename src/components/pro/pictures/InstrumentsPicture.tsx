@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
 import { G, Path } from "react-native-svg";
 
+import { Canvas } from "@/components/drawing/Canvas";
 import { usePalette } from "@/themes";
-
-import { Canvas } from "./Canvas";
 
 /** Paths are centred on x = 0. `details` are the sound holes and the bridge. */
 const SILHOUETTES = [

@@ -2,12 +2,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Circle, G, Path, Polyline, Rect } from "react-native-svg";
 
+import { Canvas, type CanvasLabel } from "@/components/drawing/Canvas";
 import { useNumberFormat } from "@/hooks/useNumberFormat";
 import { createRange } from "@/lib/math";
 import { usePalette } from "@/themes";
 import { FULL_SETUP_STEPS } from "@/types/fullSetupSteps";
-
-import { Canvas, type CanvasLabel } from "./Canvas";
 
 const PICKUP_BAR_HEIGHTS = [66, 70, 67, 36, 69, 65];
 const WEAK_STRING_INDEX = 3;

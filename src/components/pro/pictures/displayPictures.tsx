@@ -1,12 +1,11 @@
 import type { ReactElement } from "react";
 import { G, Path, Rect } from "react-native-svg";
 
+import { Canvas, CANVAS, CANVAS_CENTER } from "@/components/drawing/Canvas";
+import { createSinePath } from "@/components/drawing/sinePath";
 import { useNumberFormat } from "@/hooks/useNumberFormat";
 import { createRange } from "@/lib/math";
 import { usePalette } from "@/themes";
-
-import { Canvas, CANVAS, CANVAS_CENTER } from "./Canvas";
-import { createSinePath } from "./sinePath";
 
 const FULL_WIDTH_SINE = { startX: 0, endX: CANVAS.width, centerY: CANVAS_CENTER.y };
 

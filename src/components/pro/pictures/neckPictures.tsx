@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
 import { Circle, G, Path, Rect } from "react-native-svg";
 
+import { Canvas } from "@/components/drawing/Canvas";
 import { useNumberFormat } from "@/hooks/useNumberFormat";
 import { createRange } from "@/lib/math";
 import { INTONATION_COLORS, usePalette } from "@/themes";
-
-import { Canvas } from "./Canvas";
 
 type Verdict = keyof typeof INTONATION_COLORS;
 

@@ -2,11 +2,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Circle, G, Path, Rect } from "react-native-svg";
 
+import { Canvas, type CanvasLabel } from "@/components/drawing/Canvas";
+import { createSinePath } from "@/components/drawing/sinePath";
 import { createRange } from "@/lib/math";
 import { type ColorName, usePalette } from "@/themes";
-
-import { Canvas, type CanvasLabel } from "./Canvas";
-import { createSinePath } from "./sinePath";
 
 /** A strong, a normal, a muted and a normal beat. */
 const BEAT_COLORS: { top: ColorName; bottom: ColorName }[] = [

@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
 import { Circle, G, Path, Rect } from "react-native-svg";
 
+import { Canvas, type CanvasLabel } from "@/components/drawing/Canvas";
 import { useNumberFormat } from "@/hooks/useNumberFormat";
 import { createRange } from "@/lib/math";
 import { usePalette } from "@/themes";
-
-import { Canvas, type CanvasLabel } from "./Canvas";
 
 const STRUM_MARKERS = [0, -14, 0, 0, 11, 0].map((cents, index) => ({
   cents,

@@ -9,7 +9,8 @@ import { calculateDeflection } from "@/lib/tuner/deflection";
 import { usePalette } from "@/themes";
 
 import type { DisplayProps } from "../displayLayout";
-import { type TunerProps, useScaleLabelFormat } from "../useTunerSelectors";
+import { useScaleLabelFormat } from "../useScaleLabelFormat";
+import type { TunerProps } from "../useTunerSelectors";
 import {
   createTickPath,
   GAUGE,

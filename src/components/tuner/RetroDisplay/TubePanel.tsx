@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { FittedDrawing } from "@/components/drawing/FittedDrawing";
 import { Card } from "@/components/ui";
 import { useSetting } from "@/hooks/useAppStore";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
@@ -10,7 +11,6 @@ import { CORNERS, SPACING, TUBE_COLORS } from "@/themes";
 
 import { Accidental } from "../Accidental";
 import type { ReadoutProps } from "../displayLayout";
-import { FittedDrawing } from "../FittedDrawing";
 import { PerdeName } from "../TargetLabel";
 import { useTarget } from "../useTunerSelectors";
 import { Tube, TUBE_SIZE } from "./Tube";

@@ -8,12 +8,8 @@ import { useServices } from "@/hooks/useServices";
 import { calculateDeflection } from "@/lib/tuner/deflection";
 import { CORNERS, METER_COLORS, SPACING } from "@/themes";
 
-import {
-  type TunerProps,
-  useDirection,
-  useOffsetUnit,
-  useScaleLabelFormat,
-} from "../useTunerSelectors";
+import { useScaleLabelFormat } from "../useScaleLabelFormat";
+import { type TunerProps, useDirection, useOffsetUnit } from "../useTunerSelectors";
 import { AnalogMeter, type MeterZone } from "./AnalogMeter";
 
 /** Left of the scale, because a needle at rest in the centre would read as in tune. */

@@ -5,8 +5,8 @@ import { StyleSheet } from "react-native";
 import { HStack, SectionLabel, Text, VStack } from "@/components/ui";
 import type { Instrument } from "@/data/instruments";
 import { useNoteNames } from "@/hooks/useNoteNames";
-import { useNumberFormat } from "@/hooks/useNumberFormat";
 import { useObservableSelector } from "@/hooks/useObservable";
+import { usePitchFormat } from "@/hooks/usePitchFormat";
 import type { TunerReading } from "@/lib/tuner/tunerState";
 import { MAX_FONT_SCALE } from "@/themes";
 
@@ -20,11 +20,7 @@ export function ChromaticPanel({
 }: TunerProps & { instrument: Instrument }): ReactElement {
   const { t } = useTranslation();
   const { formatNote } = useNoteNames();
-  const { formatNumber } = useNumberFormat();
-
-  function formatFrequency(frequencyHz: number): string {
-    return t("instruments.chromatic.frequency", { value: formatNumber(frequencyHz, 1) });
-  }
+  const { formatFrequency } = usePitchFormat();
 
   return (
     <VStack justify="center" style={styles.panel}>

@@ -1,16 +1,19 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import {
+  BLACK_PITCH_CLASSES,
+  getKeyCenter,
+  WHITE_PITCH_CLASSES,
+} from "@/components/drawing/pianoLayout";
 import { Text } from "@/components/ui";
 import { useNoteNames } from "@/hooks/useNoteNames";
-import { SEMITONES_PER_OCTAVE } from "@/lib/music/cents";
+import { getPitchClass } from "@/lib/music/note";
 import { CORNERS, createStylesHook, SPACING } from "@/themes";
 
 import { type TunerProps, useTarget } from "../useTunerSelectors";
 import { useActiveColor } from "./useStringState";
 
-const WHITE_PITCH_CLASSES = [0, 2, 4, 5, 7, 9, 11];
-const BLACK_PITCH_CLASSES = [1, 3, 6, 8, 10];
 const WHITE_KEY_PERCENT = 100 / WHITE_PITCH_CLASSES.length;
 const BLACK_KEY_PERCENT = 10.5;
 
@@ -24,7 +27,7 @@ export function OctaveKeyboard({ tuner, isCompact }: OctaveKeyboardProps): React
   const { formatPitchClass } = useNoteNames();
   const target = useTarget(tuner);
   const activeStyle = { backgroundColor: useActiveColor({ tuner }) };
-  const activePitchClass = target && target.note.midi % SEMITONES_PER_OCTAVE;
+  const activePitchClass = target && getPitchClass(target.note.midi);
 
   function renderLabel(pitchClass: number, fontSize: number): ReactElement {
     return (
@@ -51,7 +54,7 @@ export function OctaveKeyboard({ tuner, isCompact }: OctaveKeyboardProps): React
         </View>
       ))}
       {BLACK_PITCH_CLASSES.map((pitchClass) => {
-        const centerPercent = WHITE_PITCH_CLASSES.indexOf(pitchClass + 1) * WHITE_KEY_PERCENT;
+        const centerPercent = getKeyCenter(pitchClass) * WHITE_KEY_PERCENT;
         return (
           <View
             key={pitchClass}

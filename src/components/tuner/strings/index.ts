@@ -1,3 +1,2 @@
 export { StringRow } from "./StringRow";
 export { StringSelector } from "./StringSelector";
-export type { StringSelectorProps } from "./types";

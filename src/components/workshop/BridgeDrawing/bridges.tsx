@@ -7,6 +7,12 @@ import { BRIDGE_SIZE, type BridgeProps, SADDLE_WIDTHS } from "./geometry";
 
 const { height: HEIGHT } = BRIDGE_SIZE;
 
+function Plate(frame: { x: number; width: number; rx: number }): ReactElement {
+  const palette = usePalette();
+
+  return <Rect {...frame} y={1} height={HEIGHT - 2} fill={palette.wood} stroke={palette.track} />;
+}
+
 function Saddles({
   strings,
   saddleColors,
@@ -61,15 +67,7 @@ export function PlateBridge(props: BridgeProps): ReactElement {
 
   return (
     <>
-      <Rect
-        x={104}
-        y={1}
-        width={216}
-        height={HEIGHT - 2}
-        rx={16}
-        fill={palette.wood}
-        stroke={palette.track}
-      />
+      <Plate x={104} width={216} rx={16} />
       <Rect x={298} y={1} width={16} height={HEIGHT - 2} rx={8} fill={palette.track} />
       {props.strings.map(({ y, saddleX, saddleHeight }, stringIndex) => (
         <G key={stringIndex}>
@@ -100,28 +98,10 @@ export function PlateBridge(props: BridgeProps): ReactElement {
 
 /** A narrow bar on two posts, with a separate tailpiece. */
 export function BarBridge(props: BridgeProps): ReactElement {
-  const palette = usePalette();
-
   return (
     <>
-      <Rect
-        x={140}
-        y={1}
-        width={68}
-        height={HEIGHT - 2}
-        rx={22}
-        fill={palette.wood}
-        stroke={palette.track}
-      />
-      <Rect
-        x={276}
-        y={1}
-        width={44}
-        height={HEIGHT - 2}
-        rx={22}
-        fill={palette.wood}
-        stroke={palette.track}
-      />
+      <Plate x={140} width={68} rx={22} />
+      <Plate x={276} width={44} rx={22} />
       <StringEnds {...props} anchorX={298} />
       <Saddles {...props} width={SADDLE_WIDTHS.bar} />
     </>
@@ -137,15 +117,7 @@ export function OnePieceBridge(props: BridgeProps): ReactElement {
 
   return (
     <>
-      <Rect
-        x={112}
-        y={1}
-        width={190}
-        height={HEIGHT - 2}
-        rx={26}
-        fill={palette.wood}
-        stroke={palette.track}
-      />
+      <Plate x={112} width={190} rx={26} />
       <StringEnds {...props} anchorX={262} />
       <Line {...saddle} stroke={palette.metal} strokeWidth={13} strokeLinecap="round" />
       <Line {...saddle} stroke={palette.card} strokeWidth={11} strokeLinecap="round" />

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { G, Line, Path, Rect, Svg } from "react-native-svg";
 
-import { FittedDrawing } from "@/components/tuner/FittedDrawing";
+import { FittedDrawing } from "@/components/drawing/FittedDrawing";
 import { HStack, SectionLabel } from "@/components/ui";
 import { useSetting } from "@/hooks/useAppStore";
 import type { BridgeType } from "@/lib/setup/guitar";

@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 import { Rect } from "react-native-svg";
 
+import { CANVAS, type CanvasLabel } from "@/components/drawing/Canvas";
+import { HandedCanvas } from "@/components/drawing/HandedCanvas";
 import {
   getFretCount,
   getVerdict,
@@ -9,8 +11,6 @@ import {
 } from "@/lib/setup/intonation/map";
 import { usePalette } from "@/themes";
 
-import { HandedCanvas } from "../../HandedCanvas";
-import { CANVAS, type CanvasLabel } from "../../pro/pictures/Canvas";
 import { useCellColors } from "../useCellColors";
 
 const LABELLED_FRETS = [0, 3, 5, 7, 9, 12, 15, 17, 19, 21, 24];

@@ -19,12 +19,12 @@ export function TempoForm({ initialBpm, onDone }: TempoFormProps): ReactElement 
   const dispatch = useAppDispatch();
   const [initialText] = useState(String(initialBpm));
   const [text, setText] = useState(initialText);
-  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const result = parseInteger(text, BPM_RANGE);
   useDiscardGuard(text !== initialText);
 
   function submitTempo(): void {
-    setWasSubmitted(true);
+    setIsSubmitted(true);
     if (result.status !== "parsed") return;
     dispatch(setBpm(result.value));
     onDone();
@@ -36,7 +36,7 @@ export function TempoForm({ initialBpm, onDone }: TempoFormProps): ReactElement 
         label={t("metronome.tempo.field")}
         unit={t("metronome.bpm")}
         hint={t("metronome.tempo.hint", BPM_RANGE)}
-        error={wasSubmitted ? getIntegerError(t, result, BPM_RANGE) : undefined}
+        error={isSubmitted ? getIntegerError(t, result, BPM_RANGE) : undefined}
         value={text}
         onChangeText={setText}
         onSubmitEditing={submitTempo}

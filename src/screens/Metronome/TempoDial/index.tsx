@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { type AccessibilityActionEvent, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
-import { Sheet } from "@/components/ui";
+import { createAdjustableProps, Sheet } from "@/components/ui";
 import { useAppDispatch } from "@/hooks/useAppStore";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useMetronomeBpm } from "@/hooks/useMetronomeTempo";
@@ -23,7 +23,6 @@ const HEIGHT_RATIO = 0.9;
 
 /** The step buttons beside the dial offer single steps. */
 const ACCESSIBILITY_STEP_BPM = 5;
-const ACCESSIBILITY_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
 export function TempoDial(): ReactElement {
   const { t } = useTranslation();
@@ -35,8 +34,7 @@ export function TempoDial(): ReactElement {
   const size = { width: diameter, height: diameter * HEIGHT_RATIO };
   const { gesture, isTurning } = useDialGesture(bpm, diameter);
 
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    const sign = nativeEvent.actionName === "increment" ? 1 : -1;
+  function stepTempo(sign: number): void {
     dispatch(setBpm(bpm + sign * ACCESSIBILITY_STEP_BPM));
   }
 
@@ -45,13 +43,9 @@ export function TempoDial(): ReactElement {
       <View style={[styles.dial, size]}>
         <GestureDetector gesture={gesture}>
           <View
-            accessible
-            // On iOS, `role="slider"` does not enable VoiceOver's adjust gesture.
-            accessibilityRole="adjustable"
+            {...createAdjustableProps(stepTempo)}
             accessibilityLabel={t("metronome.tempo.title")}
             aria-valuetext={t("metronome.bpmValue", { bpm })}
-            accessibilityActions={ACCESSIBILITY_ACTIONS}
-            onAccessibilityAction={handleAccessibilityAction}
           >
             <DialScale bpm={bpm} isTurning={isTurning} {...size} />
           </View>

@@ -21,7 +21,7 @@ export function TrainerForm({ onDone }: { onDone: () => void }): ReactElement {
   const initialTrainer = pattern.trainer ?? lastTrainer;
   const [edits, setEdits] = useState<FieldTexts>({});
   const [lastValidTrainer, setLastValidTrainer] = useState(initialTrainer);
-  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const { trainer, errors } = parseTrainerEdits(t, initialTrainer, edits);
   useDiscardGuard(Object.keys(edits).length > 0);
 
@@ -34,7 +34,7 @@ export function TrainerForm({ onDone }: { onDone: () => void }): ReactElement {
   }
 
   function startTrainer(): void {
-    setWasSubmitted(true);
+    setIsSubmitted(true);
     if (trainer === null) return;
     dispatch(setTrainer(trainer));
     startMetronome();
@@ -54,7 +54,7 @@ export function TrainerForm({ onDone }: { onDone: () => void }): ReactElement {
             <TextField
               label={t(`metronome.trainer.fields.${field}`)}
               unit={field === "bars" ? undefined : t("metronome.bpm")}
-              error={wasSubmitted ? errors[field] : undefined}
+              error={isSubmitted ? errors[field] : undefined}
               value={edits[field] ?? String(initialTrainer[field])}
               onChangeText={(text) => editField(field, text)}
               inputMode="numeric"

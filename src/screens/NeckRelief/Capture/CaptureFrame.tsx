@@ -1,12 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import CircleQuestionMarkIcon from "lucide-react-native/icons/circle-question-mark";
 import XIcon from "lucide-react-native/icons/x";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { type Tour, useTour } from "@/components/tour";
+import { ReplayTourButton, type Tour, useTour } from "@/components/tour";
 import { HStack, IconButton, VStack } from "@/components/ui";
 import { createStylesHook, MIN_TARGET_SIZE, SPACING } from "@/themes";
 
@@ -50,15 +49,7 @@ export function CaptureFrame({
           <HStack justify="center" isFlexible>
             {title}
           </HStack>
-          <View style={styles.helpButton}>
-            {tour && (
-              <IconButton
-                icon={CircleQuestionMarkIcon}
-                accessibilityLabel={t("tour.replay")}
-                onPress={replayTour}
-              />
-            )}
-          </View>
+          <View style={styles.helpButton}>{tour && <ReplayTourButton onPress={replayTour} />}</View>
         </HStack>
         {children}
       </VStack>

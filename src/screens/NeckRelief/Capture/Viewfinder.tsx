@@ -20,7 +20,7 @@ import { StringBand } from "./StringBand";
 import { useCountdown } from "./useCountdown";
 
 const TIMER_DURATION_S = 2;
-/** Stands for the tilt until the sensor's first sample. */
+/** The initial tilt, until the sensor's first sample. */
 const FLAT_TILT: Tilt = { pitchDeg: -90, rollDeg: 0 };
 
 interface ViewfinderProps {

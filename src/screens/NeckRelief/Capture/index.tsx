@@ -14,7 +14,7 @@ import { calculateReading } from "@/lib/neck/fretGeometry";
 import { combineMeasurements } from "@/lib/neck/relief";
 import type { PictureStrip } from "@/services/camera/CameraService";
 import type { Guitar } from "@/store/profiles/selectors";
-import { DARK_PALETTE, PaletteContext, usePalette } from "@/themes";
+import { PaletteContext, useDarkPalette } from "@/themes";
 
 import type { NewReading } from "../useReliefSession";
 import { MarkerEditor } from "./MarkerEditor";
@@ -53,12 +53,12 @@ function measurePicture(
 
 /** Takes and measures pictures in landscape, until two consecutive ones agree. */
 export function Capture(props: CaptureProps): ReactElement {
-  const palette = usePalette();
+  const palette = useDarkPalette();
   useOrientation("landscape");
 
   // The light palette's marks are too dark to show on a silhouette.
   return (
-    <PaletteContext value={palette.colorScheme === "light" ? DARK_PALETTE : palette}>
+    <PaletteContext value={palette}>
       <StatusBar hidden />
       <KeepAwake />
       <CaptureStep {...props} />

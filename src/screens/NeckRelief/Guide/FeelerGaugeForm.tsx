@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Circle, Rect } from "react-native-svg";
 
-import { HandedCanvas } from "@/components/HandedCanvas";
+import { HandedCanvas } from "@/components/drawing/HandedCanvas";
 import { Button, SheetBody, Text, TextField, useDiscardGuard } from "@/components/ui";
 import { getFretX, NeckProfile, STRING_Y } from "@/components/workshop/NeckProfile";
 import { useUnits } from "@/hooks/useUnits";

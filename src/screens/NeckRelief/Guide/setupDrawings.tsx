@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Circle, Path, Rect } from "react-native-svg";
 
-import { HandedCanvas } from "@/components/HandedCanvas";
+import { HandedCanvas } from "@/components/drawing/HandedCanvas";
 import type { Rect as Bounds } from "@/lib/geometry";
 import { createRange } from "@/lib/math";
 import { getFretPosition } from "@/lib/neck/fretGeometry";

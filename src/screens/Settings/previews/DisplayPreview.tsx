@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Path, Rect } from "react-native-svg";
 
-import { createSinePath } from "@/components/pro/pictures/sinePath";
+import { createSinePath } from "@/components/drawing/sinePath";
 import { useSetting } from "@/hooks/useAppStore";
 import type { Settings } from "@/store/settings/slice";
 import { applyOpacity, usePalette } from "@/themes";

@@ -1,8 +1,8 @@
-import CircleQuestionMarkIcon from "lucide-react-native/icons/circle-question-mark";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { IconButton, Sheet } from "@/components/ui";
+import { ReplayTourButton } from "@/components/tour";
+import { Sheet } from "@/components/ui";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { useIsScreenFocused } from "@/hooks/useIsScreenFocused";
 import { useObservable } from "@/hooks/useObservable";
@@ -54,13 +54,7 @@ export function Pedal({
         isInline
         isOpen={isSheetOpen}
         title={t("stage.pedal.title")}
-        headerAction={
-          <IconButton
-            icon={CircleQuestionMarkIcon}
-            accessibilityLabel={t("tour.replay")}
-            onPress={replayTour}
-          />
-        }
+        headerAction={<ReplayTourButton onPress={replayTour} />}
         onClose={onCloseSheet}
       >
         <KeySettings lastKey={lastKey} />

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { Animated, StyleSheet, View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 
-import { FittedDrawing } from "@/components/tuner/FittedDrawing";
+import { FittedDrawing } from "@/components/drawing/FittedDrawing";
 import { NoteLabel } from "@/components/tuner/NoteLabel";
 import { Text } from "@/components/ui";
 import { useNoteNames } from "@/hooks/useNoteNames";

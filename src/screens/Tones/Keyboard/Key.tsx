@@ -1,6 +1,11 @@
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
+import {
+  BLACK_PITCH_CLASSES,
+  getKeyCenter,
+  WHITE_PITCH_CLASSES,
+} from "@/components/drawing/pianoLayout";
 import { Text } from "@/components/ui";
 import { useNoteNames } from "@/hooks/useNoteNames";
 import { usePressInAction } from "@/hooks/usePressInAction";
@@ -13,8 +18,6 @@ import {
   SPACING,
   usePalette,
 } from "@/themes";
-
-import { BLACK_PITCH_CLASSES, getKeyCenter, WHITE_PITCH_CLASSES } from "./layout";
 
 /** Half of the gap between two white keys. */
 export const KEY_INSET = 1.5;

@@ -2,14 +2,17 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import Svg, { Path } from "react-native-svg";
 
+import {
+  BLACK_PITCH_CLASSES,
+  getKeyCenter,
+  WHITE_PITCH_CLASSES,
+} from "@/components/drawing/pianoLayout";
 import { HStack, Text, Touchable } from "@/components/ui";
 import { useNoteNames } from "@/hooks/useNoteNames";
 import { clamp } from "@/lib/math";
 import { getPitchClass } from "@/lib/music/note";
 import { isInRange, type MidiRange } from "@/lib/tones/voice";
 import { CORNERS, createStylesHook, MIN_TARGET_SIZE, SPACING, usePalette } from "@/themes";
-
-import { BLACK_PITCH_CLASSES, getKeyCenter, WHITE_PITCH_CLASSES } from "./layout";
 
 /** The Cs of the octaves that any voice reaches. */
 const FIRST_MIDIS = [36, 48, 60, 72, 84];

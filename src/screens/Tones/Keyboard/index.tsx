@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { WHITE_PITCH_CLASSES } from "@/components/drawing/pianoLayout";
 import { getPitchClass } from "@/lib/music/note";
 import { PITCH_CLASSES } from "@/lib/music/pitchSystem";
 import { isInRange, type MidiRange, type Tone } from "@/lib/tones/voice";
@@ -8,7 +9,6 @@ import { MIN_TARGET_SIZE } from "@/themes";
 
 import { useIsShortScreen } from "../useIsShortScreen";
 import { Key, KEY_INSET } from "./Key";
-import { WHITE_PITCH_CLASSES } from "./layout";
 
 const ASPECT_RATIO = { tall: 2.7, short: 3.05 };
 

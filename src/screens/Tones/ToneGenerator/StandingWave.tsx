@@ -2,7 +2,7 @@ import { memo, type ReactElement } from "react";
 import { Animated, StyleSheet } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
-import { createSinePath } from "@/components/pro/pictures/sinePath";
+import { createSinePath } from "@/components/drawing/sinePath";
 import { usePalette } from "@/themes";
 
 import { useOscillation } from "../useOscillation";

@@ -1,10 +1,9 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
-import { FittedDrawing } from "@/components/tuner/FittedDrawing";
+import { FittedDrawing } from "@/components/drawing/FittedDrawing";
 import { NoteLabel } from "@/components/tuner/NoteLabel";
 import { Text, VStack } from "@/components/ui";
-import { useNumberFormat } from "@/hooks/useNumberFormat";
+import { usePitchFormat } from "@/hooks/usePitchFormat";
 import type { Tone } from "@/lib/tones/voice";
 
 import { StandingWave } from "./StandingWave";
@@ -18,8 +17,7 @@ interface ToneDisplayProps {
 }
 
 export function ToneDisplay({ tone, isPlaying }: ToneDisplayProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatNumber } = useNumberFormat();
+  const { formatFrequency } = usePitchFormat();
 
   return (
     <FittedDrawing size={SIZE}>
@@ -42,7 +40,7 @@ export function ToneDisplay({ tone, isPlaying }: ToneDisplayProps): ReactElement
                 fontSize: Math.max(MIN_FREQUENCY_FONT_SIZE, 22 * scale),
               }}
             >
-              {t("tuner.frequency", { value: formatNumber(tone.frequencyHz, 2) })}
+              {formatFrequency(tone.frequencyHz, 2)}
             </Text>
           </VStack>
           <StandingWave frequencyHz={tone.frequencyHz} isPlaying={isPlaying} />

@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useSampledReading } from "@/components/tuner/useSampledReading";
-import { type TunerProps, useScaleLabelFormat } from "@/components/tuner/useTunerSelectors";
+import { useScaleLabelFormat } from "@/components/tuner/useScaleLabelFormat";
+import type { TunerProps } from "@/components/tuner/useTunerSelectors";
 import { Card, HStack, SectionLabel, Text } from "@/components/ui";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useNumberFormat } from "@/hooks/useNumberFormat";

@@ -13,11 +13,11 @@ import { selectActiveInstrument, selectCapo } from "@/store/tuning/selectors";
 export type AdjustmentId = "capo" | "reference" | "scale";
 
 /** A setting that moves the tuner's targets. */
-export interface Adjustment {
+interface Adjustment {
   id: AdjustmentId;
   title: string;
   value: string;
-  /** Stands without the title: "Capo 2". */
+  /** Shown without `title`: "Capo 2". */
   summary: string;
   isActive: boolean;
 }

@@ -12,6 +12,7 @@ import { useLiveAnimatedValue } from "@/hooks/useLiveAnimatedValue";
 import { useNoteNames } from "@/hooks/useNoteNames";
 import { useNumberFormat } from "@/hooks/useNumberFormat";
 import { useObservableSelector } from "@/hooks/useObservable";
+import { usePitchFormat } from "@/hooks/usePitchFormat";
 import { getOffsetCents, type StrumReadings } from "@/lib/tuner/strumReadings";
 import type { TuningDirection } from "@/lib/tuner/tunerState";
 import { usePalette } from "@/themes";
@@ -34,6 +35,7 @@ export function StringColumn({
   const { t } = useTranslation();
   const { formatNote } = useNoteNames();
   const { formatSigned } = useNumberFormat();
+  const { formatCents } = usePitchFormat();
   const palette = usePalette();
   const target = strings[stringIndex];
   const selectCents = (state: StrumReadings): number | null =>
@@ -58,7 +60,7 @@ export function StringColumn({
     note: formatNote(target.note),
   });
   const status = direction
-    ? `${t(`tuner.direction.${direction}`)}, ${t("tuner.cents", { count: Math.abs(cents), value: formatSigned(cents) })}`
+    ? `${t(`tuner.direction.${direction}`)}, ${formatCents(cents)}`
     : t(isUnclear ? "strum.pluckAlone" : "strum.notHeard", { count: 1 });
 
   return (

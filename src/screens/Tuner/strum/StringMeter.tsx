@@ -107,7 +107,7 @@ function Marker({ width, height, position, color }: MarkerProps): ReactElement {
   const glowId = useId();
   const travel = calculateTravel({ width, height });
   const markerWidth = MARKER.widthRatio * width;
-  const centreY = MARKER.glowHeight / 2;
+  const centerY = MARKER.glowHeight / 2;
   const stemTransform = [
     { translateY: Animated.multiply(position, -travel / 2) },
     { scaleY: position },
@@ -143,14 +143,14 @@ function Marker({ width, height, position, color }: MarkerProps): ReactElement {
           </Defs>
           <Ellipse
             cx={width / 2}
-            cy={centreY}
+            cy={centerY}
             rx={width / 2}
-            ry={centreY}
+            ry={centerY}
             fill={`url(#${glowId})`}
           />
           <Rect
             x={(width - markerWidth) / 2}
-            y={centreY - MARKER.height / 2}
+            y={centerY - MARKER.height / 2}
             width={markerWidth}
             height={MARKER.height}
             rx={MARKER.height / 2}

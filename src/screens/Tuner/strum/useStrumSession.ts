@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useRef, useState } from "react";
 
+import type { TunerSession } from "@/components/tuner/useStringTuner";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { useMicrophoneListener } from "@/hooks/useMicrophoneListener";
 import { createObservable, type Observable } from "@/lib/observable";
@@ -25,8 +26,6 @@ import {
 } from "@/store/strum/selectors";
 import { suggestTuning } from "@/store/strum/suggestionSlice";
 import { selectCapo } from "@/store/tuning/selectors";
-
-import type { TunerSession } from "../useTunerSession";
 
 export interface StrumSession {
   isOn: boolean;

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
 import { G } from "react-native-svg";
 
-import { Canvas, CANVAS, type CanvasLabel } from "@/components/pro/pictures/Canvas";
 import { useSetting } from "@/hooks/useAppStore";
+
+import { Canvas, CANVAS, type CanvasLabel } from "./Canvas";
 
 interface HandedCanvasProps {
   height: number;
