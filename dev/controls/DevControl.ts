@@ -1,3 +1,4 @@
+import { parseDecimal } from "@/lib/text/decimal";
 import type { AppStore } from "@/store/types";
 
 import type { FakeServices } from "../fakeServices";
@@ -33,4 +34,9 @@ export function createChoiceControl<Value extends string>(
       control.applyValue(value);
     },
   };
+}
+
+export function parseNumberField(text: string, defaultValue: number): number {
+  const result = parseDecimal(text);
+  return result.status === "parsed" ? result.value : defaultValue;
 }

@@ -1,6 +1,5 @@
 import { parseNote } from "@/lib/music/note";
 import { calculatePitchHz } from "@/lib/music/pitchSystem";
-import { parseDecimal } from "@/lib/text/decimal";
 import { addAppListener } from "@/store/listeners";
 import { selectPitchSystem } from "@/store/scale/selectors";
 import { selectSoundingNotes } from "@/store/tuning/selectors";
@@ -10,7 +9,12 @@ import { createSilence, createTone, delaySignal, type Signal } from "../audio/sy
 import { createTuningDemo } from "../audio/tuningDemo";
 import { startComputerMicrophone } from "../browser/computerMicrophone";
 import { PERMISSION_STATUSES } from "../permission-fake";
-import { createChoiceControl, type DevContext, type DevControl } from "./DevControl";
+import {
+  createChoiceControl,
+  type DevContext,
+  type DevControl,
+  parseNumberField,
+} from "./DevControl";
 
 const SOUNDS = ["guitar", "tone", "silence", "microphone"] as const;
 const DEFAULT_TONE_HZ = 440;
@@ -73,8 +77,7 @@ export function createAudioInputControls({
       label: "Tone, Hz",
       options: [],
       applyValue(text) {
-        const result = parseDecimal(text);
-        toneHz = result.status === "parsed" ? result.value : DEFAULT_TONE_HZ;
+        toneHz = parseNumberField(text, DEFAULT_TONE_HZ);
         audioInput.playSignal(createSignal());
       },
     },

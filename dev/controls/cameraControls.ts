@@ -1,11 +1,15 @@
-import { parseDecimal } from "@/lib/text/decimal";
 import { watchSelector } from "@/store/listeners";
 import { selectCurrentGuitar } from "@/store/profiles/selectors";
 
 import { DEFAULT_NECK_SCENE } from "../camera/renderNeck";
 import { PHONE_TILTS } from "../motion-sensor-fake";
 import { PERMISSION_STATUSES } from "../permission-fake";
-import { createChoiceControl, type DevContext, type DevControl } from "./DevControl";
+import {
+  createChoiceControl,
+  type DevContext,
+  type DevControl,
+  parseNumberField,
+} from "./DevControl";
 
 const DEFAULT_RELIEF_MM = 0.4;
 
@@ -54,9 +58,8 @@ export function createCameraControls(context: DevContext): DevControl[] {
       label: "Neck relief, mm",
       options: [],
       applyValue(text) {
-        const result = parseDecimal(text);
         camera.updateScene({
-          reliefMm: result.status === "parsed" ? result.value : DEFAULT_RELIEF_MM,
+          reliefMm: parseNumberField(text, DEFAULT_RELIEF_MM),
         });
       },
     },

@@ -132,7 +132,7 @@ export function runFaultyGuitarTrial(): { cause: Cause; faultCount: number; foun
   });
 }
 
-/** Returns the share of the seeded healthy guitars on which the diagnosis reports a fault. */
+/** Returns the fraction of the seeded healthy guitars on which the diagnosis reports a fault. */
 export function measureFalsePositiveRate(): number {
   const diagnoses = diagnoseGuitars(drawHealthyGuitar);
   return diagnoses.filter(({ fixes }) => fixes.length > 0).length / diagnoses.length;

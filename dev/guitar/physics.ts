@@ -3,10 +3,10 @@ import { OCTAVE_FRET } from "@/lib/setup/saddles";
 
 /** Young's modulus over the density of steel, in m²/s². */
 const STEEL_SPECIFIC_MODULUS = 200e9 / 7850;
-/** Only the core of a wound string stretches, and it has this share of the string's mass. */
+/** Only the core of a wound string stretches, and it has this fraction of the string's mass. */
 const WOUND_CORE_MASS_RATIO = 0.2;
 const ACTION_MM = 1.6;
-/** A vibrating string needs this share of its clearance over the frets ahead. */
+/** A vibrating string needs this fraction of its clearance over the frets ahead. */
 const VIBRATION_CLEARANCE_RATIO = 0.5;
 
 /** A steel string over its frets. */
@@ -27,7 +27,7 @@ export interface SimulatedNote {
   isChoked: boolean;
 }
 
-/** Returns the share of a string's length that is left `fretCount` frets further up. */
+/** Returns the fraction of a string's length that is left `fretCount` frets further up. */
 function calculateLengthRatio(fretCount: number): number {
   return 2 ** (-fretCount / SEMITONES_PER_OCTAVE);
 }

@@ -10,7 +10,7 @@ import type { SampleGenerator, Signal } from "../audio/synthesis";
 /** A measurement takes 1.1 s, and the screen then needs a moment to ask for the next note. */
 const PLUCK_INTERVAL_S = 1.4;
 
-export interface NoteRequest {
+interface NoteRequest {
   stringIndex: number;
   fret: number | "harmonic";
 }

@@ -11,22 +11,22 @@ import { scanGuitar } from "../guitar/diagnosisTrial";
 import { calculateFretErrorCents } from "../guitar/physics";
 import { createSimulatedGuitar, SAMPLE_FAULTS } from "../guitar/simulatedGuitar";
 
-const MEASURED_SHARES = { partial: 0.725, complete: 1 };
+const MEASURED_FRACTIONS = { partial: 0.725, complete: 1 };
 
 /** Returns the measurements of `guitar` with the sample faults, as if it had been played. */
 export function createSampleDrafts(
   guitar: Guitar,
-  progress: keyof typeof MEASURED_SHARES,
+  progress: keyof typeof MEASURED_FRACTIONS,
   nowMs: number,
 ): ToolDrafts {
-  const share = MEASURED_SHARES[progress];
+  const fraction = MEASURED_FRACTIONS[progress];
   const getRandom = createRandomGenerator(1);
   const strings = createSimulatedGuitar(guitar, SAMPLE_FAULTS);
-  const measuredStringCount = Math.round(share * strings.length);
+  const measuredStringCount = Math.round(fraction * strings.length);
   const fullMap = scanGuitar(guitar, strings, getRandom);
   const positions = listScanPositions(fullMap, "full");
   const map = positions
-    .slice(Math.round(share * positions.length))
+    .slice(Math.round(fraction * positions.length))
     .reduce((previousMap, position) => setCell(previousMap, position, "empty"), fullMap);
 
   function createLevelsDb(bassDb: number, tiltDb: number): (number | null)[] {

@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 
 import type { Note } from "@/lib/music/note";
-import { getNoteName, type NoteName } from "@/lib/music/noteName";
+import { type NoteName, spellNote } from "@/lib/music/noteName";
 
 import { useSetting } from "./useAppStore";
 
@@ -20,7 +20,7 @@ export function useNoteNames(): NoteNames {
 
   return useMemo(() => {
     function getName(note: Note): NoteName {
-      return getNoteName(note, { system, defaultSpelling });
+      return spellNote(note, { system, defaultSpelling });
     }
 
     function formatPitchClass(note: Note): string {

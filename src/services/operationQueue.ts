@@ -1,4 +1,4 @@
-export type EnqueueOperation = (runOperation: () => Promise<void>) => Promise<void>;
+type EnqueueOperation = (runOperation: () => Promise<void>) => Promise<void>;
 
 /** Returns a function that runs operations one at a time. A rejection reaches only its own caller. */
 export function createOperationQueue(): EnqueueOperation {

@@ -6,9 +6,9 @@ import type { Chord } from "@/lib/chords/chord";
 import { createStylesHook, SPACING } from "@/themes";
 
 import { createCardSurface, Touchable } from "../ui";
-import { ChordDiagram } from "./ChordDiagram";
 import { ChordSymbol } from "./ChordSymbol";
 import { useChordNames } from "./useChordNames";
+import { VoicingDiagram } from "./VoicingDiagram";
 
 interface ChordCardProps {
   instrument: ChordInstrument;
@@ -30,7 +30,7 @@ export function ChordCard({ instrument, chord, onPress }: ChordCardProps): React
       style={styles.card}
     >
       <ChordSymbol symbol={symbol} />
-      <ChordDiagram variant="compact" voicing={listVoicings(instrument, chord)[0]} />
+      <VoicingDiagram variant="compact" voicing={listVoicings(instrument, chord)[0]} />
     </Touchable>
   );
 }

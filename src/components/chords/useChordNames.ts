@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useSetting } from "@/hooks/useAppStore";
 import { useNoteNames } from "@/hooks/useNoteNames";
 import { type Chord, listChordTones } from "@/lib/chords/chord";
-import { CHORD_TYPES } from "@/lib/chords/chordTypes";
+import { CHORD_FORMULAS } from "@/lib/chords/chordTypes";
 import { getPitchClass } from "@/lib/music/note";
 
 interface ChordNames {
@@ -30,7 +30,7 @@ export function useChordNames(): (chord: Chord) => ChordNames {
     }
 
     const root = formatTone(chord.rootPitchClass);
-    const { suffix } = CHORD_TYPES[chord.typeId];
+    const { suffix } = CHORD_FORMULAS[chord.typeId];
     // Without a space, Do minor 7 would read as a dominant: `Dom7`.
     const symbol = isSolfege && /^[a-z]/.test(suffix) ? `${root} ${suffix}` : root + suffix;
     const fullName = `${root} ${t(`chords.types.${chord.typeId}`)}`;

@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 
 import { useSetting } from "@/hooks/useAppStore";
 import { getPitchClass, type Note } from "@/lib/music/note";
-import { getNoteName, type NoteNameStyle } from "@/lib/music/noteName";
+import { type NoteNameStyle, spellNote } from "@/lib/music/noteName";
 
 /** Returns the shortest name that tells each string apart: "B", "low E", "middle D" or "2nd B3". */
 export function listStringNames(notes: Note[], style: NoteNameStyle, t: TFunction): string[] {
   return notes.map((note, stringIndex) => {
-    const { base, accidental, octave } = getNoteName(note, style);
+    const { base, accidental, octave } = spellNote(note, style);
     const name = base + accidental;
     const octaves = notes.filter(({ midi }) => getPitchClass(midi) === getPitchClass(note.midi));
     if (octaves.length === 1) return name;

@@ -33,7 +33,6 @@ export const INSTRUMENTS: Instrument[] = [
 
 export const CHROMATIC: Instrument = CHROMATIC_FAMILY[0];
 export const GUITAR: Instrument = GUITAR_FAMILY[0];
-export const STANDARD_GUITAR_TUNING: Tuning = GUITAR.tunings[0];
 
 export const CATALOG_TUNINGS: Tuning[] = INSTRUMENTS.flatMap((instrument) => instrument.tunings);
 

@@ -1,7 +1,7 @@
 import { calculateModulo } from "../math";
 import { SEMITONES_PER_OCTAVE } from "../music/cents";
 import { getPitchClass, type Note, type Spelling } from "../music/note";
-import { CHORD_TYPES, type ChordTypeId, type Degree, FIFTHS_BY_DEGREE } from "./chordTypes";
+import { CHORD_FORMULAS, type ChordTypeId, type Degree, FIFTHS_BY_DEGREE } from "./chordTypes";
 
 export interface Chord {
   rootPitchClass: number;
@@ -13,7 +13,7 @@ export interface Chord {
 }
 
 /** `midi` is a pitch class. */
-export interface ChordTone extends Note {
+interface ChordTone extends Note {
   degree: Degree;
 }
 
@@ -41,7 +41,7 @@ export function removeDuplicateChords(chords: readonly Chord[]): Chord[] {
 }
 
 function listDegrees({ rootPitchClass, typeId, bassPitchClass }: Chord): Degree[] {
-  const { degrees } = CHORD_TYPES[typeId];
+  const { degrees } = CHORD_FORMULAS[typeId];
   if (bassPitchClass === undefined) return degrees;
   return [...new Set([...degrees, BASS_DEGREES[getPitchClass(bassPitchClass - rootPitchClass)]])];
 }

@@ -64,13 +64,13 @@ export const CHORD_TYPE_IDS = CHORD_FAMILIES.flatMap((family) => TYPE_IDS_BY_FAM
 
 export type ChordTypeId = (typeof CHORD_TYPE_IDS)[number];
 
-interface ChordType {
+interface ChordFormula {
   /** Follows the root in a chord symbol. */
   suffix: string;
   degrees: Degree[];
 }
 
-export const CHORD_TYPES: Record<ChordTypeId, ChordType> = {
+export const CHORD_FORMULAS: Record<ChordTypeId, ChordFormula> = {
   major: { suffix: "", degrees: ["1", "3", "5"] },
   minor: { suffix: "m", degrees: ["1", "♭3", "5"] },
   "7": { suffix: "7", degrees: ["1", "3", "5", "♭7"] },
@@ -122,7 +122,7 @@ export const CHORD_TYPES: Record<ChordTypeId, ChordType> = {
 
 /** Returns whether players leave `degree` out of this type when they run out of strings or fingers. */
 export function isDegreeOptional(typeId: ChordTypeId, degree: Degree): boolean {
-  const { degrees } = CHORD_TYPES[typeId];
+  const { degrees } = CHORD_FORMULAS[typeId];
   switch (degree) {
     case "5":
       return degrees.length > 3;

@@ -1,8 +1,8 @@
 import type { Note } from "../music/note";
-import { getNoteName, type NoteNameSystem } from "../music/noteName";
+import { type NoteNameSystem, spellNote } from "../music/noteName";
 import { PITCH_CLASSES } from "../music/pitchSystem";
 import { normalizeSearchText } from "../text/search";
-import { CHORD_TYPE_IDS, CHORD_TYPES, type ChordTypeId } from "./chordTypes";
+import { CHORD_FORMULAS, CHORD_TYPE_IDS, type ChordTypeId } from "./chordTypes";
 
 /** Signs that `normalizeSearchText` would drop or leave ambiguous. They apply in this order. */
 const SIGN_REPLACEMENTS: [RegExp, string][] = [
@@ -132,7 +132,7 @@ export interface CompactSuffix {
 export function listCompactSuffixes(): CompactSuffix[] {
   return CHORD_TYPE_IDS.map((typeId) => ({
     typeId,
-    suffix: normalizeChordText(CHORD_TYPES[typeId].suffix).replace(/[()]/g, ""),
+    suffix: normalizeChordText(CHORD_FORMULAS[typeId].suffix).replace(/[()]/g, ""),
     aliases: SUFFIX_ALIASES[typeId] ?? [],
   }));
 }
@@ -144,7 +144,7 @@ export function createRootTable(preferredSystem: NoteNameSystem): Map<string, No
   for (const system of ["german", "solfege", "letters", preferredSystem] as const) {
     for (const midi of PITCH_CLASSES) {
       const [sharpName, flatName] = (["sharp", "flat"] as const).map((defaultSpelling) => {
-        const { base, accidental } = getNoteName({ midi }, { system, defaultSpelling });
+        const { base, accidental } = spellNote({ midi }, { system, defaultSpelling });
         return normalizeChordText(base + accidental);
       });
       if (sharpName === flatName) roots.set(sharpName, { midi });

@@ -18,7 +18,7 @@ export interface Voicing {
 }
 
 /** A barre where the two string indexes differ. */
-export interface FingerPosition {
+interface FingerPosition {
   finger: number;
   fret: number;
   firstStringIndex: number;

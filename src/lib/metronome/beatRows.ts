@@ -9,9 +9,13 @@ export function splitBeatRows({ beats, groups }: TimeSignature, maxRowLength: nu
   const rows: number[][] = [];
   let start = 0;
 
-  for (let rowsLeft = Math.ceil(beats / maxRowLength); rowsLeft > 0; rowsLeft--) {
-    const balancedEnd = start + Math.ceil((beats - start) / rowsLeft);
-    const minEnd = Math.max(start + 1, beats - (rowsLeft - 1) * maxRowLength);
+  for (
+    let remainingRowCount = Math.ceil(beats / maxRowLength);
+    remainingRowCount > 0;
+    remainingRowCount--
+  ) {
+    const balancedEnd = start + Math.ceil((beats - start) / remainingRowCount);
+    const minEnd = Math.max(start + 1, beats - (remainingRowCount - 1) * maxRowLength);
     const [end = balancedEnd] = getGroupStartIndexes(groups)
       .filter((index) => index >= minEnd && index <= start + maxRowLength)
       .sort((left, right) => Math.abs(left - balancedEnd) - Math.abs(right - balancedEnd));

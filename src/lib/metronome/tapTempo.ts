@@ -1,6 +1,6 @@
-import { BPM_RANGE, clampBpm } from "./tempo";
+import { millisecondsInMinute } from "date-fns/constants";
 
-const MS_PER_MINUTE = 60_000;
+import { BPM_RANGE, clampBpm } from "./tempo";
 
 /** Two bars of 4/4 average out a finger's error, and still follow a drifting tempo. */
 const MAX_TAP_COUNT = 9;
@@ -9,7 +9,7 @@ const MAX_TAP_COUNT = 9;
 const MAX_INTERVAL_DEVIATION = 0.35;
 
 /** A beat at the slowest tempo, tapped 10 % late. */
-const TAP_TIMEOUT_MS = (1.1 * MS_PER_MINUTE) / BPM_RANGE.minimum;
+const TAP_TIMEOUT_MS = (1.1 * millisecondsInMinute) / BPM_RANGE.minimum;
 
 function calculateMeanIntervalMs(tapTimesMs: readonly number[]): number {
   const intervalCount = tapTimesMs.length - 1;
@@ -30,5 +30,5 @@ export function appendTap(tapTimesMs: readonly number[], timeMs: number): number
 /** Returns null for fewer than two taps. */
 export function calculateTappedBpm(tapTimesMs: readonly number[]): number | null {
   if (tapTimesMs.length < 2) return null;
-  return clampBpm(Math.round(MS_PER_MINUTE / calculateMeanIntervalMs(tapTimesMs)));
+  return clampBpm(Math.round(millisecondsInMinute / calculateMeanIntervalMs(tapTimesMs)));
 }

@@ -26,7 +26,7 @@ const GERMAN_NAMES = {
   flat: ["C", "Des", "D", "Es", "E", "F", "Ges", "G", "As", "A", "B", "H"],
 };
 
-export function getNoteName(note: Note, { system, defaultSpelling }: NoteNameStyle): NoteName {
+export function spellNote(note: Note, { system, defaultSpelling }: NoteNameStyle): NoteName {
   const pitchClass = getPitchClass(note.midi);
   const octave = Math.floor(note.midi / SEMITONES_PER_OCTAVE) - 1;
   const spelling = note.spelling ?? defaultSpelling;

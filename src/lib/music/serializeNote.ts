@@ -1,11 +1,11 @@
 import type { Note } from "./note";
-import { getNoteName } from "./noteName";
+import { spellNote } from "./noteName";
 
 const ASCII_ACCIDENTALS = { "": "", "♯": "#", "♭": "b" };
 
 /** The inverse of `parseNote`. */
 export function serializeNote(note: Note): string {
-  const { base, accidental, octave } = getNoteName(note, {
+  const { base, accidental, octave } = spellNote(note, {
     system: "letters",
     defaultSpelling: "sharp",
   });

@@ -12,7 +12,7 @@ export function getFretPosition(fret: number): number {
   return 1 - 2 ** (-fret / 12);
 }
 
-export function interpolateGapMm(gapsMm: FretGapsMm, fret: number): number {
+function interpolateGapMm(gapsMm: FretGapsMm, fret: number): number {
   const [first, middle, last] = RELIEF_FRETS.map((reliefFret, index) => ({
     x: getFretPosition(reliefFret),
     y: gapsMm[index],

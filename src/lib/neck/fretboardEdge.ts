@@ -15,7 +15,7 @@ const STEP_RADIUS_ROWS = 2;
 const STEP_KNEE = 25;
 const HYPOTHESIS_COUNT = 300;
 
-export interface FretboardEdge {
+interface FretboardEdge {
   /** Accurate to about 3 rows, because far strings merge with the edge. */
   getRow: Curve;
   /** The background's luma minus that of the fretboard's side. */

@@ -13,7 +13,7 @@ export const TARGET_PITCH_DEG = 6.5;
 export const TILT_TOLERANCE_DEG = 2.5;
 const MAX_STANDING_ANGLE_DEG = 35;
 
-export type TiltStatus = "level" | "notOnLongEdge" | "rolled" | "pitchTooLow" | "pitchTooHigh";
+type TiltStatus = "level" | "notOnLongEdge" | "rolled" | "pitchTooLow" | "pitchTooHigh";
 
 /** `up` is in the portrait device's axes: x to the right, y to the top, z out of the screen. */
 export function calculateTilt(up: { x: number; y: number; z: number }): Tilt {

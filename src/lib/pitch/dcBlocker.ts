@@ -1,7 +1,7 @@
 /** Below B0 (30.9 Hz), and high enough that a step in the offset settles within 50 ms. */
 const CUTOFF_HZ = 20;
 
-export interface DcBlocker {
+interface DcBlocker {
   filterInPlace(samples: Float32Array): void;
 }
 

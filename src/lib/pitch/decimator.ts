@@ -8,7 +8,7 @@ const CUTOFF_RATIO = 0.4;
 /** Half of the filter length, in output samples. Keeps aliases below the cutoff under -45 dB. */
 const FILTER_HALF_LENGTH = 4;
 
-export interface Decimator {
+interface Decimator {
   outputSampleRate: number;
   /** Returns the output samples that `samples` completes. Non-finite values become 0. */
   processBuffer(samples: Float32Array): Float32Array;

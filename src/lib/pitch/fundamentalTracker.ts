@@ -41,10 +41,10 @@ interface PitchEstimate extends WeightedValue {
   snr: number;
 }
 
-function selectInliers(estimates: PitchEstimate[], centreCents: number): PitchEstimate[] {
+function selectInliers(estimates: PitchEstimate[], centerCents: number): PitchEstimate[] {
   return estimates.filter(({ value, weight }) => {
     const toleranceCents = INLIER_MARGIN_CENTS + INLIER_DEVIATION_COUNT / Math.sqrt(weight);
-    return Math.abs(value - centreCents) <= toleranceCents;
+    return Math.abs(value - centerCents) <= toleranceCents;
   });
 }
 

@@ -12,7 +12,7 @@ const HUM_TOLERANCE_CENTS = 8;
 const STEADY_DURATION_MS = 700;
 const STEADY_POWER_RATIO = 0.8;
 
-export interface HumDetector {
+interface HumDetector {
   /** Takes each frame's reading, and returns whether it has been steady on a hum fundamental. */
   detectHum(frequencyHz: number, peaks: SpectralPeak[], timeMs: number): boolean;
 }

@@ -15,7 +15,7 @@ const HUM_POWER_MARGIN = 4;
 /** Per learned frame: hum that has stopped is forgotten at about 10 dB per second. */
 const HUM_POWER_DECAY = 0.95;
 
-export interface HumFilter {
+interface HumFilter {
   /** Records the mains harmonics among `peaks`. Call it only while no note sounds. */
   learnHum(peaks: SpectralPeak[], resolutionHz: number): void;
   /** Returns `peaks` without the mains harmonics that are at their learned power. */

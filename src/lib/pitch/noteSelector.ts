@@ -33,7 +33,7 @@ export interface SelectionFrame {
   phase: "onset" | "attack" | "sustain";
 }
 
-export interface NoteSelector {
+interface NoteSelector {
   /** Returns the fundamental of a note that starts in `frame`, or null when none does. */
   selectNote(frame: SelectionFrame): number | null;
 }

@@ -13,7 +13,7 @@ interface OnsetThreshold {
   powerRatio: number;
 }
 
-export interface OnsetDetector {
+interface OnsetDetector {
   /** Returns whether an attack began in `block` or the one before. Expects no DC offset. */
   processBlock(block: Float32Array): boolean;
 }

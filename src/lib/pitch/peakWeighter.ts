@@ -14,7 +14,7 @@ export interface WeightedPeak {
   weight: number;
 }
 
-export interface PeakWeighter {
+interface PeakWeighter {
   /** Sets the peaks that sounded just before an onset. */
   setBackground(peaks: SpectralPeak[]): void;
   /** Returns the peaks with the highest weights, by descending weight. */

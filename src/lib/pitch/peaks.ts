@@ -39,9 +39,9 @@ export function estimatePeakVariance(
 /** Returns the fractional bin of the local maximum at `bin`. */
 function interpolateBin(powers: number[], bin: number): number {
   const left = powers[bin - 1] ** INTERPOLATION_EXPONENT;
-  const centre = powers[bin] ** INTERPOLATION_EXPONENT;
+  const center = powers[bin] ** INTERPOLATION_EXPONENT;
   const right = powers[bin + 1] ** INTERPOLATION_EXPONENT;
-  return bin + (0.5 * (left - right)) / (left - 2 * centre + right);
+  return bin + (0.5 * (left - right)) / (left - 2 * center + right);
 }
 
 /** Returns the local maxima that exceed the noise floor, by ascending frequency. */

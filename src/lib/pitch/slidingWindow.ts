@@ -1,4 +1,4 @@
-export interface SlidingWindow {
+interface SlidingWindow {
   /** Appends `samples`, and calls `onBlock` after each completed block. `block` is reused. */
   appendSamples(samples: Float32Array, onBlock: (block: Float32Array) => void): void;
   /** Returns a view of the latest `blockCount` completed blocks. */

@@ -8,7 +8,7 @@ export interface Spectrum {
   resolutionHz: number;
 }
 
-export interface SpectrumAnalyzer {
+interface SpectrumAnalyzer {
   /** Returns the Hann-windowed spectrum of `samples`. The next call overwrites its `powers`. */
   computeSpectrum(samples: Float32Array): Spectrum;
 }

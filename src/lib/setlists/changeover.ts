@@ -27,7 +27,7 @@ export type Retune =
   | { type: "full" };
 
 /** What the player does to the instrument between two songs. */
-export interface Changeover {
+interface Changeover {
   hasInstrumentChange: boolean;
   retune: Retune;
   hasCapoChange: boolean;

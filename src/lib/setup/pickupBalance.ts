@@ -44,7 +44,7 @@ export function calculateRelativeLevelsDb(levelsDb: (number | null)[]): (number 
   return levelsDb.map((levelDb) => (levelDb === null ? null : levelDb - meanDb));
 }
 
-export interface Imbalance<Part> {
+interface Imbalance<Part> {
   louder: Part;
   differenceDb: number;
 }

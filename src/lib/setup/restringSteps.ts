@@ -29,7 +29,7 @@ export const RESTRING_STEPS = [
 
 export type RestringStep = (typeof RESTRING_STEPS)[number];
 
-export type RestringCaution =
+type RestringCaution =
   | "nylonOnly"
   | "sameGauges"
   | "looseBridge"

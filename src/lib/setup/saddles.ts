@@ -12,7 +12,7 @@ const SADDLE_TOLERANCE_CENTS = 2;
 export const MAX_SADDLE_TRAVEL_MM = 6;
 
 /** Both offsets are from the octave of the string's note. */
-export interface SaddleReading {
+interface SaddleReading {
   harmonicCents: number;
   frettedCents: number;
 }

@@ -20,8 +20,8 @@ export function getTargetHeightMm(
   stringIndex: number,
   stringCount: number,
 ): number {
-  const trebleShare = stringIndex / (stringCount - 1);
-  return roundToDigits(action.bassMm + (action.trebleMm - action.bassMm) * trebleShare, 1);
+  const trebleFraction = stringIndex / (stringCount - 1);
+  return roundToDigits(action.bassMm + (action.trebleMm - action.bassMm) * trebleFraction, 1);
 }
 
 /** Returns the good heights of the bass-side string at fret 12. */

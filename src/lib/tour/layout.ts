@@ -13,7 +13,7 @@ const ARROW_INSET = 28;
 /** The minimum fits the progress and both buttons on one line. */
 const CALLOUT_WIDTH = { minimum: 260, maximum: 340 };
 
-export interface CalloutPlacement extends Point {
+interface CalloutPlacement extends Point {
   /** On the callout's edge, relative to the callout. */
   arrow: Point;
 }

@@ -10,12 +10,12 @@ export const SAMPLE_INTERVAL_MS = 80;
 /** Samples that are further apart belong to separate notes. */
 const MAX_GAP_MS = 350;
 
-export interface PitchSample {
+interface PitchSample {
   timeMs: number;
   reading: TunerReading;
 }
 
-export interface PitchHistory {
+interface PitchHistory {
   /** The time at the graph's right edge. */
   endTimeMs: number;
   samples: PitchSample[];
@@ -61,7 +61,7 @@ export function createTrace(
     const y = roundCoordinate((height / 2) * (1 - clamp(cents / rangeCents, -1, 1)));
     const isInTune = reading.direction === "inTune";
     const { head } = trace;
-    if (head && isSameNote(samples[index - 1], samples[index])) {
+    if (head && areSamplesConnected(samples[index - 1], samples[index])) {
       trace[isInTune ? "inTunePath" : "outOfTunePath"] += `M${head.x} ${head.y}L${x} ${y}`;
     }
     trace.head = { x, y, isInTune };
@@ -74,14 +74,19 @@ function calculateMedianCents(samples: PitchSample[], index: number): number {
   const previous = samples[index - 1];
   const sample = samples[index];
   const next = samples[index + 1];
-  if (!previous || !next || !isSameNote(previous, sample) || !isSameNote(sample, next))
+  if (
+    !previous ||
+    !next ||
+    !areSamplesConnected(previous, sample) ||
+    !areSamplesConnected(sample, next)
+  )
     return sample.reading.cents;
   const lowCents = Math.min(previous.reading.cents, next.reading.cents);
   const highCents = Math.max(previous.reading.cents, next.reading.cents);
   return clamp(sample.reading.cents, lowCents, highCents);
 }
 
-function isSameNote(previous: PitchSample, next: PitchSample): boolean {
+function areSamplesConnected(previous: PitchSample, next: PitchSample): boolean {
   return (
     previous.reading.target === next.reading.target && next.timeMs - previous.timeMs <= MAX_GAP_MS
   );

@@ -6,20 +6,20 @@ import {
   type TuningCandidates,
 } from "../pitch/strum/tuningCandidates";
 
-export interface Pluck {
+export interface PluckRecord {
   initialHz: number;
   /** Differs from `initialHz` when the peg was turned while the string sounded. */
   finalHz: number;
   startMs: number;
 }
 
-function matchesTarget({ initialHz, finalHz }: Pluck, targetHz: number): boolean {
+function matchesTarget({ initialHz, finalHz }: PluckRecord, targetHz: number): boolean {
   return isWithinTolerance(initialHz, targetHz) && isWithinTolerance(finalHz, targetHz);
 }
 
 /** Returns whether the string nearest to `pluck` has the same note in `tuning` as in `current`. */
 function isOnCommonString(
-  pluck: Pluck,
+  pluck: PluckRecord,
   tuning: TuningCandidate,
   current: TuningCandidate,
 ): boolean {
@@ -31,7 +31,7 @@ function isOnCommonString(
 }
 
 function matchesTuning(
-  plucks: Pluck[],
+  plucks: PluckRecord[],
   tuning: TuningCandidate,
   current: TuningCandidate,
 ): boolean {
@@ -50,7 +50,7 @@ function matchesTuning(
 
 /** Returns the id of the alternative whose every string is among the latest `plucks`, or null. */
 export function recognizePlucks(
-  plucks: Pluck[],
+  plucks: PluckRecord[],
   { current, alternatives }: TuningCandidates,
 ): string | null {
   return alternatives.find((tuning) => matchesTuning(plucks, tuning, current))?.id ?? null;

@@ -1,7 +1,7 @@
 import { calculateCents } from "../music/cents";
 import type { StrumFrame } from "../pitch";
 import type { TuningCandidates } from "../pitch/strum/tuningCandidates";
-import { type Pluck, recognizePlucks } from "./pluckRecognition";
+import { type PluckRecord, recognizePlucks } from "./pluckRecognition";
 
 /** A tuning is recognized when nothing has contradicted it for this long. */
 const RECOGNITION_HOLD_MS = 2000;
@@ -14,7 +14,7 @@ const MINIMUM_PITCH_CHANGE_CENTS = 2;
 export interface RecognitionState {
   timeMs: number;
   /** Since the last strum, oldest first. */
-  plucks: Pluck[];
+  plucks: PluckRecord[];
   /** Whether the last of `plucks` still sounds. */
   isPluckSounding: boolean;
   match: { tuningId: string; startMs: number } | null;
@@ -40,7 +40,7 @@ function updateMatch(
 function recordPluck(
   { plucks, isPluckSounding, timeMs }: RecognitionState,
   pluckHz: number,
-): Pluck[] {
+): PluckRecord[] {
   if (!isPluckSounding) {
     const recentPlucks = plucks.filter(({ startMs }) => timeMs - startMs < PLUCK_EXPIRY_MS);
     return [...recentPlucks, { initialHz: pluckHz, finalHz: pluckHz, startMs: timeMs }];

@@ -6,7 +6,7 @@ export type UnitSystem = "metric" | "imperial";
 /** `small` is a relief, string height or saddle move, and `scale` a scale length. */
 export type LengthKind = "small" | "scale";
 
-export interface UnitFormatOptions {
+interface UnitFormatOptions {
   system: UnitSystem;
   separator: string;
 }

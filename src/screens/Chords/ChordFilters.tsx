@@ -9,7 +9,7 @@ import { hasChordType } from "@/data/chords/library";
 import { useNoteNames } from "@/hooks/useNoteNames";
 import {
   CHORD_FAMILIES,
-  CHORD_TYPES,
+  CHORD_FORMULAS,
   type ChordTypeId,
   TYPE_IDS_BY_FAMILY,
 } from "@/lib/chords/chordTypes";
@@ -90,5 +90,5 @@ function useTypeLabel(): (typeId: ChordTypeId) => string {
   return (typeId) =>
     typeId === "major" || typeId === "minor"
       ? t(`chords.types.${typeId}`)
-      : CHORD_TYPES[typeId].suffix;
+      : CHORD_FORMULAS[typeId].suffix;
 }

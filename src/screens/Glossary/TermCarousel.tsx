@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 
-import { ChordDiagram } from "@/components/chords/ChordDiagram";
+import { VoicingDiagram } from "@/components/chords/VoicingDiagram";
 import { TERM_DRAWINGS } from "@/components/glossary/drawings";
 import { TourTarget } from "@/components/tour";
 import type { TermId } from "@/data/glossary/terms";
@@ -51,7 +51,7 @@ export function TermCarousel({ termIds, onOpenTerm }: TermCarouselProps): ReactE
 /** A chord diagram is taller than a card's picture, and every other drawing fits. */
 function FittedTermDrawing({ termId }: { termId: TermId }): ReactElement {
   const drawing = TERM_DRAWINGS[termId];
-  return <View style={drawing?.type === ChordDiagram && styles.chordDiagram}>{drawing}</View>;
+  return <View style={drawing?.type === VoicingDiagram && styles.chordDiagram}>{drawing}</View>;
 }
 
 const styles = StyleSheet.create({

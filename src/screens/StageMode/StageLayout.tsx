@@ -4,7 +4,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-cont
 
 import { useBottomClearance } from "@/components/ui";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
-import { useOrientation } from "@/hooks/useOrientation";
+import { useOrientationLock } from "@/hooks/useOrientationLock";
 import { clamp } from "@/lib/math";
 import { createStylesHook, MIN_TARGET_SIZE, SPACING } from "@/themes";
 
@@ -35,7 +35,7 @@ export function StageLayout({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [{ width, height }, handleLayout] = useLayoutSize(useSafeAreaFrame());
-  useOrientation("any");
+  useOrientationLock("any");
 
   const isLandscape = width > height;
   const sizeRatio = Math.min(

@@ -20,7 +20,7 @@ function KeyListener({ onKeyDown }: KeyListenerProps): null {
     ({ key, repeat = false }) => {
       if (Platform.OS === "android") {
         if (key === ANDROID_BACK_KEY) return;
-        // The library passes each key on, so an arrow can move the focus to a button for good.
+        // The library passes each key on, so an arrow can move the focus to a button permanently.
         setFocusRequestCount((count) => count + 1);
       }
       const nowMs = performance.now();

@@ -5,7 +5,7 @@ import type { Observable } from "@/lib/observable";
 const STEP_COUNT = 10;
 const STEP_INTERVAL_MS = 16;
 
-export interface Fader {
+interface Fader {
   /** From 0 to 1. */
   getLevel: () => number;
   /** Replaces a running fade, whose promise then resolves. */

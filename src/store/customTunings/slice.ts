@@ -20,7 +20,7 @@ const CUSTOM_TUNING_SCHEMA = z
   })
   .refine(({ notes, courseSizes }) => calculateSum(courseSizes) === notes.length);
 
-export type CustomTuning = z.infer<typeof CUSTOM_TUNING_SCHEMA>;
+type CustomTuning = z.infer<typeof CUSTOM_TUNING_SCHEMA>;
 
 const INITIAL_STATE: Record<string, CustomTuning> = {};
 

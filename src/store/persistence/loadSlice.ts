@@ -5,7 +5,7 @@ import { findSliceChanges } from "./changes";
 import { type Entries, getCurrentVersion, getRowKeyPrefix, type StorageFormat } from "./format";
 import { readEntries, writeChanges } from "./rows";
 
-export interface LoadedSlice {
+interface LoadedSlice {
   entries: Entries;
   /** Invalid entries, and rows that are corrupt or of an unknown version. All stay in storage. */
   invalidCount: number;

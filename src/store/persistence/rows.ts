@@ -15,7 +15,7 @@ function parseRow(text: string): Entries | null {
   }
 }
 
-export interface StoredRows {
+interface StoredRows {
   entries: Entries;
   parsedRowKeys: string[];
 }

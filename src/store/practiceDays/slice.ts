@@ -13,7 +13,7 @@ const PRACTICE_DAY_SCHEMA = z.object({
   seconds: z.int().min(0),
 });
 
-export type PracticeDay = z.infer<typeof PRACTICE_DAY_SCHEMA>;
+type PracticeDay = z.infer<typeof PRACTICE_DAY_SCHEMA>;
 
 const INITIAL_STATE: Record<LocalDate, PracticeDay | undefined> = {};
 

@@ -15,11 +15,11 @@ export interface Guitar extends Profile {
 }
 
 /** Sorted by name. */
-export const selectProfiles = createSelector([(state: RootState) => state.profiles], (profiles) =>
+const selectProfiles = createSelector([(state: RootState) => state.profiles], (profiles) =>
   sortByName(Object.values(profiles)),
 );
 
-/** Stands in for a custom tuning whose stored record is unreadable. */
+/** Replaces a custom tuning whose stored record is unreadable. */
 function getFallbackTuning(stringCount: number): Tuning {
   const tuning = CATALOG_TUNINGS.find(({ notes }) => notes.length === stringCount);
   if (!tuning) throw new Error(`The catalog has no tuning for stringCount ${stringCount}`);

@@ -14,7 +14,7 @@ const REMINDER_SETTINGS_SCHEMA = z.object({
   weeklyOn: z.boolean(),
 });
 
-export type ReminderSettings = z.infer<typeof REMINDER_SETTINGS_SCHEMA>;
+type ReminderSettings = z.infer<typeof REMINDER_SETTINGS_SCHEMA>;
 
 /** In order of priority. Strings come last, because only their count is unbounded. */
 export const REMINDER_KINDS = ["practice", "streak", "weekly", "seasonal", "strings"] as const;

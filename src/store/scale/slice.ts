@@ -20,7 +20,7 @@ const SCALE_SCHEMA = z.object({
   isPrecisionOn: z.boolean(),
 });
 
-export type ScaleSettings = z.infer<typeof SCALE_SCHEMA>;
+type ScaleSettings = z.infer<typeof SCALE_SCHEMA>;
 
 const DEFAULT_SCALE: ScaleSettings = {
   temperamentId: "equal",

@@ -1,6 +1,6 @@
 import { createInstrumentNames } from "@/data/instruments/names";
 import { createRange } from "@/lib/math";
-import { getNoteName } from "@/lib/music/noteName";
+import { spellNote } from "@/lib/music/noteName";
 import { DAYS_PER_WEEK, getLocalDate, shiftDate } from "@/lib/practice/localDate";
 import { summarizeWeek } from "@/lib/practice/streak";
 import type { WidgetEntry } from "@/services/widget/WidgetService";
@@ -23,7 +23,7 @@ function formatNotes({ state, t }: ProjectionContext): string {
 
   const { noteNames: system, spelling: defaultSpelling } = state.settings;
   return notes
-    .map((note) => getNoteName(note, { system, defaultSpelling }))
+    .map((note) => spellNote(note, { system, defaultSpelling }))
     .map(({ base, accidental }) => base + accidental)
     .join(" ");
 }

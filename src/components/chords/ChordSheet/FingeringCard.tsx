@@ -6,8 +6,8 @@ import { Card, Text } from "@/components/ui";
 import type { Chord } from "@/lib/chords/chord";
 import { MUTED_FRET, type Voicing } from "@/lib/chords/voicing";
 
-import { ChordDiagram } from "../ChordDiagram";
 import { useChordNames } from "../useChordNames";
+import { VoicingDiagram } from "../VoicingDiagram";
 import { FingerLegend } from "./FingerLegend";
 
 interface FingeringCardProps {
@@ -38,7 +38,7 @@ export function FingeringCard({ chord, voicing, openMidis }: FingeringCardProps)
         {symbol}
       </Text>
       <View accessible role="img" accessibilityLabel={frets.map(describeString).join(". ")}>
-        <ChordDiagram variant="detailed" voicing={voicing} noteNames={noteNames} />
+        <VoicingDiagram variant="detailed" voicing={voicing} noteNames={noteNames} />
       </View>
       <FingerLegend voicing={voicing} />
     </Card>

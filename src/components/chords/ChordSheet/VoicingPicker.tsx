@@ -5,7 +5,7 @@ import { createCardSurface, createSelectedOutline, HStack, Touchable } from "@/c
 import type { Voicing } from "@/lib/chords/voicing";
 import { CORNERS, createStylesHook, MIN_TARGET_SIZE, SPACING } from "@/themes";
 
-import { ChordDiagram } from "../ChordDiagram";
+import { VoicingDiagram } from "../VoicingDiagram";
 
 interface VoicingPickerProps {
   voicings: Voicing[];
@@ -33,7 +33,7 @@ export function VoicingPicker({
           onPress={() => onSelect(index)}
           style={[styles.option, index === selectedIndex && styles.selected]}
         >
-          <ChordDiagram variant="compact" voicing={voicing} />
+          <VoicingDiagram variant="compact" voicing={voicing} />
         </Touchable>
       ))}
     </HStack>

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { ChordDiagram } from "@/components/chords/ChordDiagram";
+import { VoicingDiagram } from "@/components/chords/VoicingDiagram";
 import type { TermId } from "@/data/glossary/terms";
 import { parseVoicing } from "@/lib/chords/voicing";
 
@@ -55,9 +55,9 @@ export const TERM_DRAWINGS: Partial<Record<TermId, ReactElement>> = {
   augmentedChord: <PianoKeys notes="C4 E4 G#4" />,
   extendedChord: <PianoKeys notes="C4 E4 G4 Bb4 D5" />,
 
-  chordDiagram: <ChordDiagram variant="detailed" voicing={parseVoicing("x32010", "032010")} />,
-  barre: <ChordDiagram variant="detailed" voicing={parseVoicing("133211", "134211")} />,
-  powerChord: <ChordDiagram variant="detailed" voicing={parseVoicing("022xxx", "012000")} />,
+  chordDiagram: <VoicingDiagram variant="detailed" voicing={parseVoicing("x32010", "032010")} />,
+  barre: <VoicingDiagram variant="detailed" voicing={parseVoicing("133211", "134211")} />,
+  powerChord: <VoicingDiagram variant="detailed" voicing={parseVoicing("022xxx", "012000")} />,
 
   headstock: <GuitarParts part="headstock" />,
   peg: <GuitarParts part="pegs" />,

@@ -1,10 +1,10 @@
 import fc from "fast-check";
 
 import { getChordKey } from "@/lib/chords/chord";
-import { CHORD_TYPES } from "@/lib/chords/chordTypes";
+import { CHORD_FORMULAS } from "@/lib/chords/chordTypes";
 import { createChordSearch } from "@/lib/chords/search";
 import { createRange } from "@/lib/math";
-import { getNoteName } from "@/lib/music/noteName";
+import { spellNote } from "@/lib/music/noteName";
 import { chords as en } from "@/locales/en/chords";
 import { chords as tr } from "@/locales/tr/chords";
 
@@ -14,17 +14,14 @@ import { listChords } from "../library";
 const searchGuitar = createChordSearch(listChords("guitar"), "letters");
 
 function formatNote(midi, spelling, system) {
-  const { base, accidental } = getNoteName(
-    { midi, spelling },
-    { system, defaultSpelling: "sharp" },
-  );
+  const { base, accidental } = spellNote({ midi, spelling }, { system, defaultSpelling: "sharp" });
   return base + accidental;
 }
 
 function formatChord(
   { rootPitchClass, typeId, bassPitchClass, spelling },
   system = "letters",
-  suffix = CHORD_TYPES[typeId].suffix,
+  suffix = CHORD_FORMULAS[typeId].suffix,
 ) {
   const bass =
     bassPitchClass === undefined ? "" : `/${formatNote(bassPitchClass, spelling, system)}`;

@@ -1,7 +1,7 @@
 import { createRange } from "@/lib/math";
 import { calculateStepHz, listDegrees, STEPS_PER_OCTAVE, transposeMaqam } from "@/lib/music/makam";
 import { calculateNearestMidi, parseNote } from "@/lib/music/note";
-import { getNoteName } from "@/lib/music/noteName";
+import { spellNote } from "@/lib/music/noteName";
 
 import { AHENKS, getPerde, MAKAMS, PERDE_STEPS } from "..";
 import { ARABIC_MAQAMS } from "../arabic";
@@ -14,7 +14,7 @@ function getMakam(makamId) {
 /** Returns each degree as its letter and its accidental in steps: `B-1`. */
 function formatSpelling(makam) {
   const names = listDegrees(makam).map(({ naturalMidi, accidentalSteps }) => {
-    const { base } = getNoteName({ midi: naturalMidi }, { system: "letters" });
+    const { base } = spellNote({ midi: naturalMidi }, { system: "letters" });
     return base + (accidentalSteps || "");
   });
   return names.join(" ");

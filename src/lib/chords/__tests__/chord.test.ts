@@ -1,9 +1,9 @@
-import { getNoteName } from "../../music/noteName";
+import { spellNote } from "../../music/noteName";
 import { listChordTones, removeDuplicateChords } from "../chord";
 
 function spellChord(chord, defaultSpelling) {
   return listChordTones(chord, defaultSpelling)
-    .map((tone) => getNoteName(tone, { system: "letters", defaultSpelling }))
+    .map((tone) => spellNote(tone, { system: "letters", defaultSpelling }))
     .map(({ base, accidental }) => base + accidental)
     .join(" ");
 }

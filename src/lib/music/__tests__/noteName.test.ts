@@ -1,5 +1,5 @@
 import { parseNote } from "../note";
-import { getNoteName } from "../noteName";
+import { spellNote } from "../noteName";
 
 it.each([
   [60, "letters", "sharp", "C4"],
@@ -9,13 +9,13 @@ it.each([
   [59, "german", "sharp", "H3"],
   [58, "german", "flat", "B3"],
 ])("names MIDI %d in %s with %s spelling %s", (midi, system, defaultSpelling, expectedName) => {
-  const { base, accidental, octave } = getNoteName({ midi }, { system, defaultSpelling });
+  const { base, accidental, octave } = spellNote({ midi }, { system, defaultSpelling });
 
   expect(`${base}${accidental}${octave}`).toBe(expectedName);
 });
 
 it("prefers a note's own spelling to the default", () => {
-  const name = getNoteName(parseNote("Eb2"), { system: "letters", defaultSpelling: "sharp" });
+  const name = spellNote(parseNote("Eb2"), { system: "letters", defaultSpelling: "sharp" });
 
   expect(name).toEqual({ base: "E", accidental: "♭", octave: 2 });
 });

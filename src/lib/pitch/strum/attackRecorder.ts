@@ -26,7 +26,7 @@ export interface Attack {
   backgroundSamples: Float32Array;
 }
 
-export interface AttackRecorder {
+interface AttackRecorder {
   sampleRate: number;
   /** Calls `onProgress` after each block of an attack. */
   processBuffer(samples: Float32Array, onProgress: (attack: Attack) => void): void;

@@ -36,10 +36,7 @@ function isMasked(targetHz: number, { targetsHz }: TuningCandidate): boolean {
 }
 
 /** Fits each of `tunings` to the same peaks, and returns the scores in the same order. */
-export function scoreTuningCandidates(
-  spectrum: StrumSpectrum,
-  tunings: TuningCandidate[],
-): TuningScore[] {
+function scoreTuningCandidates(spectrum: StrumSpectrum, tunings: TuningCandidate[]): TuningScore[] {
   const fitStrings = createJointFitter(spectrum);
   return tunings.map((tuning) => {
     const fit = fitStrings(tuning.targetsHz);

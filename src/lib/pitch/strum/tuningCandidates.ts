@@ -2,7 +2,7 @@ import { calculateCents, CENTS_PER_SEMITONE } from "@/lib/music/cents";
 import { getPitchClass } from "@/lib/music/note";
 
 /** Every string must be this close to a tuning for it to be recognized. */
-export const RECOGNITION_TOLERANCE_CENTS = 30;
+const RECOGNITION_TOLERANCE_CENTS = 30;
 const TRIAD_PITCH_CLASS_COUNT = 3;
 
 export interface TuningCandidate {

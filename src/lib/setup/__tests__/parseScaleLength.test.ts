@@ -23,6 +23,6 @@ it.each([
   ["255", "outOfRange"],
   ["25.5 mm", "outOfRange"],
   ["-648", "outOfRange"],
-])("refuses %j as %s", (text, status) => {
+])("rejects %j as %s", (text, status) => {
   expect(parseScaleLength(text).status).toBe(status);
 });

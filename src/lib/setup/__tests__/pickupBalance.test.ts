@@ -34,7 +34,7 @@ it.each([
   ["noPitch", { pitch: null }],
   ["tooShort", { sustainMs: 200 }],
   ["wrongNote", { pitch: { frequencyHz: 147, spreadCents: 0 } }],
-])("refuses a pluck with the reason %s", (reason, overrides) => {
+])("rejects a pluck with the reason %s", (reason, overrides) => {
   expect(applyPlucks(overrides)).toMatchObject({ levelsDb: [], rejection: { reason } });
 });
 

@@ -29,7 +29,7 @@ export type ScanFeedback =
   | { reason: "outOfTune" | "semitoneSharp"; offsetCents: number };
 
 /** What a scan knows besides its map. It is not stored, because a string drifts between visits. */
-export interface ScanCursor {
+interface ScanCursor {
   /** A cell that the player chose to measure out of order. */
   chosenPosition: CellPosition | null;
   /** The cell that was measured or skipped last. */

@@ -19,7 +19,7 @@ interface FretRange {
   lastFret: number;
 }
 
-/** `firstFret` to `lastFret` are the notes that `liftedFret` spoils. */
+/** `firstFret` to `lastFret` are the notes that `liftedFret` affects. */
 export interface LiftedFret extends FretRange {
   liftedFret: number;
 }
@@ -40,12 +40,12 @@ export interface StringFaults {
 }
 
 interface FittedNote extends RingingNote {
-  /** `cents` less the share of the saddle's trend. */
+  /** `cents` less the contribution of the saddle's trend. */
   residualCents: number;
 }
 
 /** Returns how much of a saddle's offset at fret 12 shows at `fret`. */
-function calculateSaddleShare(fret: number): number {
+function calculateSaddleErrorRatio(fret: number): number {
   return 2 ** (fret / SEMITONES_PER_OCTAVE) - 1;
 }
 
@@ -58,18 +58,18 @@ function fitSaddleTrend(cells: Cell[]): FittedNote[] {
   const readings = listRingingNotes(cells);
   const estimatesCents = readings
     .filter(({ fret }) => fret >= LAST_NUT_FRET)
-    .map(({ fret, cents }) => cents / calculateSaddleShare(fret));
+    .map(({ fret, cents }) => cents / calculateSaddleErrorRatio(fret));
   const trendCents = estimatesCents.length > 0 ? calculateMedian(estimatesCents) : 0;
   return readings.map(({ fret, cents }) => ({
     fret,
     cents,
-    residualCents: cents - trendCents * calculateSaddleShare(fret),
+    residualCents: cents - trendCents * calculateSaddleErrorRatio(fret),
   }));
 }
 
 function detectHighNut(notes: FittedNote[]): boolean {
   const [first, ...following] = notes.filter(({ fret }) => fret <= LAST_NUT_FRET);
-  // Fret 2 stands in for a first fret that is dead or skipped.
+  // Fret 2 is the fallback for a first fret that is dead or skipped.
   if (following.length === 0 || first.fret > 2 || !isSharp(first)) return false;
   const followingCents = calculateMedian(following.map((note) => note.residualCents));
   return first.residualCents - followingCents >= MIN_NUT_FADE_CENTS;
@@ -86,14 +86,14 @@ function isIsolated(note: FittedNote, notes: FittedNote[], fretCount: number): b
     );
 }
 
-/** The next regular note up stands in for a 12th fret that is missing from `notes`. */
+/** The next regular note up is the fallback for a 12th fret that is missing from `notes`. */
 function findSaddleFault(notes: FittedNote[], isolatedFrets: number[]): SaddleFault | null {
   const note =
     notes.find(({ fret }) => fret === OCTAVE_FRET) ??
     notes.find(({ fret }) => fret > OCTAVE_FRET && !isolatedFrets.includes(fret));
   if (note === undefined) return null;
 
-  const offsetCents = note.cents / calculateSaddleShare(note.fret);
+  const offsetCents = note.cents / calculateSaddleErrorRatio(note.fret);
   if (getVerdict(offsetCents) === "ok") return null;
   return { offsetCents, isIsolated: isolatedFrets.includes(note.fret) };
 }

@@ -10,7 +10,7 @@ export type PluckRejection =
   | { reason: "noPitch" | "tooShort" | "clipped" }
   | { reason: "wrongNote"; offsetCents: number };
 
-export type NoteMatch =
+type NoteMatch =
   | { offsetCents: number; rejection?: undefined }
   | { offsetCents?: undefined; rejection: PluckRejection };
 

@@ -98,7 +98,7 @@ describe("parseGaugeSet", () => {
     ["10 13 17 26 36 .46", { status: "ambiguousUnit", text: ".46" }],
     [".10 13 17 26 36 46", { status: "outOfRange", text: ".10" }],
     ["10 13 17 26 36 460", { status: "outOfRange", text: "460" }],
-  ])("names the cause of refusing %j", (text, error) => {
+  ])("rejects %j with its cause", (text, error) => {
     expect(parseGaugeSet(text, ELECTRIC)).toMatchObject(error);
   });
 

@@ -78,7 +78,7 @@ describe("calculateTensions", () => {
     expect(calculateSingleTension(...string).status).toBe("mayBreak");
   });
 
-  it("calls a .042 string at A1 slack", () => {
+  it("classifies a .042 string at A1 as slack", () => {
     expect(calculateSingleTension(strat, 0.042, true, "A1").status).toBe("slack");
   });
 });

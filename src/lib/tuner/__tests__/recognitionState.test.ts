@@ -52,7 +52,7 @@ describe("from a strum", () => {
 });
 
 describe("from single plucks", () => {
-  it.each(["dropD", "dadgad", "openE", "halfStepDown"])("names %s", (id) => {
+  it.each(["dropD", "dadgad", "openE", "halfStepDown"])("recognizes %s", (id) => {
     expect(recognizeFrames(createPlucks(NOTES_BY_TUNING[id]))).toBe(id);
   });
 
@@ -75,15 +75,15 @@ describe("from single plucks", () => {
     expect(recognizeFrames(createPlucks(NOTES_BY_TUNING.dropD, [cents]))).toBe(expectedId);
   });
 
-  it("never names the current tuning", () => {
+  it("never recognizes the current tuning", () => {
     expect(recognizeFrames(createPlucks(NOTES_BY_TUNING.standard))).toBeNull();
   });
 
-  it("forgets a string that has been retuned since", () => {
+  it("discards a string that has been retuned since", () => {
     expect(recognizeFrames(createPlucks("D2 E2 A2 D3 G3 B3 E4"))).toBeNull();
   });
 
-  it("forgets a pluck after 30 s", () => {
+  it("discards a pluck after 30 s", () => {
     const frames = [createPlucks("D2"), createSilence(30_000), createPlucks("A2 D3 G3 B3 E4")];
 
     expect(recognizeFrames(frames)).toBeNull();
@@ -93,7 +93,7 @@ describe("from single plucks", () => {
     expect(recognizeFrames([createPlucks("A2 D3 G3 B3 E4"), createPegTurn("E2 D2")])).toBeNull();
   });
 
-  it("names the tuning that a player has retuned to and then checked", () => {
+  it("recognizes the tuning that a player has retuned to and then checked", () => {
     const frames = [createPegTurn("E2 D2"), createPlucks(NOTES_BY_TUNING.dropD)];
 
     expect(recognizeFrames(frames)).toBe("dropD");

@@ -49,7 +49,7 @@ it.each([
   ["2 ft", "unknownUnit"],
   ["-2", "tooSmall"],
   ["1000.01", "tooLarge"],
-])("refuses %j as %s", (text, expectedStatus) => {
+])("rejects %j as %s", (text, expectedStatus) => {
   expect(parseLength(text, "metric", RANGE).status).toBe(expectedStatus);
 });
 

@@ -1,4 +1,4 @@
-import { CATALOG_TUNINGS, STANDARD_GUITAR_TUNING } from "@/data/instruments";
+import { CATALOG_TUNINGS, GUITAR } from "@/data/instruments";
 import { createRange } from "@/lib/math";
 import { GUITAR_TYPES } from "@/lib/setup/guitar";
 import { SAMPLE_GUITARS } from "@dev/sampleData/guitars";
@@ -9,7 +9,7 @@ const DRAFT = {
   ...SAMPLE_GUITARS.electric,
   scaleText: "648",
   gaugeText: "10 13 17 26 36 46",
-  tuning: STANDARD_GUITAR_TUNING,
+  tuning: GUITAR.tunings[0],
 };
 
 it.each(GUITAR_TYPES)("finds a tuning for every string count of type %s", (type) => {

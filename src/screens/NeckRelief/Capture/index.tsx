@@ -5,7 +5,7 @@ import { KeepAwake } from "@/components/KeepAwake";
 import { useSetting } from "@/hooks/useAppStore";
 import { useIsScreenFocused } from "@/hooks/useIsScreenFocused";
 import { useObservable } from "@/hooks/useObservable";
-import { useOrientation } from "@/hooks/useOrientation";
+import { useOrientationLock } from "@/hooks/useOrientationLock";
 import { useServices } from "@/hooks/useServices";
 import { measureNeck, type NeckMeasurement, type NeckResult } from "@/lib/neck";
 import type { Curve } from "@/lib/neck/curves";
@@ -54,7 +54,7 @@ function measurePicture(
 /** Takes and measures pictures in landscape, until two consecutive ones agree. */
 export function Capture(props: CaptureProps): ReactElement {
   const palette = useDarkPalette();
-  useOrientation("landscape");
+  useOrientationLock("landscape");
 
   // The light palette's marks are too dark to show on a silhouette.
   return (

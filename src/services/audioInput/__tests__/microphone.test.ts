@@ -70,7 +70,7 @@ it("recovers without a retry when a busy input becomes free", async () => {
   expect(microphone.status.getValue()).toBe("listening");
 });
 
-it("reports a denial that Android's permission check calls undetermined", async () => {
+it("reports a denial that Android's permission check returns as undetermined", async () => {
   const { audioInput, microphone } = createListeningMicrophone();
   audioInput.permission.status = "undetermined";
   audioInput.requestPermission = async () => "denied";

@@ -79,7 +79,7 @@ test("a strum plays its strings in turn", async () => {
   expect(state.players.map((player) => player.startTimesMs[0] - startMs)).toEqual([0, 40, 80]);
 });
 
-test("a strum releases its players and the session when it has rung out", async () => {
+test("a strum releases its players and the session when its last sample ends", async () => {
   const { state } = await startSound(STRUM);
 
   await jest.advanceTimersByTimeAsync(4000);

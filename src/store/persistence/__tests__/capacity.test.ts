@@ -21,7 +21,7 @@ async function measureRowSizesMb(storage) {
 }
 
 describe("50 guitars, 2,000 log entries, 1,000 songs and ten years of practice", () => {
-  it("are all there after the next launch", async () => {
+  it("are all loaded at the next launch", async () => {
     const storage = await storeLargeState();
 
     const { store } = await launchStore({ ...createFakeServices(), storage });

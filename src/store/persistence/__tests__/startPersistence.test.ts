@@ -10,7 +10,7 @@ async function readSettings({ storage }) {
   return JSON.parse(text);
 }
 
-it("has a change after the next launch", async () => {
+it("restores a change at the next launch", async () => {
   const { store, services } = await launchStore();
   store.dispatch(updateSettings({ refHz: 432 }));
   await jest.advanceTimersByTimeAsync(250);

@@ -79,7 +79,7 @@ describe("the weekly summary", () => {
     ]);
   });
 
-  it("still comes when the app is opened early on Monday", async () => {
+  it("stays scheduled when the app is opened early on Monday", async () => {
     const app = await launchReminders({ weeklyOn: true }, "2027-01-11T08:00");
     await app.addMinutes("2027-01-10", 1);
     expect(app.findNotification("weekly/2027-01-11").body).toBe(
@@ -96,7 +96,7 @@ describe("the weekly summary", () => {
 });
 
 describe("string reminders", () => {
-  it("come on the due day", async () => {
+  it("are scheduled for the due day", async () => {
     const app = await launchReminders({ stringsOn: true });
     await app.applyAction(saveGuitar("Strat", "2027-01-01"));
     expect(app.listPending()).toMatchObject([

@@ -1,11 +1,11 @@
 import { createRange } from "@/lib/math";
-import { getNoteName } from "@/lib/music/noteName";
+import { spellNote } from "@/lib/music/noteName";
 
 import { listLetterCharacters, TUBE_GLYPHS } from "../tubeGlyphs";
 
 describe.each(["letters", "solfege", "german"])("%s note names", (system) => {
   const names = ["sharp", "flat"].flatMap((defaultSpelling) =>
-    createRange(12, 128).map((midi) => getNoteName({ midi }, { system, defaultSpelling })),
+    createRange(12, 128).map((midi) => spellNote({ midi }, { system, defaultSpelling })),
   );
 
   it("have a glyph for every character", () => {

@@ -72,7 +72,7 @@ describe("single plucks", () => {
 
 describe("recognition from Standard", () => {
   it.each(["dropD", "doubleDropD", "dadgad", "openG", "openD", "halfStepDown"])(
-    "names %s",
+    "recognizes %s",
     (id) => {
       expect(recognizeStrum(NOTES_BY_TUNING[id])).toBe(id);
     },
@@ -92,24 +92,24 @@ describe("recognition from Standard", () => {
     ["D over A", "A2 D3 A3 D4 F#4"],
     ["E", NOTES_BY_TUNING.openE],
     ["A over E", NOTES_BY_TUNING.openA],
-  ])("names nothing for the chord %s", (_name, notes) => {
+  ])("recognizes no tuning for the chord %s", (_name, notes) => {
     expect(recognizeStrum(notes)).toBeNull();
   });
 
-  it("names nothing when every string is 40 cents flat", () => {
+  it("recognizes no tuning when every string is 40 cents flat", () => {
     expect(recognizeStrum(NOTES_BY_TUNING.standard, Array(6).fill(-40))).toBeNull();
   });
 
-  it("names nothing when the low string is omitted", () => {
+  it("recognizes no tuning when the low string is omitted", () => {
     expect(recognizeStrum("A2 D3 G3 B3 E4")).toBeNull();
   });
 
-  it("names nothing when one string of Drop D is 40 cents off", () => {
+  it("recognizes no tuning when one string of Drop D is 40 cents off", () => {
     expect(recognizeStrum(NOTES_BY_TUNING.dropD, [0, 0, 0, 40, 0, 0])).toBeNull();
   });
 });
 
-it("names Standard from Drop D", () => {
+it("recognizes Standard from Drop D", () => {
   expect(recognizeStrum(NOTES_BY_TUNING.standard, [], createTunings(NOTES_BY_TUNING.dropD))).toBe(
     "standard",
   );

@@ -6,7 +6,7 @@ import { useIsScreenFocused } from "./useIsScreenFocused";
 import { useServices } from "./useServices";
 
 /** Locks `orientation` while the caller is mounted on the focused screen, then restores portrait. */
-export function useOrientation(orientation: Orientation): void {
+export function useOrientationLock(orientation: Orientation): void {
   const { system } = useServices();
   const isFocused = useIsScreenFocused();
 

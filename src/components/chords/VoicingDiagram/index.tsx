@@ -21,7 +21,7 @@ const MAX_SCALE = 1.25;
 /** A box that holds the longest label, centred on the label's position. */
 const LABEL_SIZE = { width: 48, height: 20 };
 
-interface ChordDiagramProps {
+interface VoicingDiagramProps {
   voicing: Voicing;
   /** A detailed diagram numbers its fingers and all its frets. */
   variant: DiagramVariant;
@@ -39,11 +39,11 @@ interface DiagramLabel {
   color: ColorName;
 }
 
-export function ChordDiagram({
+export function VoicingDiagram({
   voicing,
   variant,
   noteNames = [],
-}: ChordDiagramProps): ReactElement {
+}: VoicingDiagramProps): ReactElement {
   const geometry = createGeometry(variant, voicing.frets.length, useSetting("isLeftHanded"));
   const { width, height } = geometry;
   const labels =

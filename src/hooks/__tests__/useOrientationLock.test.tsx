@@ -2,7 +2,7 @@ import { renderHook } from "@testing-library/react-native";
 
 import { createFakeSystemService } from "@dev/system-fake";
 
-import { useOrientation } from "../useOrientation";
+import { useOrientationLock } from "../useOrientationLock";
 import { ServicesContext } from "../useServices";
 
 function renderInLandscape() {
@@ -10,7 +10,7 @@ function renderInLandscape() {
   const wrapper = ({ children }) => (
     <ServicesContext value={{ system }}>{children}</ServicesContext>
   );
-  return { system, ...renderHook(() => useOrientation("landscape"), { wrapper }) };
+  return { system, ...renderHook(() => useOrientationLock("landscape"), { wrapper }) };
 }
 
 it("locks the orientation while mounted", () => {
