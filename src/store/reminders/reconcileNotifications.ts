@@ -5,7 +5,7 @@ import {
   type NotificationService,
 } from "@/services/notifications/NotificationService";
 
-/** Makes the pending notifications equal `expected`, and leaves alone each one that already does. */
+/** Makes the pending notifications equal `expected`, and skips each one that already does. */
 export async function reconcileNotifications(
   service: NotificationService,
   expected: LocalNotification[],

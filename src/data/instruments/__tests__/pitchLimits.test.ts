@@ -1,11 +1,8 @@
 import { parseNote } from "@/lib/music/note";
 
-import { CATALOG_TUNINGS, INSTRUMENTS } from "..";
+import { INSTRUMENTS } from "..";
 import { canBreakStrings, findOvertightStrings, getTranspositionRange } from "../pitchLimits";
-
-function getTuning(tuningId) {
-  return CATALOG_TUNINGS.find(({ id }) => id === tuningId);
-}
+import { getTuning } from "./getTuning";
 
 it.each([
   ["guitar-standard", 1, false],

@@ -1,10 +1,10 @@
 import { serializeNote } from "@/lib/music/serializeNote";
 
-import { CATALOG_TUNINGS } from "..";
 import { getSoundingNotes } from "../soundingNotes";
+import { getTuning } from "./getTuning";
 
 function formatNotes(tuningId, shift) {
-  const tuning = CATALOG_TUNINGS.find(({ id }) => id === tuningId);
+  const tuning = getTuning(tuningId);
   return getSoundingNotes(tuning, shift).map(serializeNote).join(" ");
 }
 

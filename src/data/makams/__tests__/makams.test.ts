@@ -33,9 +33,14 @@ it("closes every scale at the octave, except Sabâ and Saba", () => {
   expect(openScales.map(({ id }) => id)).toEqual(["turkish-saba", "arabic-saba"]);
 });
 
-it.each(TURKISH_MAKAMS)("has a named perde and an accidental for each degree of $name", (makam) => {
-  for (const { step, accidentalSteps } of listDegrees(makam)) {
+it.each(TURKISH_MAKAMS)("has a named perde for each degree of $name", (makam) => {
+  for (const { step } of listDegrees(makam)) {
     expect(getPerde(step).octaveOffset).toBe(0);
+  }
+});
+
+it.each(TURKISH_MAKAMS)("has an accidental for each degree of $name", (makam) => {
+  for (const { accidentalSteps } of listDegrees(makam)) {
     expect([0, 1, 4, 5, 8]).toContain(Math.abs(accidentalSteps));
   }
 });

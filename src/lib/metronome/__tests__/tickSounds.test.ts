@@ -35,17 +35,17 @@ it.each(SOUNDS)("reaches the peak of %s within 3 ms", (sound) => {
   expect(measurePeak(SAMPLES[sound], 0, 3)).toBe(measurePeak(SAMPLES[sound]));
 });
 
-it("gives the wooden tick no low pop: its DC content is under 1 % of its magnitude", () => {
+it("keeps the wooden tick's DC content under 1 % of its magnitude", () => {
   const samples = [...SAMPLES.beat];
 
   expect(Math.abs(calculateSum(samples)) / calculateSum(samples.map(Math.abs))).toBeLessThan(0.01);
 });
 
-it("lets the wooden tick decay by 30 dB before the fastest next tick", () => {
+it("attenuates the wooden tick by 30 dB before the fastest next tick", () => {
   expect(measurePeak(SAMPLES.beat, 50) / measurePeak(SAMPLES.beat)).toBeLessThan(10 ** (-30 / 20));
 });
 
-it("lets the bell ring within 30 dB of its peak after 300 ms", () => {
+it("keeps the bell within 30 dB of its peak after 300 ms", () => {
   expect(measurePeak(SAMPLES.bell, 300) / measurePeak(SAMPLES.bell)).toBeGreaterThan(
     10 ** (-30 / 20),
   );

@@ -22,7 +22,7 @@ it("does not learn a solitary F4 as harmonic 7 of 50 Hz", () => {
   expect(filterPeaks(peaks, peaks)).toEqual(peaks);
 });
 
-it("forgets hum that has stopped", () => {
+it("stops filtering hum that has ended", () => {
   const filter = createHumFilter();
   const peaks = createPeaks([50, 150]);
   filter.learnHum(peaks, RESOLUTION_HZ);

@@ -1,13 +1,13 @@
 import fc from "fast-check";
 
-import { CATALOG_TUNINGS } from "@/data/instruments";
+import { getTuning } from "@/data/instruments/__tests__/getTuning";
 import { parseNote } from "@/lib/music/note";
 
 import { packStrings } from "../gauge";
 import { formatGaugeSet, parseGaugeSet } from "../gaugeSet";
 
 function createContext(tuningId = "guitar-standard", kind = {}) {
-  const tuning = CATALOG_TUNINGS.find(({ id }) => id === tuningId);
+  const tuning = getTuning(tuningId);
   return {
     type: "guitar",
     stringMaterial: "nickel",

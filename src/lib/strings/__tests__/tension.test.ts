@@ -1,5 +1,5 @@
 import { GUITAR_PRESETS } from "@/data/guitarPresets";
-import { CATALOG_TUNINGS } from "@/data/instruments";
+import { getTuning } from "@/data/instruments/__tests__/getTuning";
 import { listGaugeSets } from "@/data/strings/gaugeSets";
 import { createStringing } from "@/data/strings/unitWeights";
 import { parseNote } from "@/lib/music/note";
@@ -19,7 +19,7 @@ function calculateSingleTension(preset, gaugeInch, isWound, note, scaleInch = 25
 }
 
 function createPresetStringing(preset, set = listGaugeSets(preset)[0]) {
-  const tuning = CATALOG_TUNINGS.find(({ id }) => id === preset.tuningId);
+  const tuning = getTuning(preset.tuningId);
   const guitar = { ...preset, tuning, notes: tuning.notes.map(parseNote) };
   return createStringing({ ...guitar, ...packStrings(parseGaugeSet(set, guitar).strings) });
 }

@@ -109,12 +109,19 @@ describe("channel count", () => {
 });
 
 describe("Bluetooth", () => {
-  it("lists a headset by name without routing to it", async () => {
+  it("lists a headset by name", async () => {
     const { microphone } = await startWithPorts([]);
 
     await changePorts(HEADSET_PORTS);
 
     expect(microphone.inputs.getValue().at(-1).name).toBe("AirPods Pro");
+  });
+
+  it("does not route to a headset that connects", async () => {
+    await startWithPorts([]);
+
+    await changePorts(HEADSET_PORTS);
+
     expect(iosSystem.getCurrentInput()).toBe(IOS_PORTS.builtIn);
   });
 

@@ -60,7 +60,7 @@ it("fails when three streams in a row deliver no buffer", async () => {
   expect(microphone.status.getValue()).toBe("failed");
 });
 
-it("recovers without a retry when a busy input becomes free", async () => {
+it("restarts capture when a busy input becomes free", async () => {
   const { audioInput, microphone } = createListeningMicrophone({ isBusy: true });
   await jest.advanceTimersByTimeAsync(100);
 

@@ -155,12 +155,18 @@ it("replaces the monthly subscription in switchToYearly", async () => {
   });
 });
 
-it("calls syncPurchases from restore only", async () => {
+it("does not call syncPurchases from getEntitlement", async () => {
   const { billing, billingModule } = createService();
 
   await billing.getEntitlement();
+
   expect(billingModule.syncPurchases).not.toHaveBeenCalled();
+});
+
+it("calls syncPurchases from restore", async () => {
+  const { billing, billingModule } = createService();
 
   await billing.restore();
+
   expect(billingModule.syncPurchases).toHaveBeenCalledTimes(1);
 });

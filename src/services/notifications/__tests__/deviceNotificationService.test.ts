@@ -91,11 +91,17 @@ describe("at a launch 10 minutes after a repeating request was due", () => {
   });
 });
 
-it("reports the tap that launched the app, and clears it", () => {
+it("reports the tap that launched the app", () => {
   const onTap = jest.fn();
   Notifications.getLastNotificationResponse.mockReturnValueOnce(RESPONSE);
   createDeviceNotificationService().subscribeToTaps(onTap);
   expect(onTap.mock.calls).toEqual([["/practice"]]);
+});
+
+it("clears the response that launched the app", () => {
+  const onTap = jest.fn();
+  Notifications.getLastNotificationResponse.mockReturnValueOnce(RESPONSE);
+  createDeviceNotificationService().subscribeToTaps(onTap);
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
 });
 

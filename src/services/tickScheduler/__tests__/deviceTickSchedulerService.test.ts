@@ -29,13 +29,21 @@ it("stops the source of a cancelled tick", async () => {
   expect(getLastSource().stop).toHaveBeenCalled();
 });
 
-it("clears a callback's native listener once it has fired", async () => {
+it("calls a callback when its source ends", async () => {
   const callback = jest.fn();
   (await service.openOutput()).scheduleCallback(1, callback);
 
   getLastSource().onEnded();
 
   expect(callback).toHaveBeenCalledTimes(1);
+});
+
+it("clears a callback's native listener once it has fired", async () => {
+  const callback = jest.fn();
+  (await service.openOutput()).scheduleCallback(1, callback);
+
+  getLastSource().onEnded();
+
   expect(getLastSource().onEnded).toBeNull();
 });
 

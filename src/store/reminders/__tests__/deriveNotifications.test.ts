@@ -26,6 +26,11 @@ it("rewrites the texts in a new language", async () => {
   const app = await launchReminders({ practiceOn: true });
   await app.applyAction(updateSettings({ language: "tr" }));
   expect(app.findNotification("practice/1").title).toBe("Çalışma zamanı");
+});
+
+it("renames the channel in a new language", async () => {
+  const app = await launchReminders({ practiceOn: true });
+  await app.applyAction(updateSettings({ language: "tr" }));
   expect(app.services.notifications.state.channelName).toBe("Hatırlatıcılar");
 });
 

@@ -37,7 +37,7 @@ it("cancels an unexpected notification at launch", async () => {
   expect(services.notifications.listPending()).toEqual([]);
 });
 
-it("leaves the pending notifications alone while storage cannot be read", async () => {
+it("keeps the pending notifications while storage cannot be read", async () => {
   const services = createFakeServices();
   await services.notifications.scheduleNotification({ id: "practice/1" });
   services.storage.state.areReadsFailing = true;

@@ -1,7 +1,7 @@
 import { calculatePitchHz } from "@/lib/music/pitchSystem";
-import { launchStore } from "@test/launchStore";
 import { createProServices } from "@test/proServices";
 
+import { applyActions } from "../../__tests__/applyActions";
 import { updateSettings } from "../../settings/slice";
 import {
   selectDisplay,
@@ -13,38 +13,31 @@ import { setMakam, setTemperament, updateScale } from "../slice";
 
 const C4 = { midi: 60, equalHz: 261.626 };
 
-async function reduceActions(actions, services) {
-  const { store } = await launchStore(services);
-  await jest.advanceTimersByTimeAsync(1000);
-  actions.forEach((action) => store.dispatch(action));
-  return store.getState();
-}
-
 describe("without Pro, a stored choice falls back to", () => {
   it("equal temperament", async () => {
-    const state = await reduceActions([setTemperament("just")]);
+    const state = await applyActions([setTemperament("just")]);
 
     expect(calculatePitchHz(C4.midi, selectPitchSystem(state))).toBeCloseTo(C4.equalHz);
   });
 
   it("no makam", async () => {
-    expect(selectMakamScale(await reduceActions([setMakam("turkish-rast")]))).toBeNull();
+    expect(selectMakamScale(await applyActions([setMakam("turkish-rast")]))).toBeNull();
   });
 
   it("a tolerance of 2 cents", async () => {
-    expect(selectToleranceCents(await reduceActions([updateScale({ isPrecisionOn: true })]))).toBe(
+    expect(selectToleranceCents(await applyActions([updateScale({ isPrecisionOn: true })]))).toBe(
       2,
     );
   });
 
   it("the needle", async () => {
-    expect(selectDisplay(await reduceActions([updateSettings({ display: "led" })]))).toBe("needle");
+    expect(selectDisplay(await applyActions([updateSettings({ display: "led" })]))).toBe("needle");
   });
 });
 
 describe("with Pro", () => {
   it("applies the temperament", async () => {
-    const state = await reduceActions([setTemperament("just")], createProServices());
+    const state = await applyActions([setTemperament("just")], createProServices());
 
     expect(calculatePitchHz(C4.midi, selectPitchSystem(state))).toBeCloseTo(264);
   });
@@ -52,7 +45,7 @@ describe("with Pro", () => {
   it("leaves makam mode when a temperament is chosen", async () => {
     const actions = [setMakam("turkish-rast"), setTemperament("equal")];
 
-    expect(selectMakamScale(await reduceActions(actions, createProServices()))).toBeNull();
+    expect(selectMakamScale(await applyActions(actions, createProServices()))).toBeNull();
   });
 
   it("starts a newly chosen maqam on its usual tonic", async () => {
@@ -62,7 +55,7 @@ describe("with Pro", () => {
       setMakam("arabic-rast"),
     ];
 
-    const state = await reduceActions(actions, createProServices());
+    const state = await applyActions(actions, createProServices());
 
     expect(selectMakamScale(state).makam.tonicStep).toBe(0);
   });

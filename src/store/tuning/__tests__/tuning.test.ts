@@ -1,7 +1,7 @@
 import { serializeNote } from "@/lib/music/serializeNote";
-import { launchStore } from "@test/launchStore";
 import { createProServices } from "@test/proServices";
 
+import { applyActions } from "../../__tests__/applyActions";
 import { addCustomTuning, deleteCustomTuning, updateCustomTuning } from "../../customTunings/slice";
 import { setCapo, setTransposition, setTuning } from "../operations";
 import {
@@ -19,14 +19,6 @@ const CUSTOM_TUNING = {
   notes: ["C2", "F2", "C3", "F3", "Bb3", "D4"],
   courseSizes: [1, 1, 1, 1, 1, 1],
 };
-
-async function applyActions(actions, services) {
-  const { store } = await launchStore(services);
-  // Lets the first entitlement check finish.
-  await jest.advanceTimersByTimeAsync(0);
-  actions.forEach((action) => store.dispatch(action));
-  return store.getState();
-}
 
 function formatTargets(state) {
   return selectSoundingNotes(state).map(serializeNote).join(" ");

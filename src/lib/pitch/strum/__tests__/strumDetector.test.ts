@@ -25,6 +25,11 @@ describe("analysis", () => {
     const frame = detectFrames(renderInRoom(createStrum(DETUNED_HZ))).find(({ strum }) => strum);
 
     expect(frame.timeS - ONSET_TIME_S).toBeLessThan(1);
+  });
+
+  it("measures every string within 2 cents in the first result", () => {
+    const frame = detectFrames(renderInRoom(createStrum(DETUNED_HZ))).find(({ strum }) => strum);
+
     expect(measureMaximumErrorCents(frame.strum.stringsHz, DETUNED_HZ)).toBeLessThan(2);
   });
 

@@ -27,7 +27,7 @@ it.each([
   [-15, "minor"],
   [16, "bad"],
   [DEAD, "dead"],
-])("judges %p cents as %s", (cents, expectedVerdict) => {
+])("classifies %p cents as %s", (cents, expectedVerdict) => {
   expect(getVerdict(cents)).toBe(expectedVerdict);
 });
 
@@ -106,11 +106,11 @@ it("lists frets, then the nut, then saddles", () => {
 
 describe("on 200 seeded guitars with 1 cent of playing noise", () => {
   it("finds at least 95 % of the clear faults of each cause", () => {
-    const shares = runFaultyGuitarTrial().map(
+    const detectionRates = runFaultyGuitarTrial().map(
       ({ foundCount, faultCount }) => foundCount / faultCount,
     );
 
-    expect(Math.min(...shares)).toBeGreaterThanOrEqual(0.95);
+    expect(Math.min(...detectionRates)).toBeGreaterThanOrEqual(0.95);
   });
 
   it("reports a fault on at most 2 % of healthy guitars", () => {

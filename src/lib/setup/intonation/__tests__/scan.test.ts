@@ -117,10 +117,15 @@ describe("a chosen cell", () => {
     fret: 1,
   });
 
-  it("takes a new reading, after which the scan continues", () => {
+  it("takes a new reading", () => {
     const nextScan = applyPlucks(scan, createNote(1, -2));
 
     expect(getFirstFretCell(nextScan).cents).toBeCloseTo(-2);
+  });
+
+  it("is followed by the first empty cell", () => {
+    const nextScan = applyPlucks(scan, createNote(1, -2));
+
     expect(getRequestedPosition(nextScan).fret).toBe(3);
   });
 
