@@ -1,17 +1,21 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { type PressableProps, StyleSheet, View } from "react-native";
 
 import { MIN_TARGET_SIZE, usePalette } from "@/themes";
 
 import { Glass } from "./Glass";
 import { Touchable } from "./Touchable";
 
-interface IconButtonProps {
+interface IconButtonProps extends Pick<
+  PressableProps,
+  "delayLongPress" | "onLongPress" | "onPressOut"
+> {
   icon: LucideIcon;
   accessibilityLabel: string;
   onPress: () => void;
   size?: number;
+  iconSize?: number;
   hasHaptic?: boolean;
   isDisabled?: boolean;
 }
@@ -19,6 +23,7 @@ interface IconButtonProps {
 export function IconButton({
   icon: Icon,
   size = MIN_TARGET_SIZE,
+  iconSize = 20,
   isDisabled,
   onPress,
   ...touchableProps
@@ -36,7 +41,7 @@ export function IconButton({
     >
       <Glass style={[styles.circle, { width: size, height: size, borderRadius: size / 2 }]}>
         <View style={isDisabled && styles.disabledIcon}>
-          <Icon size={20} color={palette.label} />
+          <Icon size={iconSize} color={palette.label} />
         </View>
       </Glass>
     </Touchable>

@@ -1,7 +1,10 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
+import { BPM_RANGE } from "@/lib/metronome/tempo";
+import { setBpm } from "@/store/metronome/slice";
 import { advanceTime, pressControl } from "@test/renderApp";
 
 import { getDial, renderMetronome, typeText } from "./helpers";
@@ -17,6 +20,14 @@ describe("tempo", () => {
     await pressControl("Faster");
 
     expect(getDial()).toHaveAccessibilityValue({ text: "101 BPM" });
+  });
+
+  it("keeps a disabled step button opaque, as Liquid Glass requires", () => {
+    act(() => void app.store.dispatch(setBpm(BPM_RANGE.maximum)));
+
+    const button = screen.getByRole("button", { name: "Faster", disabled: true });
+
+    expect(StyleSheet.flatten(button.props.style).opacity).toBeUndefined();
   });
 
   it("repeats only while a step button is held", async () => {

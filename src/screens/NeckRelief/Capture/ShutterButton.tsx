@@ -28,10 +28,12 @@ export function ShutterButton({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
+      // The default styles are translucent, which `Glass` does not support.
       pressedStyle={styles.pressed}
+      disabledStyle={null}
     >
       <Glass style={styles.ring}>
-        <View style={styles.disc}>
+        <View style={[styles.disc, isDisabled && !isBusy && styles.disabledDisc]}>
           {!isBusy && <TimerIcon size={26} color={palette.background} />}
           {isBusy && remainingS > 0 && (
             <Text variant="largeTitle" color="background" maxFontSizeMultiplier={1}>
@@ -55,5 +57,6 @@ const useStyles = createStylesHook((palette) => ({
     justifyContent: "center",
     backgroundColor: palette.label,
   },
+  disabledDisc: { opacity: 0.4 },
   pressed: { transform: [{ scale: 0.92 }] },
 }));
