@@ -14,5 +14,5 @@ export async function openWorkshop(
   const app = await renderApp(services);
   if (profile) act(() => void app.store.dispatch(saveProfile(profile)));
   await pressControl("Workshop", "tab");
-  return app;
+  return { ...app, getLogEntries: () => Object.values(app.store.getState().setupLog) };
 }

@@ -16,6 +16,11 @@ export async function pressControl(name: string | RegExp, role = "button") {
   await advanceTime(300);
 }
 
+/** Presses the buttons with `names`, in order. */
+export async function pressControls(...names: (string | RegExp)[]) {
+  for (const name of names) await pressControl(name);
+}
+
 /** Waits for a tour's start delay, and then for the measurement of its target. */
 export async function waitForTour() {
   for (const stepMs of [700, 200]) await advanceTime(stepMs);

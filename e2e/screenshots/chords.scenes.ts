@@ -42,25 +42,28 @@ scene("chords", async ({ page, preview, captureScreen, captureTour, pressButton,
   await captureScreen("chords-recent");
 });
 
-scene("left-handed chords in solfège", async ({ page, preview, captureScreen, pressButton, t }) => {
-  await preview.open("/settings");
-  await page.getByRole("switch", { name: t("settings.switches.isLeftHanded.title") }).click();
-  await page.getByRole("button", { name: t("settings.choices.noteNames.title") }).click();
-  await page.getByRole("radio", { name: t("settings.choices.noteNames.solfege") }).click();
-  await pressButton(t("common.back"));
-  await page.getByRole("tab", { name: t("tabs.Practice") }).click();
-  await pressButton(`${t("chords.title")}, ${t("chords.summary")}`);
-  await page.getByText(t("chords.instruments.ukulele"), { exact: true }).click();
-  await captureScreen("chords-ukulele");
-  await pressButton(`Do ${t("chords.types.minor")}`);
-  await captureScreen("chords-ukulele-sheet");
-  await pressButton(t("common.close"));
+scene(
+  "left-handed chords in solfège",
+  async ({ page, preview, captureScreen, openTab, pressButton, t }) => {
+    await preview.open("/settings");
+    await page.getByRole("switch", { name: t("settings.switches.isLeftHanded.title") }).click();
+    await page.getByRole("button", { name: t("settings.choices.noteNames.title") }).click();
+    await page.getByRole("radio", { name: t("settings.choices.noteNames.solfege") }).click();
+    await pressButton(t("common.back"));
+    await openTab("Practice");
+    await pressButton(`${t("chords.title")}, ${t("chords.summary")}`);
+    await page.getByText(t("chords.instruments.ukulele"), { exact: true }).click();
+    await captureScreen("chords-ukulele");
+    await pressButton(`Do ${t("chords.types.minor")}`);
+    await captureScreen("chords-ukulele-sheet");
+    await pressButton(t("common.close"));
 
-  await page.getByText(t("chords.instruments.guitar"), { exact: true }).last().click();
-  await page.getByRole("searchbox").fill("sol#m");
-  await captureScreen("chords-longest-symbols");
-  await pressButton(`Sol♯ ${t("chords.types.minor")}`);
-  await preview.setControls({ missingVoice: "guitar" });
-  await pressButton(t("tones.play"));
-  await captureScreen("chords-sample-missing");
-});
+    await page.getByText(t("chords.instruments.guitar"), { exact: true }).last().click();
+    await page.getByRole("searchbox").fill("sol#m");
+    await captureScreen("chords-longest-symbols");
+    await pressButton(`Sol♯ ${t("chords.types.minor")}`);
+    await preview.setControls({ missingVoice: "guitar" });
+    await pressButton(t("tones.play"));
+    await captureScreen("chords-sample-missing");
+  },
+);

@@ -1,8 +1,6 @@
-import { scene } from "./scene";
+import { LONG_PRESS_MS, scene } from "./scene";
 
-const LONG_PRESS_MS = 800;
-
-scene("metronome, free", async ({ page, preview, captureScreen, pressButton, t }) => {
+scene("metronome, free", async ({ page, preview, captureScreen, openTab, pressButton, t }) => {
   await preview.open("/metronome");
   await captureScreen("metronome-stopped");
 
@@ -30,10 +28,10 @@ scene("metronome, free", async ({ page, preview, captureScreen, pressButton, t }
   await page.getByTestId("sounding-beat").waitFor();
   await captureScreen("metronome-additive");
 
-  await page.getByRole("tab", { name: t("tabs.Tuner") }).click();
+  await openTab("Tuner");
   await captureScreen("metronome-now-playing");
 
-  await page.getByRole("tab", { name: t("tabs.Metronome") }).click();
+  await openTab("Metronome");
   await preview.setControls({ phoneCall: "active" });
   await pressButton(t("metronome.start"));
   await captureScreen("metronome-start-failed");

@@ -6,6 +6,7 @@ import { createTranslator } from "../../src/locales";
 import { test } from "../preview";
 
 const ANIMATION_TIMEOUT_MS = 200;
+export const LONG_PRESS_MS = 800;
 
 export interface SceneOptions {
   defaultControls: Record<string, string>;
@@ -45,6 +46,7 @@ export const scene = test.extend<
   SceneOptions & {
     t: TFunction;
     pressButton: (name: string) => Promise<void>;
+    openTab: (routeName: string) => Promise<void>;
     captureScreen: (name: string) => Promise<void>;
     /** Replays the tour from the help button or the open menu, and captures each step. */
     captureTour: (name: string, stepCount: number) => Promise<void>;
@@ -67,6 +69,9 @@ export const scene = test.extend<
   },
   pressButton: ({ page }, runTest) =>
     runTest((name) => page.getByRole("button", { name, exact: true }).click()),
+  openTab: ({ page, t }, runTest) =>
+    runTest((routeName) => page.getByRole("tab", { name: t(`tabs.${routeName}`) }).click()),
+
   async captureTour({ page, captureScreen, pressButton, t }, runTest) {
     await runTest(async (name, stepCount) => {
       await pressButton(t("tour.replay"));

@@ -1,7 +1,5 @@
 import { dragSong } from "../setlists";
-import { scene } from "./scene";
-
-const LONG_PRESS_MS = 700;
+import { LONG_PRESS_MS, scene } from "./scene";
 
 scene(
   "setlists, editing",

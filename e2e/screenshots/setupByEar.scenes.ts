@@ -2,69 +2,75 @@ import { scene } from "./scene";
 
 const CONTROLS = { plan: "yearly", guitar: "electric" };
 
-scene("intonation map", async ({ page, preview, captureScreen, captureTour, pressButton, t }) => {
-  await preview.open("/intonation-map", CONTROLS);
-  await captureScreen("map-start");
-  await captureTour("map", 3);
+scene(
+  "intonation map",
+  async ({ page, preview, captureScreen, captureTour, openTab, pressButton, t }) => {
+    await preview.open("/intonation-map", CONTROLS);
+    await captureScreen("map-start");
+    await captureTour("map", 3);
 
-  await preview.setControls({ toneHz: "83", sound: "tone" });
-  await page.getByText(t("intonation.feedback.tuneDown", { cents: 12 })).waitFor();
-  await captureScreen("map-tuning");
+    await preview.setControls({ toneHz: "83", sound: "tone" });
+    await page.getByText(t("intonation.feedback.tuneDown", { cents: 12 })).waitFor();
+    await captureScreen("map-tuning");
 
-  await preview.setControls({ drafts: "partial", player: "faulty" });
-  await page.getByText(t("pluck.prompt.fretted", { string: "B", fret: 8 })).waitFor();
-  await preview.setControls({ player: "off" });
-  await captureScreen("map-scanning");
+    await preview.setControls({ drafts: "partial", player: "faulty" });
+    await page.getByText(t("pluck.prompt.fretted", { string: "B", fret: 8 })).waitFor();
+    await preview.setControls({ player: "off" });
+    await captureScreen("map-scanning");
 
-  await page
-    .getByLabel(t("intonation.cell.title", { string: "D", fret: 6 }))
-    .first()
-    .click();
-  await captureScreen("map-cell");
-  await pressButton(t("common.close"));
+    await page
+      .getByLabel(t("intonation.cell.title", { string: "D", fret: 6 }))
+      .first()
+      .click();
+    await captureScreen("map-cell");
+    await pressButton(t("common.close"));
 
-  await preview.setControls({ drafts: "complete" });
-  await captureScreen("map-complete");
-  await page.getByText(t("pluck.summary.map.faults", { count: 3 })).click();
-  await captureScreen("map-fixes");
+    await preview.setControls({ drafts: "complete" });
+    await captureScreen("map-complete");
+    await page.getByText(t("pluck.summary.map.faults", { count: 3 })).click();
+    await captureScreen("map-fixes");
 
-  await pressButton(t("common.close"));
-  await pressButton(t("workshop.saveToLog"));
-  await page.getByText(t("workshop.savedToLog")).click();
-  await page.getByRole("tab", { name: t("tabs.Workshop") }).click();
-  for (const name of [t("workshop.tools.SetupLog"), t("workshop.tools.IntonationMap")])
-    await page.getByRole("button", { name }).first().click();
-  await captureScreen("map-log-entry");
-  await pressButton(t("setupLog.openMap"));
-  await captureScreen("map-saved");
-});
+    await pressButton(t("common.close"));
+    await pressButton(t("workshop.saveToLog"));
+    await page.getByText(t("workshop.savedToLog")).click();
+    await openTab("Workshop");
+    for (const name of [t("workshop.tools.SetupLog"), t("workshop.tools.IntonationMap")])
+      await page.getByRole("button", { name }).first().click();
+    await captureScreen("map-log-entry");
+    await pressButton(t("setupLog.openMap"));
+    await captureScreen("map-saved");
+  },
+);
 
-scene("more than six strings", async ({ page, preview, captureScreen, pressButton, t }) => {
-  async function openTool(tool: "Saddles" | "PickupBalance") {
-    await pressButton(t("common.back"));
-    await page.getByRole("tab", { name: t("tabs.Workshop") }).click();
-    await page.getByRole("button", { name: t(`workshop.tools.${tool}`) }).click();
-  }
+scene(
+  "more than six strings",
+  async ({ page, preview, captureScreen, openTab, pressButton, t }) => {
+    async function openTool(tool: "Saddles" | "PickupBalance") {
+      await pressButton(t("common.back"));
+      await openTab("Workshop");
+      await page.getByRole("button", { name: t(`workshop.tools.${tool}`) }).click();
+    }
 
-  await preview.open("/intonation-map", CONTROLS);
-  for (const guitar of ["sevenString", "eightString", "twelveString"]) {
-    await preview.setControls({ guitar, drafts: "partial" });
-    await captureScreen(`map-${guitar}`);
-  }
-  await openTool("Saddles");
-  await captureScreen("saddles-twelveString");
-  await preview.setControls({ guitar: "eightString", drafts: "complete" });
-  await captureScreen("saddles-eightString");
-  await openTool("PickupBalance");
-  await captureScreen("pickups-eightString");
-});
+    await preview.open("/intonation-map", CONTROLS);
+    for (const guitar of ["sevenString", "eightString", "twelveString"]) {
+      await preview.setControls({ guitar, drafts: "partial" });
+      await captureScreen(`map-${guitar}`);
+    }
+    await openTool("Saddles");
+    await captureScreen("saddles-twelveString");
+    await preview.setControls({ guitar: "eightString", drafts: "complete" });
+    await captureScreen("saddles-eightString");
+    await openTool("PickupBalance");
+    await captureScreen("pickups-eightString");
+  },
+);
 
-scene("left-handed tools", async ({ page, preview, captureScreen, pressButton, t }) => {
+scene("left-handed tools", async ({ page, preview, captureScreen, openTab, pressButton, t }) => {
   await preview.open("/settings", CONTROLS);
   await preview.setControls({ drafts: "partial" });
   await page.getByRole("switch", { name: t("settings.switches.isLeftHanded.title") }).click();
   await pressButton(t("common.back"));
-  await page.getByRole("tab", { name: t("tabs.Workshop") }).click();
+  await openTab("Workshop");
   await page.getByRole("button", { name: t("workshop.tools.IntonationMap") }).click();
   await captureScreen("map-left-handed");
   await pressButton(t("common.back"));

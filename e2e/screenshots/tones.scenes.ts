@@ -16,7 +16,7 @@ scene("tone generator", async ({ page, preview, captureScreen, captureTour, pres
   await captureScreen("tone-download-unavailable");
 });
 
-scene("drone", async ({ page, preview, captureScreen, captureTour, pressButton, t }) => {
+scene("drone", async ({ page, preview, captureScreen, captureTour, openTab, pressButton, t }) => {
   await preview.open("/drone", { plan: "yearly", time: "2027-01-08T17:00", practice: "pastDays" });
   await captureScreen("drone-stopped");
   await pressButton(t("tones.drone.types.major"));
@@ -25,17 +25,17 @@ scene("drone", async ({ page, preview, captureScreen, captureTour, pressButton, 
   await captureScreen("drone-playing");
   await captureTour("drone", 3);
   await pressButton(t("common.back"));
-  await page.getByRole("tab", { name: t("tabs.Practice") }).click();
+  await openTab("Practice");
   await captureScreen("drone-now-playing");
 
-  await page.getByRole("tab", { name: t("tabs.Metronome") }).click();
+  await openTab("Metronome");
   await pressButton(t("metronome.start"));
   await captureScreen("drone-under-metronome");
   await pressButton(t("metronome.signature.label", { signature: "4/4" }));
   await page.getByRole("radio", { name: "12/8" }).click();
   await page.getByRole("textbox").waitFor({ state: "detached" });
   await captureScreen("drone-under-twelve-beats");
-  await page.getByRole("tab", { name: t("tabs.Practice") }).click();
+  await openTab("Practice");
   await captureScreen("drone-and-metronome-now-playing");
 });
 

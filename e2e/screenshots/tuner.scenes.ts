@@ -30,12 +30,15 @@ for (const microphone of ["undetermined", "denied", "busy"]) {
   });
 }
 
-scene("tuner with the metronome on", async ({ page, preview, captureScreen, pressButton, t }) => {
-  await preview.open("/metronome");
-  await pressButton(t("metronome.start"));
-  await page.getByRole("tab", { name: t("tabs.Tuner") }).click();
-  await captureScreen("tuner-now-playing");
+scene(
+  "tuner with the metronome on",
+  async ({ preview, captureScreen, openTab, pressButton, t }) => {
+    await preview.open("/metronome");
+    await pressButton(t("metronome.start"));
+    await openTab("Tuner");
+    await captureScreen("tuner-now-playing");
 
-  await pressButton(t("advanced.modes.advanced"));
-  await captureScreen("advanced-now-playing");
-});
+    await pressButton(t("advanced.modes.advanced"));
+    await captureScreen("advanced-now-playing");
+  },
+);

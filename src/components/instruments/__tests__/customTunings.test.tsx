@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { pressControl, renderApp } from "@test/renderApp";
+import { typeText } from "@test/typeText";
 
 async function openEditor() {
   const app = await renderApp();
@@ -10,7 +11,7 @@ async function openEditor() {
 }
 
 async function saveWithName(name) {
-  fireEvent.changeText(screen.getByLabelText("Name"), name);
+  typeText("Name", name);
   await pressControl("Save");
 }
 

@@ -24,7 +24,7 @@ it.each([
     "guitar-drop-d+2 violin-standard guitar-standard",
     "Switch to Guitar · low D up to E · capo off",
   ],
-])("words the last changeover of %s", async (setText, expectedText) => {
+])("formats the last changeover of %s", async (setText, expectedText) => {
   const entries = setText.split(" ").map(parseEntry);
   const { result } = renderHook(useSongFormat, { wrapper: await createProviders() });
 

@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { ScreenStackItem } from "react-native-screens";
 
 import { createFakeServices } from "@dev/fakeServices";
-import { advanceTime, pressControl, renderApp, waitForTour } from "@test/renderApp";
+import { advanceTime, pressControl, pressControls, renderApp, waitForTour } from "@test/renderApp";
 
 const FIRST_TITLE = "Play one string";
 
@@ -100,11 +100,10 @@ it("replays a tab's tour from the menu", async () => {
   expect(screen.getByText(FIRST_TITLE)).toBeOnTheScreen();
 });
 
-it("replays from the help button, and sets toursSeen after the last step", async () => {
+it("marks a tour from the help button as seen after its last step", async () => {
   const { store } = await renderApp();
 
-  for (const name of ["Menu", "About", "Tour this screen", "Next", "Got it"])
-    await pressControl(name);
+  await pressControls("Menu", "About", "Tour this screen", "Next", "Got it");
 
   expect(store.getState().settings.toursSeen).toEqual({ About: true });
 });

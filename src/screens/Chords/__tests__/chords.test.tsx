@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { updateSettings } from "@/store/settings/slice";
 import { pressLabel } from "@test/pressLabel";
 import { advanceTime, pressControl, renderApp } from "@test/renderApp";
+import { typeQuery } from "@test/typeText";
 
 async function openPractice(settings = {}) {
   const app = await renderApp();
@@ -15,11 +16,6 @@ async function openChords(settings = {}) {
   const app = await openPractice(settings);
   await pressLabel(/^Chords/);
   return app;
-}
-
-async function typeQuery(query) {
-  fireEvent.changeText(screen.getByPlaceholderText(/^Search/), query);
-  await advanceTime(100);
 }
 
 async function selectUkulele() {

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { SAMPLE_GUITARS } from "@dev/sampleData/guitars";
 import { openWorkshop } from "@test/openWorkshop";
-import { pressControl } from "@test/renderApp";
+import { pressControl, pressControls } from "@test/renderApp";
+import { typeText } from "@test/typeText";
 
 import { listSteps } from "../steps";
 
@@ -16,7 +17,7 @@ it.each([
 
 it("resumes at the next step after a relaunch", async () => {
   const { relaunchApp } = await openWorkshop();
-  for (const name of ["Full setup", "Tune the guitar", "Done"]) await pressControl(name);
+  await pressControls("Full setup", "Tune the guitar", "Done");
 
   await relaunchApp();
   await pressControl("Workshop", "tab");
@@ -26,18 +27,18 @@ it("resumes at the next step after a relaunch", async () => {
 });
 
 it("ends in one log entry with the first and the last reading", async () => {
-  const { store } = await openWorkshop();
+  const { getLogEntries } = await openWorkshop();
   await pressControl("Full setup");
   for (const text of ["0.4", "0.2"]) {
-    for (const name of [/^Neck relief/, "Type a feeler-gauge value"]) await pressControl(name);
-    fireEvent.changeText(screen.getByLabelText("Gap at fret 7"), text);
-    for (const name of ["Show the result", "Save and continue"]) await pressControl(name);
+    await pressControls(/^Neck relief/, "Type a feeler-gauge value");
+    typeText("Gap at fret 7", text);
+    await pressControls("Show the result", "Save and continue");
   }
   while (screen.queryByText("Skip step")) await pressControl("Skip step");
 
   await pressControl("Finish and save to log");
 
-  expect(Object.values(store.getState().setupLog)).toMatchObject([
+  expect(getLogEntries()).toMatchObject([
     { source: "fullSetup", reliefMm: 0.2, before: { reliefMm: 0.4 } },
   ]);
 });
@@ -45,8 +46,7 @@ it("ends in one log entry with the first and the last reading", async () => {
 it("returns to the first step after Start over", async () => {
   await openWorkshop();
 
-  for (const name of ["Full setup", "Skip step", "Start over", "Clear measurements"])
-    await pressControl(name);
+  await pressControls("Full setup", "Skip step", "Start over", "Clear measurements");
 
   expect(screen.getByText("0 of 6 steps")).toBeOnTheScreen();
 });

@@ -1,18 +1,14 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { glossary } from "@/locales/en";
 import { pressLabel } from "@test/pressLabel";
-import { advanceTime, pressControl, renderApp } from "@test/renderApp";
+import { pressControl, renderApp } from "@test/renderApp";
+import { typeQuery } from "@test/typeText";
 
 async function openGlossary() {
   await renderApp();
   await pressControl("Practice", "tab");
   await pressLabel(/^Glossary/);
-}
-
-async function typeQuery(query) {
-  fireEvent.changeText(screen.getByPlaceholderText(/^Search/), query);
-  await advanceTime(100);
 }
 
 it("opens a part's term from the guitar", async () => {
@@ -49,12 +45,21 @@ it("says when no term matches", async () => {
   expect(screen.getByText("No term by that name")).toBeOnTheScreen();
 });
 
-it("follows a related term and returns from it", async () => {
+it("opens a related term", async () => {
   await openGlossary();
   await typeQuery("cent");
   await pressLabel(/^Cent,/);
   await pressLabel("Semitone");
+
   expect(screen.getByText(glossary.terms.semitone.detail)).toBeOnTheScreen();
+});
+
+it("returns from a related term", async () => {
+  await openGlossary();
+  await typeQuery("cent");
+  await pressLabel(/^Cent,/);
+  await pressLabel("Semitone");
   await pressLabel("Back to Cent");
+
   expect(screen.getByText(glossary.terms.cent.detail)).toBeOnTheScreen();
 });

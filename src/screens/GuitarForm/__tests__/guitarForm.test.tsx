@@ -1,11 +1,12 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { selectCurrentGuitar } from "@/store/profiles/selectors";
 import { addLogEntry } from "@/store/setupLog/addLogEntry";
 import { createFakeServices } from "@dev/fakeServices";
 import { SAMPLE_GUITARS } from "@dev/sampleData/guitars";
 import { openWorkshop } from "@test/openWorkshop";
-import { advanceTime, pressControl } from "@test/renderApp";
+import { advanceTime, pressControl, pressControls } from "@test/renderApp";
+import { typeText } from "@test/typeText";
 
 async function openNewForm() {
   const app = await openWorkshop(null, createFakeServices());
@@ -18,23 +19,18 @@ async function openEditForm(name) {
   await pressControl("Edit guitar");
 }
 
-function typeText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
 it("acceptance 8: deleting a restrung guitar empties the list and cancels its reminder", async () => {
   const { services } = await openNewForm();
   await pressControl("Tele style", "radio");
-  for (const name of ["Save", "Menu", "Reminders"]) await pressControl(name);
+  await pressControls("Save", "Menu", "Reminders");
   await pressControl("String changes", "switch");
-  for (const name of ["Back", "Restring", "Mark as restrung today"]) await pressControl(name);
+  await pressControls("Back", "Restring", "Mark as restrung today");
   await advanceTime(1000);
   expect(services.notifications.listPending()).toMatchObject([
     { body: expect.stringContaining("Tele style") },
   ]);
 
-  for (const name of [/^Tele style/, "My guitars", /^Tele style/, "Delete guitar", "Delete"])
-    await pressControl(name);
+  await pressControls(/^Tele style/, "My guitars", /^Tele style/, "Delete guitar", "Delete");
   await advanceTime(1000);
 
   expect(screen.getByRole("heading", { name: "My guitars" })).toBeOnTheScreen();
@@ -69,14 +65,20 @@ it("names the cause beside each invalid field", async () => {
   expect(screen.getByText(/needs 6 gauges.*You entered 2/)).toBeOnTheScreen();
 });
 
-it("keeps typed text until the player agrees to discard it", async () => {
+it("keeps typed text on Keep editing", async () => {
   await openNewForm();
   typeText("Name", "Red one");
 
-  for (const name of ["Back", "Keep editing"]) await pressControl(name);
+  await pressControls("Back", "Keep editing");
   expect(screen.getByDisplayValue("Red one")).toBeOnTheScreen();
+});
 
-  for (const name of ["Back", "Discard"]) await pressControl(name);
+it("leaves an edited form on Discard", async () => {
+  await openNewForm();
+  typeText("Name", "Red one");
+
+  await pressControls("Back", "Discard");
+
   expect(screen.getByText("Add your guitar")).toBeOnTheScreen();
 });
 

@@ -8,11 +8,11 @@ import { SAMPLE_GUITARS } from "@dev/sampleData/guitars";
 import { createLargeState } from "@dev/sampleData/largeState";
 import { createSampleLog } from "@dev/sampleData/setupLog";
 import { openWorkshop } from "@test/openWorkshop";
-import { pressControl } from "@test/renderApp";
+import { pressControl, pressControls } from "@test/renderApp";
 
 async function openGuitars() {
   const { store, services } = await openWorkshop();
-  for (const name of [/^Sunburst Strat/, "My guitars"]) await pressControl(name);
+  await pressControls(/^Sunburst Strat/, "My guitars");
   return { store, nowMs: services.clock.getNowMs() };
 }
 

@@ -16,12 +16,19 @@ async function scanNotes(...notes) {
   return tool;
 }
 
-it("fills the cell and asks for the next fret", async () => {
+it("fills the cell of a plucked note", async () => {
   const tool = await scanNotes("E2");
 
   await tool.pluckNote("F2", 3);
 
   expect(screen.getByLabelText("Fret 1, low E string, +3 cents")).toBeOnTheScreen();
+});
+
+it("asks for the next fret after a reading", async () => {
+  const tool = await scanNotes("E2");
+
+  await tool.pluckNote("F2", 3);
+
   expect(screen.getByText("Play the low E string, fret 2")).toBeOnTheScreen();
 });
 
@@ -31,7 +38,7 @@ it("points out a wrong note", async () => {
   expect(screen.getByText("That was A2, not F2. Play it again.")).toBeOnTheScreen();
 });
 
-it("does not take waiting for a dead note", async () => {
+it("does not record silence as a dead note", async () => {
   const tool = await scanNotes("E2");
 
   await tool.playSignal(createSilence(), 4000);

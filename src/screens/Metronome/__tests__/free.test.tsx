@@ -6,8 +6,9 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 import { BPM_RANGE } from "@/lib/metronome/tempo";
 import { setBpm } from "@/store/metronome/slice";
 import { advanceTime, pressControl } from "@test/renderApp";
+import { typeText } from "@test/typeText";
 
-import { getDial, renderMetronome, typeText } from "./helpers";
+import { getDial, renderMetronome } from "./helpers";
 
 let app;
 
@@ -150,7 +151,7 @@ describe("playback", () => {
     });
   });
 
-  it("leaves the lock screen when it is stopped there", async () => {
+  it("clears the lock screen info when it is stopped there", async () => {
     await pressControl("Start");
     await app.setInForeground(false);
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { pressControl, renderApp } from "@test/renderApp";
 
@@ -13,8 +13,4 @@ export async function renderMetronome(services) {
 
 export function getDial() {
   return screen.getByRole("adjustable", { name: "Tempo" });
-}
-
-export function typeText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
 }

@@ -4,8 +4,9 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 
 import { createProServices } from "@test/proServices";
 import { advanceTime, pressControl } from "@test/renderApp";
+import { typeText } from "@test/typeText";
 
-import { getDial, renderMetronome, typeText } from "./helpers";
+import { getDial, renderMetronome } from "./helpers";
 
 let app;
 

@@ -4,6 +4,7 @@ import { SAMPLE_GUITARS } from "@dev/sampleData/guitars";
 import { openWorkshop } from "@test/openWorkshop";
 import { createProServices } from "@test/proServices";
 import { advanceTime, pressControl } from "@test/renderApp";
+import { typeText } from "@test/typeText";
 
 export async function openNeckRelief({
   guitar = SAMPLE_GUITARS.electric,
@@ -11,7 +12,7 @@ export async function openNeckRelief({
 } = {}) {
   const app = await openWorkshop(guitar, services);
   await pressControl(/^Neck relief/);
-  return { ...app, getLogEntries: () => Object.values(app.store.getState().setupLog) };
+  return app;
 }
 
 export async function takePicture() {
@@ -32,8 +33,8 @@ export async function measureWithCamera() {
 
 export async function typeReading(reliefText: string, heightText = "") {
   await pressControl("Type a feeler-gauge value");
-  fireEvent.changeText(screen.getByLabelText("Gap at fret 7"), reliefText);
-  fireEvent.changeText(screen.getByLabelText("String height at fret 12"), heightText);
+  typeText("Gap at fret 7", reliefText);
+  typeText("String height at fret 12", heightText);
   await pressControl("Show the result");
 }
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { addDays } from "date-fns/addDays";
 
 import { removeProfile } from "@/store/profiles/slice";
@@ -7,6 +7,7 @@ import { createFakeServices } from "@dev/fakeServices";
 import { SAMPLE_GUITARS } from "@dev/sampleData/guitars";
 import { openWorkshop } from "@test/openWorkshop";
 import { pressControl } from "@test/renderApp";
+import { typeText } from "@test/typeText";
 
 import { openNeckRelief, typeReading } from "./helpers";
 
@@ -26,7 +27,7 @@ describe("feeler gauge", () => {
     expect(screen.getByTestId("relief-value")).toHaveTextContent("0.35 mm");
   });
 
-  it("calls a typed zero straight or convex", async () => {
+  it("labels a typed zero as straight or convex", async () => {
     await openNeckRelief();
 
     await typeReading("0");
@@ -160,7 +161,7 @@ describe("target range", () => {
     const app = await openNeckRelief();
     await typeReading("0.3");
     await pressControl(/^Target range/);
-    fireEvent.changeText(screen.getByLabelText("Most relief"), text);
+    typeText("Most relief", text);
     await pressControl("Save");
     return app;
   }
@@ -205,7 +206,7 @@ describe("target range", () => {
     expect(screen.getByText("Target 0.10–0.20")).toBeOnTheScreen();
   });
 
-  it("refuses a maximum below the minimum", async () => {
+  it("rejects a maximum below the minimum", async () => {
     await saveMaximum("0.05");
 
     expect(screen.getByText("Enter more than the least relief.")).toBeOnTheScreen();

@@ -43,7 +43,7 @@ describe("the daily turn limit", () => {
     expect(screen.getByText("Stop for today")).toBeOnTheScreen();
   });
 
-  it("leaves out the turns that an unfinished Full setup made yesterday", async () => {
+  it("excludes the turns that an unfinished Full setup made yesterday", async () => {
     const { startNextDay } = await startFullSetup();
     startNextDay();
     await turnTwiceInSetup(0.6);
@@ -53,7 +53,7 @@ describe("the daily turn limit", () => {
     expect(screen.getByText("Tighten ¼ turn")).toBeOnTheScreen();
   });
 
-  it("leaves out yesterday's turns of a Full setup that was finished today", async () => {
+  it("excludes yesterday's turns of a Full setup that was finished today", async () => {
     const { store, startNextDay } = await startFullSetup();
     await turnTwiceInSetup(0.6);
     startNextDay();

@@ -32,7 +32,7 @@ it("says which side to lower after the third pluck of the last string", async ()
   expect(screen.getByText("Lower the treble side")).toBeOnTheScreen();
 });
 
-it("refuses a clipped pluck", async () => {
+it("rejects a clipped pluck", async () => {
   const tool = await openPluckTool("Pickup balance");
 
   await tool.pluckNote("E2", 0, { amplitude: 1 });

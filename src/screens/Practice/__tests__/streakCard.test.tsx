@@ -17,12 +17,19 @@ it("says how to start a streak", async () => {
   expect(screen.getByText(/^Play for 5 minutes/)).toBeOnTheScreen();
 });
 
-it("shows the streak, today's progress and the week", async () => {
+it("summarizes the logged practice", async () => {
   const { store } = await openPractice("2027-01-08T12:00");
   await act(async () => addSamplePractice(store, "2027-01-08"));
 
   for (const text of ["3-day streak", "0 of 5 min today", "73 min this week", "65 min last week"])
     expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+it("labels each day's bar with its minutes", async () => {
+  const { store } = await openPractice("2027-01-08T12:00");
+
+  await act(async () => addSamplePractice(store, "2027-01-08"));
+
   expect(screen.getByLabelText("Thursday, 34 minutes")).toBeOnTheScreen();
 });
 

@@ -32,12 +32,20 @@ it("schedules the chosen days at the chosen time", async () => {
   );
 });
 
-it("explains a denial and opens the settings", async () => {
+it("explains a denial", async () => {
+  const { notifications } = await openReminders();
+  notifications.permission.promptAnswer = "denied";
+  await pressControl("Practice time", "switch");
+
+  expect(screen.getByText("Notifications are off")).toBeOnTheScreen();
+});
+
+it("opens the system's settings after a denial", async () => {
   const { notifications, services } = await openReminders();
   notifications.permission.promptAnswer = "denied";
   await pressControl("Practice time", "switch");
-  expect(screen.getByText("Notifications are off")).toBeOnTheScreen();
   await pressControl("Open settings");
+
   expect(services.system.state.openSettingsCount).toBe(1);
 });
 
@@ -91,7 +99,7 @@ it("says that nothing is due when no reminder that is on has a notification", as
   expect(screen.getByText("Nothing is due yet")).toBeOnTheScreen();
 });
 
-it("promises no time while notifications are denied", async () => {
+it("shows no next time while notifications are denied", async () => {
   const { notifications } = await openReminders();
   notifications.permission.promptAnswer = "denied";
   await pressControl("Practice time", "switch");

@@ -6,7 +6,7 @@ import { addLogEntry } from "@/store/setupLog/addLogEntry";
 import { SAMPLE_GUITARS } from "@dev/sampleData/guitars";
 import { openPluckTool } from "@test/openPluckTool";
 import { openWorkshop } from "@test/openWorkshop";
-import { pressControl } from "@test/renderApp";
+import { pressControl, pressControls } from "@test/renderApp";
 
 async function checkLowString(harmonicCents, frettedCents, profile = SAMPLE_GUITARS.electric) {
   const tool = await openPluckTool("Saddles", profile);
@@ -51,11 +51,11 @@ it("saves the moves of the checked strings", async () => {
 
 it("keeps a saved move's string number when the string count is edited", async () => {
   const { store } = await checkLowString(0, 10);
-  for (const name of ["Next string", "Save to log"]) await pressControl(name);
+  await pressControls("Next string", "Save to log");
 
   const editedProfile = { ...SAMPLE_GUITARS.bass, id: SAMPLE_GUITARS.electric.id };
   act(() => void store.dispatch(saveProfile(editedProfile)));
-  for (const name of [/^Setup log/, /^Saddles/]) await pressControl(name);
+  await pressControls(/^Setup log/, /^Saddles/);
 
   expect(screen.getByText("String 6")).toBeOnTheScreen();
 });
@@ -87,7 +87,7 @@ describe("the string height", () => {
 
   it("keeps its first value as the before of a Full setup", async () => {
     const { store } = await openWorkshop();
-    for (const name of [/^Full setup/, /String height/]) await pressControl(name);
+    await pressControls(/^Full setup/, /String height/);
 
     for (const [previousText, text] of [
       ["", "2.6"],
@@ -105,7 +105,7 @@ describe("the string height", () => {
     });
   });
 
-  it("is not taken from a paused Full setup when the tool stands alone", async () => {
+  it("is not taken from a paused Full setup when the tool is opened directly", async () => {
     const { store } = await openPluckTool("Saddles");
     const record = {
       profileId: SAMPLE_GUITARS.electric.id,

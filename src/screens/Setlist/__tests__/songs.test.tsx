@@ -3,6 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { selectEntries } from "@/store/setlists/selectors";
 import { openSetlists } from "@test/openSetlists";
 import { pressControl } from "@test/renderApp";
+import { typeText } from "@test/typeText";
 
 /** Opens a set of two songs, and returns a function that lists its stored songs. */
 async function openWeddingSet() {
@@ -71,7 +72,7 @@ it.each([
   const listSongs = await openWeddingSet();
   await pressControl("Add song");
 
-  fireEvent.changeText(screen.getByLabelText("Title"), "ş".repeat(length));
+  typeText("Title", "ş".repeat(length));
   await pressControl("Save");
 
   expect(listSongs()).toHaveLength(expectedCount);

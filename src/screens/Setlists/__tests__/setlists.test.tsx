@@ -3,6 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { SAMPLE_LIBRARY } from "@dev/sampleData/setlists";
 import { openSetlists } from "@test/openSetlists";
 import { pressControl } from "@test/renderApp";
+import { typeText } from "@test/typeText";
 
 async function runMenuAction(label) {
   fireEvent(screen.getByRole("button", { name: /^Open mic/ }), "longPress");
@@ -57,7 +58,7 @@ it("rejects a name of spaces", async () => {
   await openSetlists({ songs: [], setlists: [] });
   await pressControl("Create a setlist");
 
-  fireEvent.changeText(screen.getByLabelText("Name"), "  ");
+  typeText("Name", "  ");
   await pressControl("Save");
 
   expect(screen.getByText("Give the setlist a name.")).toBeOnTheScreen();
@@ -67,7 +68,7 @@ it("renames a setlist, without stray spaces", async () => {
   const { store } = await openSetlists();
 
   await runMenuAction("Rename");
-  fireEvent.changeText(screen.getByLabelText("Name"), " Folk   club ");
+  typeText("Name", " Folk   club ");
   await pressControl("Save");
 
   expect(store.getState().setlists["open-mic"].name).toBe("Folk club");
@@ -84,10 +85,16 @@ it("duplicates a setlist with its songs", async () => {
   ).toBeOnTheScreen();
 });
 
-it("deletes a setlist until Undo is pressed", async () => {
+it("deletes a setlist", async () => {
   await openSetlists();
   await runMenuAction("Delete");
+
   expect(screen.queryByText("Open mic")).toBeNull();
+});
+
+it("restores a deleted setlist on Undo", async () => {
+  await openSetlists();
+  await runMenuAction("Delete");
 
   await pressControl("Undo");
 

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { saveLogEntry } from "@/store/setupLog/slice";
 import { SAMPLE_GUITARS } from "@dev/sampleData/guitars";
 import { createSampleLog } from "@dev/sampleData/setupLog";
 import { openWorkshop } from "@test/openWorkshop";
-import { pressControl } from "@test/renderApp";
+import { pressControl, pressControls } from "@test/renderApp";
+import { typeText } from "@test/typeText";
 
 const FULL_SETUP_ENTRY = {
   ...createSampleLog(SAMPLE_GUITARS.electric.id, Date.now()).find(
@@ -14,16 +15,16 @@ const FULL_SETUP_ENTRY = {
 };
 
 async function openLog(entry = null) {
-  const { store } = await openWorkshop();
+  const { store, getLogEntries } = await openWorkshop();
   if (entry) act(() => void store.dispatch(saveLogEntry(entry)));
   await pressControl(/^Setup log/);
-  return { getEntries: () => Object.values(store.getState().setupLog) };
+  return { getLogEntries };
 }
 
 it("adds an entry with a typed reading", async () => {
   await openLog();
   await pressControl("Add an entry");
-  fireEvent.changeText(screen.getByLabelText("Neck relief"), " 0,25 ");
+  typeText("Neck relief", " 0,25 ");
 
   await pressControl("Save");
 
@@ -34,41 +35,41 @@ it.each([
   ["Enter a reading or a note.", "Note", "  "],
   ["1 character too long. A note holds 500.", "Note", "x".repeat(501)],
   ["25.0 mm is too large. Enter at most 3.0 mm.", "Neck relief", "25"],
-])("refuses an entry with %j", async (expectedError, label, text) => {
-  const { getEntries } = await openLog();
+])("rejects an entry with %j", async (expectedError, label, text) => {
+  const { getLogEntries } = await openLog();
   await pressControl("Add an entry");
-  fireEvent.changeText(screen.getByLabelText(label), text);
+  typeText(label, text);
 
   await pressControl("Save");
 
   expect(screen.getByText(expectedError)).toBeOnTheScreen();
-  expect(getEntries()).toEqual([]);
+  expect(getLogEntries()).toEqual([]);
 });
 
 it("changes nothing but the edited field", async () => {
-  const { getEntries } = await openLog(FULL_SETUP_ENTRY);
-  for (const name of [/^Full setup/, "Edit"]) await pressControl(name);
-  fireEvent.changeText(screen.getByLabelText("Note"), "Still good");
+  const { getLogEntries } = await openLog(FULL_SETUP_ENTRY);
+  await pressControls(/^Full setup/, "Edit");
+  typeText("Note", "Still good");
 
   await pressControl("Save");
 
-  expect(getEntries()).toEqual([{ ...FULL_SETUP_ENTRY, note: "Still good" }]);
+  expect(getLogEntries()).toEqual([{ ...FULL_SETUP_ENTRY, note: "Still good" }]);
 });
 
 it("restores a deleted entry on Undo", async () => {
-  const { getEntries } = await openLog(FULL_SETUP_ENTRY);
+  const { getLogEntries } = await openLog(FULL_SETUP_ENTRY);
 
-  for (const name of [/^Full setup/, "Delete"]) await pressControl(name);
-  expect(getEntries()).toEqual([]);
+  await pressControls(/^Full setup/, "Delete");
+  expect(getLogEntries()).toEqual([]);
 
   await pressControl("Undo");
-  expect(getEntries()).toEqual([FULL_SETUP_ENTRY]);
+  expect(getLogEntries()).toEqual([FULL_SETUP_ENTRY]);
 });
 
 it("opens a saved map", async () => {
   await openLog(FULL_SETUP_ENTRY);
 
-  for (const name of [/^Full setup/, "Open the map"]) await pressControl(name);
+  await pressControls(/^Full setup/, "Open the map");
 
   expect(screen.getByRole("heading", { name: "Intonation map" })).toBeOnTheScreen();
 });

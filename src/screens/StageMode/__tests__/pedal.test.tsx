@@ -11,7 +11,7 @@ it.each([
   ["ArrowDown", "ArrowUp"],
   ["ArrowRight", "ArrowLeft"],
   ["PageDown", "PageUp"],
-])("goes on with %s and back with %s", async (nextKey, previousKey) => {
+])("steps forward with %s and back with %s", async (nextKey, previousKey) => {
   const { services } = await openStage();
 
   for (const key of [nextKey, nextKey, previousKey]) await pressPedal(services, key);

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { StatusBar } from "expo-status-bar";
 
 import { KeepAwake } from "@/components/KeepAwake";
@@ -14,21 +14,22 @@ import { createTone } from "@dev/audio/synthesis";
 import { SAMPLE_LIBRARY } from "@dev/sampleData/setlists";
 import { openSetlists } from "@test/openSetlists";
 import { pressControl } from "@test/renderApp";
+import { typeText } from "@test/typeText";
 
 import { getTargetNotes, openStage, pressPedal } from "./helpers";
 
 it("acceptance 9: the pedal's next key changes the tuner's targets and the capo", async () => {
   const { services, playSignal } = await openSetlists({ songs: [], setlists: [] });
   await pressControl("Create a setlist");
-  fireEvent.changeText(screen.getByLabelText("Name"), "Gig");
+  typeText("Name", "Gig");
   await pressControl("Save");
   await pressControl("Add song");
-  fireEvent.changeText(screen.getByLabelText("Title"), "Opener");
+  typeText("Title", "Opener");
   await pressControl(/^Tuning/);
   await pressControl(/^Drop D,/, "radio");
   await pressControl("Save");
   await pressControl("Add song");
-  fireEvent.changeText(screen.getByLabelText("Title"), "Closer");
+  typeText("Title", "Closer");
   for (let fret = 1; fret <= 3; fret++) await pressControl("Increase Capo");
   await pressControl("Save");
   await pressControl("Play set");

@@ -3,11 +3,11 @@ import { screen } from "@testing-library/react-native";
 import { selectCurrentGuitar } from "@/store/profiles/selectors";
 import { SAMPLE_GUITARS } from "@dev/sampleData/guitars";
 import { openWorkshop } from "@test/openWorkshop";
-import { pressControl } from "@test/renderApp";
+import { pressControl, pressControls } from "@test/renderApp";
 
 async function tryDropD() {
   const app = await openWorkshop();
-  for (const name of [/^String tension/, "Tuning: Standard"]) await pressControl(name);
+  await pressControls(/^String tension/, "Tuning: Standard");
   await pressControl(/^Drop D/, "radio");
   return app;
 }
@@ -21,7 +21,7 @@ it("shows the difference that another tuning makes", async () => {
 it("saves a tried tuning with the suggested gauges", async () => {
   const { store } = await tryDropD();
 
-  for (const name of ["Try these", "Save to guitar"]) await pressControl(name);
+  await pressControls("Try these", "Save to guitar");
 
   expect(selectCurrentGuitar(store.getState())).toMatchObject({
     tuningId: "guitar-drop-d",
@@ -32,8 +32,7 @@ it("saves a tried tuning with the suggested gauges", async () => {
 it("warns when a tried set may break in the guitar's tuning", async () => {
   await openWorkshop({ ...SAMPLE_GUITARS.steelString, tuningId: "guitar-open-a" });
 
-  for (const name of [/^String tension/, "Set: 12–53", "13–56", "Compare"])
-    await pressControl(name);
+  await pressControls(/^String tension/, "Set: 12–53", "13–56", "Compare");
 
   expect(screen.getByText(/tuned to .*A3 may break/)).toBeOnTheScreen();
 });

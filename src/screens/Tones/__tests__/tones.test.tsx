@@ -28,7 +28,7 @@ async function pressKey(name) {
   await advanceTime(400);
 }
 
-test("a key sounds when it is touched", async () => {
+it("a key sounds when it is touched", async () => {
   const { getSoundingHz } = await openTool("Tone generator");
 
   await pressKey("C4");
@@ -37,7 +37,7 @@ test("a key sounds when it is touched", async () => {
   expect(screen.getByText("261.63 Hz")).toBeOnTheScreen();
 });
 
-test("a key does not sound again when it is released", async () => {
+it("a key does not sound again when it is released", async () => {
   const { state } = await openTool("Tone generator");
   await pressKey("C4");
   const [player] = state.players;
@@ -47,7 +47,7 @@ test("a key does not sound again when it is released", async () => {
   expect(state.players[0]).toBe(player);
 });
 
-test("a screen reader can play a key", async () => {
+it("a screen reader can play a key", async () => {
   const { getSoundingHz } = await openTool("Tone generator");
 
   await pressControl("A♯4");
@@ -55,7 +55,7 @@ test("a screen reader can play a key", async () => {
   expect(getSoundingHz()).toEqual(["466.16"]);
 });
 
-test("a voice that cannot reach the note plays it in its nearest octave", async () => {
+it("a voice that cannot reach the note plays it in its nearest octave", async () => {
   const { getSoundingHz } = await openTool("Tone generator");
   await pressControl("Octave 2", "radio");
   await pressControl("Play");
@@ -63,10 +63,19 @@ test("a voice that cannot reach the note plays it in its nearest octave", async 
   await pressControl("Violin", "radio");
 
   expect(getSoundingHz()).toEqual(["220.00"]);
+});
+
+it("a key outside the voice's range is disabled", async () => {
+  await openTool("Tone generator");
+  await pressControl("Octave 2", "radio");
+  await pressControl("Play");
+
+  await pressControl("Violin", "radio");
+
   expect(screen.getByRole("button", { name: "F♯3" })).toBeDisabled();
 });
 
-test("a playing tone follows the reference pitch and temperament", async () => {
+it("a playing tone follows the reference pitch and temperament", async () => {
   const { store, getSoundingHz } = await openTool("Tone generator");
   await pressKey("C4");
 
@@ -78,7 +87,7 @@ test("a playing tone follows the reference pitch and temperament", async () => {
   expect(getSoundingHz()).toEqual(["249.00"]);
 });
 
-test("the volume slider changes a playing tone", async () => {
+it("the volume slider changes a playing tone", async () => {
   const { state } = await openTool("Tone generator");
   await pressControl("Play");
 
@@ -87,7 +96,7 @@ test("the volume slider changes a playing tone", async () => {
   expect(state.players).toMatchObject([{ gain: 0.25 }]);
 });
 
-test("a playing drone takes a new type and pure intervals", async () => {
+it("a playing drone takes a new type and pure intervals", async () => {
   const { getSoundingHz } = await openTool("Drone");
   await pressKey("A4");
 
@@ -97,7 +106,7 @@ test("a playing drone takes a new type and pure intervals", async () => {
   expect(getSoundingHz()).toEqual(["440.00", "550.00", "660.00"]);
 });
 
-test("the bar stops the drone and leaves the metronome playing", async () => {
+it("the bar stops the drone and leaves the metronome playing", async () => {
   const { services, getSoundingHz } = await openTool("Drone");
   await pressControl("Play");
   await pressControl("Back");
@@ -110,7 +119,7 @@ test("the bar stops the drone and leaves the metronome playing", async () => {
   expect(services.mediaControls.state.nowPlaying.title).toBe("Metronome");
 });
 
-test("a tone stops when Pro lapses", async () => {
+it("a tone stops when Pro lapses", async () => {
   const { services, getSoundingHz, setInForeground } = await openTool("Drone");
   await pressControl("Play");
 
@@ -122,14 +131,14 @@ test("a tone stops when Pro lapses", async () => {
   expect(getSoundingHz()).toEqual([]);
 });
 
-test.each(["Tone generator", "Drone"])("%s needs Pro", async (title) => {
+it.each(["Tone generator", "Drone"])("%s needs Pro", async (title) => {
   await openTool(title, createFakeServices());
 
   expect(screen.getByRole("button", { name: /Restore/ })).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Play" })).toBeNull();
 });
 
-test("a missing sample offers a download, which is not available", async () => {
+it("a missing sample offers a download, which is not available", async () => {
   const { state } = await openTool("Tone generator");
   state.missingSamplePattern = /piano/;
 
@@ -139,7 +148,7 @@ test("a missing sample offers a download, which is not available", async () => {
   expect(screen.getByText("Download not available")).toBeOnTheScreen();
 });
 
-test("a start during a call says why it failed", async () => {
+it("a start during a call says why it failed", async () => {
   const { state } = await openTool("Drone");
   state.isBusy = true;
 
@@ -148,7 +157,7 @@ test("a start during a call says why it failed", async () => {
   expect(screen.getByText(/could not start/)).toBeOnTheScreen();
 });
 
-test("a reference pitch from the sheet retunes a playing tone", async () => {
+it("a reference pitch from the sheet retunes a playing tone", async () => {
   const { getSoundingHz } = await openTool("Tone generator");
   await pressKey("A4");
 
@@ -158,7 +167,7 @@ test("a reference pitch from the sheet retunes a playing tone", async () => {
   expect(getSoundingHz()).toEqual(["432.00"]);
 });
 
-test("the drone's sheet changes the temperament", async () => {
+it("the drone's sheet changes the temperament", async () => {
   const { store } = await openTool("Drone");
 
   await pressControl("A4 = 440 Hz, Equal");

@@ -4,11 +4,7 @@ import { shiftByCents } from "@/lib/music/cents";
 import { setTuning } from "@/store/tuning/operations";
 import { createTone } from "@dev/audio/synthesis";
 import { createProServices } from "@test/proServices";
-import { pressControl, renderApp } from "@test/renderApp";
-
-async function pressControls(...names) {
-  for (const name of names) await pressControl(name);
-}
+import { pressControl, pressControls, renderApp } from "@test/renderApp";
 
 function moveReferenceSlider(frequencyHz) {
   fireEvent(screen.getByLabelText("Reference pitch"), "valueChange", frequencyHz);
@@ -108,7 +104,7 @@ describe("precision mode", () => {
   it.each([
     [0.3, "In tune · +0.3 cents"],
     [1.2, "Tune down · +1.2 cents"],
-  ])("words %d cents as %s", async (cents, expectedText) => {
+  ])("formats %d cents as %s", async (cents, expectedText) => {
     const { playSignal } = await renderApp(createProServices());
     await pressControls("Advanced", "Precision");
 
@@ -125,12 +121,17 @@ describe("scales", () => {
     return app;
   }
 
-  it("takes a pure third as in tune in just intonation on A", async () => {
+  it("reads a pure third as in tune in just intonation on A", async () => {
     const { playSignal } = await renderWithScale("Just", "A");
 
     await playSignal(createTone(550));
 
     expect(screen.getByText("In tune · 0 cents")).toBeOnTheScreen();
+  });
+
+  it("names the temperament and its root in Simple mode", async () => {
+    await renderWithScale("Just", "A");
+
     expect(screen.getByRole("button", { name: "Just on A" })).toBeOnTheScreen();
   });
 
@@ -156,7 +157,7 @@ describe("scales", () => {
     expect(screen.getByLabelText("rast, Karar, 440.0 Hz")).toBeOnTheScreen();
   });
 
-  it("aims at B half-flat in Bayati on A", async () => {
+  it("targets B half-flat in Bayati on A", async () => {
     const { playSignal } = await renderWithScale("Arabic", "Bayati", "A");
 
     await playSignal(createTone(shiftByCents(440, 150)));

@@ -5,7 +5,7 @@ import { shiftByCents } from "@/lib/music/cents";
 import { updateSettings } from "@/store/settings/slice";
 import { createTone } from "@dev/audio/synthesis";
 import { createProServices } from "@test/proServices";
-import { advanceTime, pressControl, renderApp } from "@test/renderApp";
+import { advanceTime, pressControl, pressControls, renderApp } from "@test/renderApp";
 
 async function renderWithSettings(settings) {
   const app = await renderApp(createProServices());
@@ -15,7 +15,7 @@ async function renderWithSettings(settings) {
 
 it("lights three LEDs at 15 cents after LED is chosen in Settings", async () => {
   const { playSignal } = await renderApp(createProServices());
-  for (const name of ["Menu", "Settings"]) await pressControl(name);
+  await pressControls("Menu", "Settings");
   await pressControl("LED", "radio");
   await pressControl("Back");
 

@@ -21,12 +21,19 @@ async function openTuner(services = createProServices()) {
   };
 }
 
-it("offers Drop D after a strum, and does not switch unasked", async () => {
-  const { playStrum, getTuningId } = await openTuner();
+it("offers Drop D after a strum", async () => {
+  const { playStrum } = await openTuner();
 
   await playStrum(DROP_D_NOTES);
 
   expect(screen.getByText("Sounds like Drop D")).toBeOnTheScreen();
+});
+
+it("keeps the tuning until the offer is accepted", async () => {
+  const { playStrum, getTuningId } = await openTuner();
+
+  await playStrum(DROP_D_NOTES);
+
   expect(getTuningId()).toBe("guitar-standard");
 });
 
@@ -38,13 +45,21 @@ it("offers nothing before 2 s have passed", async () => {
   expect(screen.queryByText(/Sounds like/)).toBeNull();
 });
 
-it("switches the tuning and closes the banner on Switch", async () => {
+it("switches the tuning on Switch", async () => {
   const { playStrum, getTuningId } = await openTuner();
   await playStrum(DROP_D_NOTES);
 
   await pressControl("Switch");
 
   expect(getTuningId()).toBe("guitar-drop-d");
+});
+
+it("closes the banner on Switch", async () => {
+  const { playStrum } = await openTuner();
+  await playStrum(DROP_D_NOTES);
+
+  await pressControl("Switch");
+
   expect(screen.queryByText(/Sounds like/)).toBeNull();
 });
 
