@@ -35,6 +35,8 @@ scene(
 
     await camera.openCamera();
     await captureScreen("neck-camera-tilted");
+    await preview.setControls({ phoneTilt: "flat" });
+    await captureScreen("neck-camera-flat");
     await preview.setControls({ phoneTilt: "level" });
     await captureScreen("neck-camera-level");
     await captureTour("neck-camera", 3);
