@@ -32,7 +32,7 @@ export function ScreenScrollView({
     if (!viewportView) return;
 
     const [viewport, target] = await Promise.all([measureView(viewportView), measureView(view)]);
-    const targetTop = target.y - viewport.y;
+    const targetTop = Math.round(target.y - viewport.y);
     const visibleTop = Math.min(scrollOffsetRef.current, MAX_FADE_HEIGHT.top);
     const visibleBottom = viewport.height - Math.max(bottomClearance, MAX_FADE_HEIGHT.bottom);
     if (targetTop >= visibleTop && targetTop + target.height <= visibleBottom) return;

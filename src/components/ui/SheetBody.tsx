@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SPACING } from "@/themes";
 
-import { FadingScrollView } from "./FadingScrollView";
+import { ScreenScrollView } from "./ScreenScrollView";
 
 interface SheetBodyProps {
   children: ReactNode;
@@ -18,16 +18,12 @@ export function SheetBody({ children, footer }: SheetBodyProps): ReactElement {
 
   return (
     <>
-      <FadingScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[
-          styles.content,
-          { paddingBottom: footer ? SPACING.md : bottomClearance },
-        ]}
+      <ScreenScrollView
+        bottomClearance={footer ? SPACING.md : bottomClearance}
+        contentContainerStyle={styles.content}
       >
         {children}
-      </FadingScrollView>
+      </ScreenScrollView>
       {footer && <View style={[styles.footer, { paddingBottom: bottomClearance }]}>{footer}</View>}
     </>
   );

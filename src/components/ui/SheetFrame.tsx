@@ -13,6 +13,7 @@ import { FadeColorContext } from "./FadingScrollView";
 import { useOpenSheetRegistration } from "./openSheets";
 import { Overlay } from "./Overlay";
 import { InlineOverlay } from "./Overlay/InlineOverlay";
+import { ScrollIntoViewContext } from "./ScreenScrollView";
 import { SheetHeader } from "./SheetHeader";
 import { SheetToastOutlet } from "./Toast";
 
@@ -123,6 +124,7 @@ function AnimatedSheet({
         behavior="padding"
         style={[styles.container, { paddingTop: insets.top + SPACING.md }]}
       >
+        {isOpen && <SheetToastOutlet />}
         <Animated.View
           aria-hidden={!isOpen}
           pointerEvents={isOpen ? "auto" : "none"}
@@ -134,8 +136,9 @@ function AnimatedSheet({
             </View>
           </GestureDetector>
           <View style={isFullHeight ? styles.fullHeight : styles.content}>
-            <FadeColorContext value="sheet">{children}</FadeColorContext>
-            {isOpen && <SheetToastOutlet />}
+            <ScrollIntoViewContext value={null}>
+              <FadeColorContext value="sheet">{children}</FadeColorContext>
+            </ScrollIntoViewContext>
           </View>
         </Animated.View>
       </KeyboardAvoidingView>

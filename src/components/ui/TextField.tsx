@@ -1,6 +1,7 @@
 import {
   type ReactElement,
   type Ref,
+  use,
   useEffect,
   useImperativeHandle,
   useRef,
@@ -11,8 +12,10 @@ import {
   type TextInputProps as NativeTextInputProps,
   View,
 } from "react-native";
+import useLatestCallback from "use-latest-callback";
 
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useIsKeyboardVisible } from "@/hooks/useIsKeyboardVisible";
 import {
   CORNERS,
   createStylesHook,
@@ -24,7 +27,7 @@ import {
   usePalette,
 } from "@/themes";
 
-import { VStack } from "./layout";
+import { ScrollIntoViewContext } from "./ScreenScrollView";
 import { Text } from "./Text";
 
 interface TextInputProps extends NativeTextInputProps {
@@ -62,7 +65,13 @@ export function TextInput({ autoFocus, ref, style, ...inputProps }: TextInputPro
   );
 }
 
-interface TextFieldProps extends TextInputProps {
+export interface TextFieldHandle {
+  /** Scrolls back to a field that has the focus already. */
+  focus: () => void;
+}
+
+interface TextFieldProps extends NativeTextInputProps {
+  ref?: Ref<TextFieldHandle>;
   label: string;
   unit?: string;
   hint?: string;
@@ -77,21 +86,43 @@ export function TextField({
   error,
   onFocus,
   onBlur,
+  ref,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const hasError = error !== undefined;
   const message = error ?? hint;
+  const fieldRef = useRef<View>(null);
+  const inputRef = useRef<NativeTextInput>(null);
+  const scrollIntoView = use(ScrollIntoViewContext);
+  const isKeyboardVisible = useIsKeyboardVisible();
   useAnnouncement(error);
 
+  const scrollToField = useLatestCallback(() => {
+    if (fieldRef.current) void scrollIntoView?.(fieldRef.current);
+  });
+
+  // The system scrolls to the bare input, without its label and error. The keyboard shrinks the viewport.
+  useEffect(() => {
+    if (isFocused && hasError) scrollToField();
+  }, [isFocused, hasError, isKeyboardVisible, scrollToField]);
+
+  useImperativeHandle(ref, () => ({
+    focus() {
+      if (isFocused) scrollToField();
+      else inputRef.current?.focus();
+    },
+  }));
+
   return (
-    <VStack gap="xs">
+    <View ref={fieldRef} collapsable={false} style={styles.field}>
       <Text variant="calloutStrong" style={styles.caption}>
         {label}
       </Text>
       <View style={[styles.box, isFocused && styles.focusedBox, hasError && styles.invalidBox]}>
         <TextInput
+          ref={inputRef}
           accessibilityLabel={label}
           accessibilityHint={message}
           onFocus={(event) => {
@@ -123,7 +154,7 @@ export function TextField({
           {message}
         </Text>
       )}
-    </VStack>
+    </View>
   );
 }
 
@@ -139,6 +170,7 @@ const useStyles = createStylesHook((palette) => ({
     outlineWidth: 0,
   },
   multilineInput: { minHeight: 96, paddingVertical: SPACING.md, textAlignVertical: "top" },
+  field: { gap: SPACING.xs },
   box: {
     ...CORNERS.md,
     minHeight: 48,

@@ -1,7 +1,6 @@
 import type { TFunction } from "i18next";
 import { type ReactElement, type Ref, useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { TextInput } from "react-native";
 
 import { listGaugeSets } from "@/data/strings/gaugeSets";
 import { useNoteNames } from "@/hooks/useNoteNames";
@@ -9,7 +8,7 @@ import { convertThousandthsToInch, formatGaugeRange, formatString } from "@/lib/
 import { type GaugeSetContext, type GaugeSetError, parseGaugeSet } from "@/lib/strings/gaugeSet";
 import { CORNERS, createStylesHook, MAX_FONT_SCALE, SPACING } from "@/themes";
 
-import { ChipGroup, HStack, Text, TextField, VStack } from "../ui";
+import { ChipGroup, HStack, Text, TextField, type TextFieldHandle, VStack } from "../ui";
 
 function formatSetName(set: string): string {
   return formatGaugeRange(set.split(" ").map(Number).map(convertThousandthsToInch).reverse());
@@ -32,7 +31,7 @@ interface GaugeFieldProps {
   context: GaugeSetContext;
   /** Until the form is submitted, an error shows only after the field has lost the focus. */
   isSubmitted: boolean;
-  ref?: Ref<TextInput>;
+  ref?: Ref<TextFieldHandle>;
 }
 
 /** Common sets, a field for any other, and how each typed gauge was understood. */

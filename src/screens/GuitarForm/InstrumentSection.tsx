@@ -1,6 +1,5 @@
 import { type ReactElement, type Ref, useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { TextInput } from "react-native";
 
 import {
   ControlRow,
@@ -10,6 +9,7 @@ import {
   Stepper,
   TextField,
   VStack,
+  type TextFieldHandle,
 } from "@/components/ui";
 import { GUITAR_STYLES, GUITAR_TYPES } from "@/lib/setup/guitar";
 import { SCALE_LENGTH_RANGE } from "@/lib/setup/parseScaleLength";
@@ -20,7 +20,7 @@ import { type DraftProps, parseDraftScale } from "./draft";
 
 interface InstrumentSectionProps extends DraftProps {
   isSubmitted: boolean;
-  scaleRef: Ref<TextInput>;
+  scaleRef: Ref<TextFieldHandle>;
 }
 
 export function InstrumentSection(props: InstrumentSectionProps): ReactElement {

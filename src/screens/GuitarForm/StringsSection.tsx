@@ -1,6 +1,5 @@
 import { type ReactElement, type Ref, useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { TextInput } from "react-native";
 
 import { TuningPickerSheet } from "@/components/instruments/TuningPickerSheet";
 import { TourTarget } from "@/components/tour";
@@ -13,6 +12,7 @@ import {
   Stepper,
   ValueRow,
   VStack,
+  type TextFieldHandle,
 } from "@/components/ui";
 import { BreakWarning } from "@/components/workshop/BreakWarning";
 import { GaugeField } from "@/components/workshop/GaugeField";
@@ -42,7 +42,7 @@ function calculateDraftTensions(draft: Draft): StringTension[] {
 
 interface StringsSectionProps extends DraftProps {
   isSubmitted: boolean;
-  gaugesRef: Ref<TextInput>;
+  gaugesRef: Ref<TextFieldHandle>;
 }
 
 export function StringsSection({

@@ -2,11 +2,11 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import TrashIcon from "lucide-react-native/icons/trash";
 import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, type TextInput } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { StackScreen } from "@/components/StackScreen";
 import { TourTarget } from "@/components/tour";
-import { Button, ConfirmSheet, Text, TextField } from "@/components/ui";
+import { Button, ConfirmSheet, Text, TextField, type TextFieldHandle } from "@/components/ui";
 import { DeleteGuitarSheet } from "@/components/workshop/DeleteGuitarSheet";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
@@ -40,9 +40,9 @@ export function GuitarFormScreen({
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { sheetProps, disableGuard } = useLeaveGuard(hasChanges);
   const [profileToDelete, setProfileToDelete] = useState<Profile | null>(null);
-  const nameRef = useRef<TextInput>(null);
-  const scaleRef = useRef<TextInput>(null);
-  const gaugesRef = useRef<TextInput>(null);
+  const nameRef = useRef<TextFieldHandle>(null);
+  const scaleRef = useRef<TextFieldHandle>(null);
+  const gaugesRef = useRef<TextFieldHandle>(null);
 
   function closeForm(): void {
     disableGuard();

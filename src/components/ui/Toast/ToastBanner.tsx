@@ -1,7 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import XIcon from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
-import { Animated, View } from "react-native";
+import { Animated, View, type ViewStyle } from "react-native";
 
 import { useSpringValue } from "@/hooks/useAnimatedValue";
 import {
@@ -24,19 +24,16 @@ export interface Toast {
 }
 
 interface ToastBannerProps extends Toast {
-  /** The edge of the parent view that the banner floats at, and its distance from that edge. */
-  edge: "top" | "bottom";
-  offset: number;
+  style: ViewStyle;
   onDismiss: () => void;
 }
 
-/** Covers some content, so a tap dismisses it. */
+/** Can cover some content, so a tap dismisses it. */
 export function ToastBanner({
   icon: Icon,
   message,
   action,
-  edge,
-  offset,
+  style,
   onDismiss,
 }: ToastBannerProps): ReactElement {
   const palette = usePalette();
@@ -49,7 +46,7 @@ export function ToastBanner({
   }
 
   return (
-    <Animated.View style={[styles.layer, { [edge]: offset, transform: [{ scale }] }]}>
+    <Animated.View style={[styles.layer, style, { transform: [{ scale }] }]}>
       <View style={styles.banner}>
         <Touchable
           role="alert"
@@ -86,7 +83,6 @@ export function ToastBanner({
 const useStyles = createStylesHook((palette) => ({
   layer: {
     ...CONTENT_COLUMN,
-    position: "absolute",
     alignSelf: "center",
     paddingHorizontal: SPACING.lg,
   },

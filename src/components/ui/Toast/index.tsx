@@ -121,10 +121,16 @@ export function ScreenToastOutlet({ bottomOffset }: { bottomOffset: number }): R
   const isScreenFocused = useIsScreenFocused();
 
   if (toast === null || !isScreenFocused || topSheetId !== undefined) return null;
-  return <ToastBanner {...toast} edge="bottom" offset={bottomOffset} onDismiss={dismissToast} />;
+  return (
+    <ToastBanner
+      {...toast}
+      style={{ position: "absolute", bottom: bottomOffset }}
+      onDismiss={dismissToast}
+    />
+  );
 }
 
-/** Shows the toast below the header of the sheet that opened last. */
+/** Shows the toast above the sheet that opened last. A tall sheet shrinks to make room. */
 export function SheetToastOutlet(): ReactElement | null {
   const sheetId = useId();
   const { toast, topSheetId, registerSheet, dismissToast } = useOutletState();
@@ -132,5 +138,5 @@ export function SheetToastOutlet(): ReactElement | null {
   useEffect(() => registerSheet(sheetId), [registerSheet, sheetId]);
 
   if (toast === null || sheetId !== topSheetId) return null;
-  return <ToastBanner {...toast} edge="top" offset={SPACING.sm} onDismiss={dismissToast} />;
+  return <ToastBanner {...toast} style={{ marginBottom: SPACING.sm }} onDismiss={dismissToast} />;
 }
