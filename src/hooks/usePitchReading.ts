@@ -36,6 +36,7 @@ export function usePitchReading(options: TunerOptions): Observable<TunerState> {
       const frame = {
         frequencyHz: pitch?.frequencyHz ?? null,
         noteAgeMs: pitch?.noteAgeMs ?? 0,
+        mayBeChordRoot: pitch?.mayBeChordRoot ?? false,
         durationMs: (1000 * samples.length) / sampleRate,
       };
       tuner.setValue(advanceTunerState(tuner.getValue(), frame, options));

@@ -17,11 +17,15 @@ const RELEASE_TIMEOUT_MS = 70;
 const MINIMUM_NOTE_SNR = 50;
 /** A window with fewer periods of the fundamental does not resolve adjacent partials. */
 const MINIMUM_PERIOD_COUNT = 2.5;
+/** Strings an octave and a twelfth above a pitch supply all of its other partials. */
+const EXCLUSIVE_PARTIAL_NUMBERS = new Set([1, 5, 7]);
 
 export interface PitchReading {
   frequencyHz: number;
   /** Time since this note's onset. */
   noteAgeMs: number;
+  /** Partials 1, 5 and 7 have never sounded, as when D2, A2 and D3 together imply D1. */
+  mayBeChordRoot: boolean;
 }
 
 /** Every `timeMs` is a position in the audio stream. */
@@ -35,12 +39,18 @@ interface Note {
   fundamental: FundamentalTracker;
   startMs: number;
   lastDetectedMs: number;
+  mayBeChordRoot: boolean;
 }
 
 function isMeasurable(match: HarmonicMatch, peaks: SpectralPeak[], resolutionHz: number): boolean {
   if (match.fundamentalHz < MINIMUM_PERIOD_COUNT * resolutionHz) return false;
   const partials = measurePartials(peaks, match.fundamentalHz, resolutionHz);
   return calculateTotalSnr(partials) >= MINIMUM_NOTE_SNR;
+}
+
+function hasExclusivePartial(note: Note, peaks: SpectralPeak[], resolutionHz: number): boolean {
+  const partials = measurePartials(peaks, note.fundamental.getFrequencyHz(), resolutionHz);
+  return partials.some(({ partialNumber }) => EXCLUSIVE_PARTIAL_NUMBERS.has(partialNumber));
 }
 
 function scoreNote(note: Note, matcher: HarmonicMatcher): HarmonicMatch {
@@ -84,6 +94,7 @@ export function createNoteTracker(): NoteTracker {
       fundamental: createFundamentalTracker(selectedHz),
       startMs: phase === "sustain" ? timeMs : onsetMs,
       lastDetectedMs: timeMs,
+      mayBeChordRoot: true,
     };
   }
 
@@ -105,13 +116,18 @@ export function createNoteTracker(): NoteTracker {
     note = detectNewNote(latestPeaks, resolutionHz, timeMs) ?? note;
     if (note === null || isHeld(note, timeMs)) return;
 
+    note.mayBeChordRoot &&= !hasExclusivePartial(note, latestPeaks, resolutionHz);
     if (note.fundamental.trackPeaks(latestPeaks, resolutionHz)) note.lastDetectedMs = timeMs;
     else if (timeMs - note.lastDetectedMs > RELEASE_TIMEOUT_MS) note = null;
   }
 
   function getReading(timeMs: number): PitchReading | null {
     if (note === null) return null;
-    return { frequencyHz: note.fundamental.getFrequencyHz(), noteAgeMs: timeMs - note.startMs };
+    return {
+      frequencyHz: note.fundamental.getFrequencyHz(),
+      noteAgeMs: timeMs - note.startMs,
+      mayBeChordRoot: note.mayBeChordRoot,
+    };
   }
 
   return { registerOnset, processPeaks, getReading };

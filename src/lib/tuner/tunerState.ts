@@ -20,6 +20,9 @@ const REVOCATION = { toleranceRatio: 2, durationMs: 600 };
 /** About 5 % of the readings in an attack are a wrong note, so one far from its target is withheld. */
 const ATTACK = { durationMs: 200, maxOffsetCents: 50 };
 
+/** A strum implies a root an octave below its bass note. A string is rarely slack by a fifth. */
+const CHORD_ROOT_CENTS = -700;
+
 /** This raises a string's tension by a third. */
 const TOO_TIGHT_CENTS = 250;
 
@@ -59,6 +62,7 @@ export interface PitchFrame {
   /** Null when no note sounds. */
   frequencyHz: number | null;
   noteAgeMs: number;
+  mayBeChordRoot: boolean;
   durationMs: number;
 }
 
@@ -91,6 +95,12 @@ export function clearReading({
   return { ...INITIAL_TUNER_STATE, toleranceCents, offsetUnit, tunedStringIndexes };
 }
 
+function isFarBelowStrings(frequencyHz: number, strings: Target[]): boolean {
+  if (strings.length === 0) return false;
+  const lowestHz = Math.min(...strings.map((target) => target.frequencyHz));
+  return calculateCents(frequencyHz, lowestHz) < CHORD_ROOT_CENTS;
+}
+
 export function advanceTunerState(
   state: TunerState,
   frame: PitchFrame,
@@ -98,6 +108,8 @@ export function advanceTunerState(
 ): TunerState {
   const { frequencyHz, noteAgeMs, durationMs } = frame;
   if (frequencyHz === null) return applySilence(state, durationMs);
+  if (frame.mayBeChordRoot && isFarBelowStrings(frequencyHz, options.targets.strings))
+    return applySilence(state, durationMs);
 
   const target = selectTarget(frequencyHz, options, state.reading?.target);
   const cents = calculateCents(frequencyHz, target.frequencyHz);

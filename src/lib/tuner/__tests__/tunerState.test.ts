@@ -22,6 +22,7 @@ function runSegments(...segments) {
     .map((cents) => ({
       frequencyHz: cents === null ? null : shiftByCents(110, cents),
       noteAgeMs: 1000,
+      mayBeChordRoot: false,
       durationMs: FRAME_MS,
     }))
     .reduce((state, frame) => advanceTunerState(state, frame, options), INITIAL_TUNER_STATE);
@@ -97,7 +98,7 @@ it("does not report an unlocked string as too tight", () => {
 });
 
 it("ignores a lockedStringIndex that the tuning does not have", () => {
-  const frame = { frequencyHz: 110, noteAgeMs: 1000, durationMs: FRAME_MS };
+  const frame = { frequencyHz: 110, noteAgeMs: 1000, mayBeChordRoot: false, durationMs: FRAME_MS };
 
   const state = advanceTunerState(INITIAL_TUNER_STATE, frame, { ...options, lockedStringIndex: 5 });
 
@@ -106,7 +107,7 @@ it("ignores a lockedStringIndex that the tuning does not have", () => {
 
 describe("100 ms into a note on a locked string", () => {
   function getReading(frequencyHz) {
-    const frame = { frequencyHz, noteAgeMs: 100, durationMs: FRAME_MS };
+    const frame = { frequencyHz, noteAgeMs: 100, mayBeChordRoot: false, durationMs: FRAME_MS };
     return advanceTunerState(INITIAL_TUNER_STATE, frame, { ...options, lockedStringIndex: 0 })
       .reading;
   }

@@ -4,6 +4,7 @@ import { notificationAsync, selectionAsync } from "expo-haptics";
 import { KeepAwake } from "@/components/KeepAwake";
 import { NeedleDisplay } from "@/components/tuner/NeedleDisplay";
 import { shiftByCents } from "@/lib/music/cents";
+import { createStrum, parseFrequencies } from "@dev/audio/strums";
 import { createPluck, createSilence, createTone, generateSamples } from "@dev/audio/synthesis";
 import { createFakeServices } from "@dev/fakeServices";
 import { advanceTime, pressControl, renderApp } from "@test/renderApp";
@@ -164,5 +165,25 @@ describe("with E2 locked", () => {
     await playSignal(createPluck(110));
 
     expect(screen.getByTestId("tuner-note")).toHaveTextContent("A2");
+  });
+});
+
+describe("an octave below the guitar", () => {
+  async function playStrings(notes: string) {
+    const { playSignal } = await renderApp();
+    await playSignal(createSilence());
+    await playSignal(createStrum(parseFrequencies(notes)), 1000);
+  }
+
+  it("shows no note for the D1 that a DADGAD strum implies", async () => {
+    await playStrings("D2 A2 D3 G3 A3 D4");
+
+    expect(screen.getByTestId("tuner-note")).toHaveTextContent("");
+  });
+
+  it("shows a single string at D1", async () => {
+    await playStrings("D1");
+
+    expect(screen.getByTestId("tuner-note")).toHaveTextContent("D1");
   });
 });
