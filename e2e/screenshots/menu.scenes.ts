@@ -37,10 +37,13 @@ for (const name of ["about", "privacy", "terms", "licenses"]) {
   });
 }
 
-scene("a licence", async ({ preview, captureScreen, pressButton }) => {
+scene("a licence", async ({ preview, captureScreen, pressButton, t }) => {
   await preview.open("/licenses");
   await pressButton("@babel/runtime, MIT");
   await captureScreen("license");
+  await pressButton(t("common.close"));
+  await pressButton("WebKit IIR filter and vector math, BSD-2-Clause");
+  await captureScreen("license-native");
 });
 
 scene("render error", async ({ page, preview, captureScreen, pressButton, t }) => {
