@@ -43,11 +43,14 @@ test("a song held at the edge scrolls through a set of 200", async ({ page, prev
   await preview.open("/setlists/marathon-1", { plan: "yearly", setlists: "large" });
 
   await dragSong(page, 0, page.viewportSize()!.height - 10);
-  await page.waitForFunction(() => /Song [4-9]\d/.test(document.body.textContent));
+  await page
+    .getByTestId(/^drag-handle-[4-9]\d$/)
+    .first()
+    .waitFor({ state: "attached" });
   await page.mouse.move(350, 400);
   await page.mouse.up();
 
-  const movedRow = page.getByRole("button", { name: /^Song 1,/ });
+  const movedRow = page.getByRole("button", { name: /^Galway Moon Blues,/ });
   await expect(movedRow).toBeInViewport();
   expect(parseInt(await movedRow.innerText())).toBeGreaterThan(20);
 });

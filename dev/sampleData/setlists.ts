@@ -54,13 +54,28 @@ export const SAMPLE_LIBRARY: SetlistLibrary = {
   ],
 };
 
+const TITLE_PLACES =
+  "Galway Memphis Harbour Izmir Tennessee Donegal Riverside Carolina Lisbon Orkney".split(" ");
+const TITLE_SUBJECTS = "Moon Train Rose Morning Ferry Rain Wedding Lantern Highway Whiskey".split(
+  " ",
+);
+const TITLE_FORMS = "Blues Waltz Reel Lullaby Rag Ballad Jig Serenade Shuffle Hymn".split(" ");
+
+/** Unique for an `index` below 1,000. Consecutive titles share no word. */
+function createSongTitle(index: number): string {
+  const place = TITLE_PLACES[index % 10];
+  const subject = TITLE_SUBJECTS[(index + Math.floor(index / 10)) % 10];
+  const form = TITLE_FORMS[(index + Math.floor(index / 100)) % 10];
+  return `${place} ${subject} ${form}`;
+}
+
 /** Returns `songCount` songs in five setlists of equal length. */
 export function createLargeLibrary(songCount = 1000): SetlistLibrary {
   const setlistLength = songCount / 5;
   const songs = createRange(0, songCount).map((index) => ({
     ...SAMPLE_SONGS[index % SAMPLE_SONGS.length],
     id: `large-song-${index}`,
-    title: `Song ${index + 1}`,
+    title: createSongTitle(index),
   }));
   const setlists = createRange(1, 6).map((number) =>
     createSampleSetlist(

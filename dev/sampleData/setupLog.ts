@@ -40,6 +40,7 @@ const HISTORY: [ageDays: number, fields: Partial<SetupLogEntry>][] = [
     },
   ],
   [110, { source: "neckRelief", reliefMm: 0.2, reliefMethod: "feelerGauge" }],
+  [34, { source: "stringTension", totalTensionKg: 46.5 }],
   [33, { source: "restring" }],
   [3, { source: "intonationMap", intonationMap: HEALTHY_MAP }],
   [

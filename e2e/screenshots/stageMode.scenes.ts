@@ -101,6 +101,13 @@ for (const orientation of ["portrait", "landscape"]) {
     await captureScreen(`${prefix}-last-song-unplugged`);
   });
 
+  scene(`stage mode, a set of 200 in ${orientation}`, async ({ page, preview, captureScreen }) => {
+    await preview.open("/setlists/marathon-1/stage", { plan: "yearly", setlists: "large" });
+    await applyOrientation(page);
+    await pressKey(page, "PageDown", 58);
+    await captureScreen(`${prefix}-long-set`);
+  });
+
   for (const microphone of ["undetermined", "denied", "busy"]) {
     scene(
       `stage mode, microphone ${microphone} in ${orientation}`,

@@ -164,6 +164,7 @@ scene("setup log", async ({ page, preview, captureScreen, captureTour, pressButt
     "neckRelief",
     "intonationMap",
     "restring",
+    "stringTension",
     "pickupBalance",
     "fullSetup",
     "manual",

@@ -35,7 +35,7 @@ it("shows each tool's newest result on its tile", async () => {
     "Checked 3 days ago",
     "Even",
     "47.0 kg in total",
-    "8 entries",
+    "9 entries",
   ]) {
     expect(screen.getByText(status)).toBeOnTheScreen();
   }
