@@ -15,7 +15,7 @@ export interface ReliefReading extends Relief {
   quarterTurns: number;
 }
 
-type NeckShape = "concave" | "straight" | "convex" | "straightOrConvex";
+export type NeckShape = "concave" | "straight" | "convex" | "straightOrConvex";
 export type ReliefVerdict = "onTarget" | "nearTarget" | "aboveTarget" | "belowTarget";
 
 /** For a feeler gauge, half the step between two blades. */

@@ -15,7 +15,7 @@ import type { ChordSection } from "./useChordSections";
 /** Gives three columns on most phones. */
 const MIN_COLUMN_WIDTH = 108;
 /** A tablet has a longer viewing distance, so its cards are larger. */
-const MAX_COLUMN_COUNT = 4;
+const MAX_COLUMN_COUNT = 3;
 
 const CELL_PADDING = SPACING.xs;
 

@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useSongFormat } from "@/components/setlists/useSongFormat";
 import { HStack, Text, VStack } from "@/components/ui";
+import { useIsWideScreen } from "@/hooks/useIsWideScreen";
 import { createStylesHook, MAX_FONT_SCALE, SPACING } from "@/themes";
 
 import { RetuneCount } from "./RetuneCount";
@@ -19,10 +21,17 @@ interface ExpandedOverviewProps {
 export function ExpandedOverview({ overview, maxSongCount }: ExpandedOverviewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isWideScreen = useIsWideScreen();
+  const { formatTuningAndCapo } = useSongFormat();
   const { entries, currentIndex } = overview;
   const nextEntries = entries.slice(currentIndex, currentIndex + maxSongCount);
   const laterCount = entries.length - currentIndex - nextEntries.length;
   const capoFrets = listCapoFrets(overview);
+  const laterLabel = laterCount > 0 && (
+    <Text variant="caption" color="secondaryLabel" {...TEXT_PROPS}>
+      {t("setlists.overview.laterSongs", { total: laterCount })}
+    </Text>
+  );
 
   return (
     <>
@@ -37,11 +46,11 @@ export function ExpandedOverview({ overview, maxSongCount }: ExpandedOverviewPro
           )}
         </HStack>
       </VStack>
-      <VStack gap="sm" style={styles.songs}>
-        {nextEntries.map(({ id, song }, offset) => {
+      <VStack gap={isWideScreen ? "xl" : "sm"} style={styles.songs}>
+        {nextEntries.map((entry, offset) => {
           const isResumePoint = currentIndex > 0 && offset === 0;
           return (
-            <HStack key={id}>
+            <HStack key={entry.id}>
               <Text
                 variant="calloutStrong"
                 color={isResumePoint ? "inTune" : "secondaryLabel"}
@@ -52,22 +61,30 @@ export function ExpandedOverview({ overview, maxSongCount }: ExpandedOverviewPro
                 {currentIndex + offset + 1}
               </Text>
               <Text
-                variant="calloutStrong"
+                variant={isWideScreen ? "bodyStrong" : "calloutStrong"}
                 color={isResumePoint ? "inTune" : "label"}
                 numberOfLines={1}
                 style={styles.title}
                 {...TEXT_PROPS}
               >
-                {song.title}
+                {entry.song.title}
               </Text>
-              {laterCount > 0 && offset === nextEntries.length - 1 && (
-                <Text variant="caption" color="secondaryLabel" {...TEXT_PROPS}>
-                  {t("setlists.overview.laterSongs", { total: laterCount })}
+              {isWideScreen && (
+                <Text
+                  variant="callout"
+                  color={
+                    overview.retuneIndexes.has(currentIndex + offset) ? "warning" : "secondaryLabel"
+                  }
+                  {...TEXT_PROPS}
+                >
+                  {formatTuningAndCapo(entry)}
                 </Text>
               )}
+              {!isWideScreen && offset === nextEntries.length - 1 && laterLabel}
             </HStack>
           );
         })}
+        {isWideScreen && laterLabel}
       </VStack>
     </>
   );

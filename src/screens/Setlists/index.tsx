@@ -11,6 +11,7 @@ import { TabScreen } from "@/components/TabScreen";
 import { TourTarget } from "@/components/tour";
 import { Button, FadingScrollView, StateView } from "@/components/ui";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
+import { useIsWideScreen } from "@/hooks/useIsWideScreen";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { createSetlist } from "@/store/setlists/operations";
 import type { Setlist } from "@/store/setlists/schema";
@@ -19,13 +20,17 @@ import { selectSetlists } from "@/store/setlists/selectors";
 import { SetlistCard } from "./SetlistCard";
 
 /** Estimates at the default text size. `expandedCard` is without its songs. */
-const HEIGHT = { expandedCard: 250, compactCard: 150, song: 25 };
+const HEIGHT = { expandedCard: 250, compactCard: 150, song: 25, wideSong: 44 };
 const MIN_LISTED_SONG_COUNT = 3;
 
 /** The expanded card lists as many songs as the other cards leave room for. */
-function calculateMaxSongCount(listHeight: number, setlistCount: number): number {
+function calculateMaxSongCount(
+  listHeight: number,
+  setlistCount: number,
+  songHeight: number,
+): number {
   const freeHeight = listHeight - HEIGHT.expandedCard - (setlistCount - 1) * HEIGHT.compactCard;
-  return Math.max(MIN_LISTED_SONG_COUNT, Math.floor(freeHeight / HEIGHT.song));
+  return Math.max(MIN_LISTED_SONG_COUNT, Math.floor(freeHeight / songHeight));
 }
 
 function sortByLastUse(setlists: Setlist[]): Setlist[] {
@@ -40,6 +45,7 @@ export function SetlistsScreen(): ReactElement {
   const setlists = sortByLastUse(useAppSelector(selectSetlists));
   const expandedSetlist = setlists.find(({ songIds }) => songIds.length > 0);
   const [{ height }, handleLayout] = useLayoutSize();
+  const songHeight = useIsWideScreen() ? HEIGHT.wideSong : HEIGHT.song;
   const [isCreating, setIsCreating] = useState(false);
   const isEmpty = setlists.length === 0;
 
@@ -87,7 +93,7 @@ export function SetlistsScreen(): ReactElement {
                   key={item.id}
                   setlist={item}
                   isExpanded={item === expandedSetlist}
-                  maxSongCount={calculateMaxSongCount(height, setlists.length)}
+                  maxSongCount={calculateMaxSongCount(height, setlists.length, songHeight)}
                 />
               )}
               maintainVisibleContentPosition={{ disabled: true }}

@@ -5,6 +5,7 @@ import { ReferencePicker } from "@/components/pitchSystem/ReferencePicker";
 import { TemperamentPicker } from "@/components/pitchSystem/TemperamentPicker";
 import { CaptionedChip, Section, Sheet } from "@/components/ui";
 import { useAppSelector, useSetting } from "@/hooks/useAppStore";
+import { useIsWideScreen } from "@/hooks/useIsWideScreen";
 import { useNoteNames } from "@/hooks/useNoteNames";
 import { usePitchFormat } from "@/hooks/usePitchFormat";
 import { parseNote } from "@/lib/music/note";
@@ -24,6 +25,7 @@ export function PitchSystemChip({ frequencies }: PitchSystemChipProps): ReactEle
   const { formatFrequency } = usePitchFormat();
   const referenceHz = useSetting("refHz");
   const temperamentId = useAppSelector(selectTemperamentId);
+  const isWideScreen = useIsWideScreen();
   const [isOpen, setIsOpen] = useState(false);
   const frequency = formatFrequency(referenceHz, Number.isInteger(referenceHz) ? 0 : 1);
   const reference = `${formatNote(REFERENCE_NOTE)} = ${frequency}`;
@@ -40,7 +42,7 @@ export function PitchSystemChip({ frequencies }: PitchSystemChipProps): ReactEle
       <Sheet
         isOpen={isOpen}
         title={t("tones.pitchSystem.title")}
-        isFullHeight
+        isFullHeight={!isWideScreen}
         onClose={() => setIsOpen(false)}
       >
         <ReferencePicker>

@@ -6,6 +6,7 @@ import { Card, HStack, SectionLabel, Text, VStack } from "@/components/ui";
 import { ReliefDrawing } from "@/components/workshop/ReliefDrawing";
 import { TargetBar } from "@/components/workshop/TargetBar";
 import { VERDICT_COLORS } from "@/components/workshop/verdictColors";
+import { useIsWideScreen } from "@/hooks/useIsWideScreen";
 import { useUnits } from "@/hooks/useUnits";
 import {
   getNeckShape,
@@ -16,6 +17,8 @@ import {
 import type { LengthRange } from "@/lib/units/parseLength";
 import { SPACING } from "@/themes";
 
+import { ShapeLegend } from "./ShapeLegend";
+
 export function ReliefCard({
   reading,
   target,
@@ -25,6 +28,7 @@ export function ReliefCard({
 }): ReactElement {
   const { t } = useTranslation();
   const { formatLength, formatLengthValue } = useUnits();
+  const isWideScreen = useIsWideScreen();
   const verdict = getReliefVerdict(reading, target);
   const color = VERDICT_COLORS[verdict];
 
@@ -47,6 +51,7 @@ export function ReliefCard({
         <ReliefDrawing reliefMm={reading.reliefMm} color={color} />
       </View>
       <TargetBar measurement="relief" valueMm={reading.reliefMm} target={target} color={color} />
+      {isWideScreen && <ShapeLegend activeShape={getNeckShape(reading)} color={color} />}
     </Card>
   );
 }

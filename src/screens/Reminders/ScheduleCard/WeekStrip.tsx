@@ -1,9 +1,11 @@
+import MoonIcon from "lucide-react-native/icons/moon";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { HStack, Text, VStack } from "@/components/ui";
 import { useDateFormat } from "@/hooks/useDateFormat";
+import { useIsWideScreen } from "@/hooks/useIsWideScreen";
 import { useLocalDate } from "@/hooks/useLocalDate";
 import { createRange } from "@/lib/math";
 import { DAYS_PER_WEEK, getLocalDate, type LocalDate, shiftDate } from "@/lib/practice/localDate";
@@ -21,11 +23,12 @@ import type { Delivery } from "../listDeliveries";
 
 /** Seven days from today, each with the icons of the reminders that it brings. */
 export function WeekStrip({ deliveries }: { deliveries: Delivery[] }): ReactElement {
+  const styles = useStyles();
   const today = useLocalDate();
   const deliveryDates = deliveries.map(({ timeMs }) => getLocalDate(timeMs));
 
   return (
-    <HStack gap="xs" align="stretch">
+    <HStack gap="xs" align="stretch" style={styles.strip}>
       {createRange(0, DAYS_PER_WEEK).map((dayOffset) => {
         const date = shiftDate(today, dayOffset);
         return (
@@ -52,6 +55,7 @@ function DayColumn({ date, isToday, deliveries }: DayColumnProps): ReactElement 
   const { formatWeekday } = useDateFormat();
   const palette = usePalette();
   const styles = useStyles();
+  const isWideScreen = useIsWideScreen();
   const kinds = [...new Set(deliveries.map(({ kind }) => kind))];
   const isEmpty = kinds.length === 0;
   const names = isEmpty
@@ -68,8 +72,9 @@ function DayColumn({ date, isToday, deliveries }: DayColumnProps): ReactElement 
       <View style={[styles.well, !isEmpty && styles.filledWell]}>
         {kinds.map((kind) => {
           const Icon = REMINDER_ICONS[kind];
-          return <Icon key={kind} size={18} color={palette.inTune} />;
+          return <Icon key={kind} size={isWideScreen ? 28 : 18} color={palette.inTune} />;
         })}
+        {isEmpty && isWideScreen && <MoonIcon size={20} color={palette.secondaryLabel} />}
       </View>
       <Text
         variant="captionStrong"
@@ -85,6 +90,7 @@ function DayColumn({ date, isToday, deliveries }: DayColumnProps): ReactElement 
 }
 
 const useStyles = createStylesHook((palette) => ({
+  strip: { flexGrow: 1 },
   well: {
     ...CORNERS.sm,
     flexGrow: 1,
