@@ -1,10 +1,11 @@
 import { createRange } from "@/lib/math";
 import { getLocalDate, shiftDate } from "@/lib/practice/localDate";
 import type { RootState } from "@/store/rootReducer";
+import type { Song } from "@/store/setlists/schema";
 import { MAX_NOTE_LENGTH } from "@/store/setupLog/schema";
 
 import { SAMPLE_GUITARS } from "./guitars";
-import { createLargeLibrary } from "./setlists";
+import { createLargeLibrary, SAMPLE_LIBRARY } from "./setlists";
 import { createSampleLog } from "./setupLog";
 
 type LargeState = Pick<RootState, "practiceDays" | "profiles" | "setlists" | "setupLog" | "songs">;
@@ -22,6 +23,12 @@ function indexById<Item extends { id: string }>(items: Item[]): Record<string, I
   return Object.fromEntries(items.map((item) => [item.id, item]));
 }
 
+/** The cost of a search depends on the length of the titles. */
+function addSampleTitle(song: Song, index: number): Song {
+  const { title } = SAMPLE_LIBRARY.songs[index % SAMPLE_LIBRARY.songs.length];
+  return { ...song, title };
+}
+
 /** Returns the most data that storage is specified for, with every count multiplied by `scale`. */
 export function createLargeState(nowMs: number, scale = 1): LargeState {
   const createIndexes = (count: number): number[] => createRange(0, Math.round(count * scale));
@@ -33,6 +40,7 @@ export function createLargeState(nowMs: number, scale = 1): LargeState {
     ...sampleGuitars[index % sampleGuitars.length],
     id: createSampleId("guitar-", index),
     name: `Guitar ${index + 1}`,
+    lastRestringAt: shiftDate(today, -index),
   }));
   const logEntries = createIndexes(COUNTS.logEntries).map((index) => ({
     ...sampleLog[index % sampleLog.length],
@@ -50,6 +58,6 @@ export function createLargeState(nowMs: number, scale = 1): LargeState {
     profiles: indexById(guitars),
     setlists: indexById(setlists),
     setupLog: indexById(logEntries),
-    songs: indexById(songs),
+    songs: indexById(songs.map(addSampleTitle)),
   };
 }
