@@ -1,4 +1,4 @@
-import { useEffect, useSyncExternalStore } from "react";
+import { useLayoutEffect, useSyncExternalStore } from "react";
 import useLatestCallback from "use-latest-callback";
 
 import type { Observable } from "@/lib/observable";
@@ -21,5 +21,6 @@ export function useObservableListener<Value>(
   onChange: (value: Value) => void,
 ): void {
   const handleChange = useLatestCallback(onChange);
-  useEffect(() => observable.subscribe(handleChange), [observable, handleChange]);
+  // A passive effect would outlive the view, and `onChange` could then animate a removed one.
+  useLayoutEffect(() => observable.subscribe(handleChange), [observable, handleChange]);
 }
