@@ -15,7 +15,7 @@ const FULL_SETUP_SCHEMA = z.object({
   after: TOOL_RESULT_SCHEMA,
 });
 
-export type FullSetup = z.infer<typeof FULL_SETUP_SCHEMA>;
+type FullSetup = z.infer<typeof FULL_SETUP_SCHEMA>;
 
 export const EMPTY_FULL_SETUP: FullSetup = { steps: {}, before: {}, after: {} };
 
