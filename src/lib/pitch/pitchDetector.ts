@@ -24,7 +24,7 @@ export interface PitchDetector {
 
 /**
  * Returns a streaming detector of one note from B0 to G7. Readings do not depend on how the stream
- * is split into buffers. docs/pitch-detection.md describes the stages.
+ * is split into buffers. docs/measurements.md describes the stages.
  */
 export function createPitchDetector(sampleRate: number): PitchDetector {
   if (!Number.isFinite(sampleRate) || sampleRate <= 0) {

@@ -8,7 +8,7 @@ export interface SetupTargets {
   action: { bassMm: number; trebleMm: number };
 }
 
-/** docs/setup.md gives the sources. */
+/** docs/measurements.md gives the sources. */
 const TARGETS: Record<SetupClass, SetupTargets> = {
   electric: { relief: { minimumMm: 0.1, maximumMm: 0.2 }, action: { bassMm: 2, trebleMm: 1.6 } },
   steelString: {
