@@ -16,7 +16,7 @@ import { DiagramShapes } from "./DiagramShapes";
 import { createGeometry, type DiagramGeometry, type DiagramVariant } from "./geometry";
 
 /** The labels keep their size, so the drawing may outgrow them by only this factor. */
-const MAX_SCALE = 1.25;
+const MAX_SCALE: Record<DiagramVariant, number> = { compact: 1.8, detailed: 1.25 };
 
 /** A box that holds the longest label, centred on the label's position. */
 const LABEL_SIZE = { width: 48, height: 20 };
@@ -52,7 +52,7 @@ export function VoicingDiagram({
       : listDetailedLabels(voicing, geometry, noteNames);
 
   return (
-    <View style={[styles.diagram, { maxWidth: MAX_SCALE * width }]}>
+    <View style={[styles.diagram, { maxWidth: MAX_SCALE[variant] * width }]}>
       <View style={{ aspectRatio: width / height }}>
         <DiagramShapes voicing={voicing} geometry={geometry} />
         {labels.map(({ text, x, y, isBelow, ...textProps }) => (
