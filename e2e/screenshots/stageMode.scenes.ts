@@ -44,24 +44,27 @@ scene(
   },
 );
 
-scene("stage mode, Bluetooth lost", async ({ page, preview, captureScreen, pressButton, t }) => {
-  const { name } = FAKE_INPUTS.bluetooth;
-  const inTuneLabel = page.getByTestId("stage").getByText(t("tuner.direction.inTune"));
-  await preview.open("/", { ...SAMPLE_CONTROLS, bluetooth: "connected" });
-  await page.getByRole("button", { name: t("microphone.inputs.phoneMic.name") }).click();
-  await page.getByRole("radio", { name }).click();
-  await page.getByRole("radio", { name, checked: true }).waitFor();
-  await pressButton(t("common.close"));
-  await page.getByRole("tab", { name: t("tabs.Setlists") }).click();
-  await pressButton(t("setlists.playLabel", { name: "Friday set" }));
-  await preview.setControls({ sound: "tone", toneHz: "110" });
-  await inTuneLabel.waitFor();
+scene(
+  "stage mode, Bluetooth lost",
+  async ({ page, preview, captureScreen, openTab, pressButton, t }) => {
+    const { name } = FAKE_INPUTS.bluetooth;
+    const inTuneLabel = page.getByTestId("stage").getByText(t("tuner.direction.inTune"));
+    await preview.open("/", { ...SAMPLE_CONTROLS, bluetooth: "connected" });
+    await page.getByRole("button", { name: t("microphone.inputs.phoneMic.name") }).click();
+    await page.getByRole("radio", { name }).click();
+    await page.getByRole("radio", { name, checked: true }).waitFor();
+    await pressButton(t("common.close"));
+    await openTab("Setlists");
+    await pressButton(t("setlists.playLabel", { name: "Friday set" }));
+    await preview.setControls({ sound: "tone", toneHz: "110" });
+    await inTuneLabel.waitFor();
 
-  await preview.setControls({ bluetooth: "disconnected", sound: "silence" });
-  await page.getByText(t("stage.inputWarning.bluetooth")).waitFor();
-  await inTuneLabel.waitFor({ state: "hidden" });
-  await captureScreen("stage-portrait-bluetooth-lost");
-});
+    await preview.setControls({ bluetooth: "disconnected", sound: "silence" });
+    await page.getByText(t("stage.inputWarning.bluetooth")).waitFor();
+    await inTuneLabel.waitFor({ state: "hidden" });
+    await captureScreen("stage-portrait-bluetooth-lost");
+  },
+);
 
 for (const orientation of ["portrait", "landscape"]) {
   const prefix = `stage-${orientation}`;
@@ -121,13 +124,13 @@ for (const orientation of ["portrait", "landscape"]) {
 
   scene(
     `stage mode, other instruments at 432 Hz in ${orientation}`,
-    async ({ page, preview, captureScreen, pressButton, t }) => {
+    async ({ page, preview, captureScreen, openTab, pressButton, t }) => {
       await preview.open("/", SAMPLE_CONTROLS);
       await pressButton(t("advanced.modes.advanced"));
       await page.getByRole("button", { name: /^A4,/ }).click();
       await pressButton("432");
       await pressButton(t("common.close"));
-      await page.getByRole("tab", { name: t("tabs.Setlists") }).click();
+      await openTab("Setlists");
       await page.getByRole("button", { name: /^Open mic,/ }).click();
       for (const [title, query] of [
         ["Shady Grove", "chromatic"],

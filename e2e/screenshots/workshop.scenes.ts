@@ -1,29 +1,32 @@
 import type { LogSource } from "../../src/store/setupLog/schema";
-import { scene } from "./scene";
+import { LONG_PRESS_MS, scene } from "./scene";
 
 const PRO_WITH_HISTORY = { plan: "yearly", setupHistory: "log" };
-const LONG_PRESS_MS = 700;
 
-scene("workshop hub", async ({ page, preview, captureScreen, captureTour, pressButton, t }) => {
-  await preview.open("/guitars");
-  await captureScreen("guitars-empty");
-  await pressButton(t("common.back"));
-  await page.getByRole("tab", { name: t("tabs.Workshop") }).click();
-  await captureScreen("workshop-empty");
-  for (const guitar of ["bass", "classical", "steelString"]) await preview.setControls({ guitar });
-  await captureScreen("workshop-free");
-  await preview.setControls(PRO_WITH_HISTORY);
-  await captureScreen("workshop");
-  await pressButton(t("menu.title"));
-  await captureTour("workshop", 4);
+scene(
+  "workshop hub",
+  async ({ page, preview, captureScreen, captureTour, openTab, pressButton, t }) => {
+    await preview.open("/guitars");
+    await captureScreen("guitars-empty");
+    await pressButton(t("common.back"));
+    await openTab("Workshop");
+    await captureScreen("workshop-empty");
+    for (const guitar of ["bass", "classical", "steelString"])
+      await preview.setControls({ guitar });
+    await captureScreen("workshop-free");
+    await preview.setControls(PRO_WITH_HISTORY);
+    await captureScreen("workshop");
+    await pressButton(t("menu.title"));
+    await captureTour("workshop", 4);
 
-  await page.getByRole("button", { name: /^Sunburst Strat/ }).click();
-  await captureScreen("workshop-guitar-sheet");
+    await page.getByRole("button", { name: /^Sunburst Strat/ }).click();
+    await captureScreen("workshop-guitar-sheet");
 
-  await preview.setControls({ collection: "sample" });
-  await page.getByRole("radio", { name: /^Goldtop/ }).click();
-  await captureScreen("workshop-strings-due");
-});
+    await preview.setControls({ collection: "sample" });
+    await page.getByRole("radio", { name: /^Goldtop/ }).click();
+    await captureScreen("workshop-strings-due");
+  },
+);
 
 scene("my guitars", async ({ page, preview, captureScreen, captureTour, pressButton, t }) => {
   await preview.open("/guitars", PRO_WITH_HISTORY);
@@ -73,51 +76,63 @@ scene("guitar form", async ({ page, preview, captureScreen, captureTour, pressBu
   await captureScreen("guitar-form-discard");
 });
 
-scene("restringing", async ({ page, preview, captureScreen, captureTour, pressButton, t }) => {
-  scene.slow();
-  const remainingSteps = new Map(
-    Object.entries(t("restring.steps", { returnObjects: true })).map(([step, { title }]) => [
-      title,
-      step,
-    ]),
-  );
-  await preview.open("/restring", { guitar: "electric" });
-  await captureTour("restring", 3);
-  await pressButton(t("restring.next"));
-  await page.getByText(t("restring.finishNow")).scrollIntoViewIfNeeded();
-  await captureScreen("restring-checklist");
-  await pressButton(t("common.back"));
-  await page.getByRole("tab", { name: t("tabs.Workshop") }).click();
+scene(
+  "restringing",
+  async ({ page, preview, captureScreen, captureTour, openTab, pressButton, t }) => {
+    scene.slow();
+    const remainingSteps = new Map(
+      Object.entries(t("restring.steps", { returnObjects: true })).map(([step, { title }]) => [
+        title,
+        step,
+      ]),
+    );
+    await preview.open("/restring", { guitar: "electric" });
+    await captureTour("restring", 3);
+    await pressButton(t("restring.next"));
+    await page.getByText(t("restring.finishNow")).scrollIntoViewIfNeeded();
+    await captureScreen("restring-checklist");
+    await pressButton(t("common.back"));
+    await openTab("Workshop");
 
-  for (const preset of ["lesPaul", "lockingTremolo", "steelString", "classical", "bass"] as const) {
-    await pressButton(t("workshop.addGuitar"));
-    await page.getByRole("radio", { name: t(`guitars.presets.${preset}`), exact: true }).click();
-    await pressButton(t("common.save"));
-    await pressButton(t("restring.title"));
-    await page.getByRole("checkbox").first().waitFor();
-    const titles = await page
-      .getByRole("checkbox")
-      .evaluateAll((elements) => elements.map((element) => element.ariaLabel));
-    for (const [index, title] of titles.entries()) {
-      if (index > 0) await pressButton(t("restring.next"));
-      if (!remainingSteps.has(title)) continue;
-      await captureScreen(`restring-${remainingSteps.get(title)}`);
-      remainingSteps.delete(title);
+    for (const preset of [
+      "lesPaul",
+      "lockingTremolo",
+      "steelString",
+      "classical",
+      "bass",
+    ] as const) {
+      await pressButton(t("workshop.addGuitar"));
+      await page.getByRole("radio", { name: t(`guitars.presets.${preset}`), exact: true }).click();
+      await pressButton(t("common.save"));
+      await pressButton(t("restring.title"));
+      await page.getByRole("checkbox").first().waitFor();
+      const titles = await page
+        .getByRole("checkbox")
+        .evaluateAll((elements) => elements.map((element) => element.ariaLabel));
+      for (const [index, title] of titles.entries()) {
+        if (index > 0) await pressButton(t("restring.next"));
+        if (!remainingSteps.has(title)) continue;
+        await captureScreen(`restring-${remainingSteps.get(title)}`);
+        remainingSteps.delete(title);
+      }
+      await pressButton(t("restring.finish"));
     }
-    await pressButton(t("restring.finish"));
-  }
-  await captureScreen("restring-finished");
-});
+    await captureScreen("restring-finished");
+  },
+);
 
-scene("left-handed restringing", async ({ page, preview, captureScreen, pressButton, t }) => {
-  await preview.open("/settings", { guitar: "electric" });
-  await page.getByRole("switch", { name: t("settings.switches.isLeftHanded.title") }).click();
-  await pressButton(t("common.back"));
-  await page.getByRole("tab", { name: t("tabs.Workshop") }).click();
-  await pressButton(t("restring.title"));
-  await pressButton(t("restring.next"));
-  await captureScreen("restring-left-handed");
-});
+scene(
+  "left-handed restringing",
+  async ({ page, preview, captureScreen, openTab, pressButton, t }) => {
+    await preview.open("/settings", { guitar: "electric" });
+    await page.getByRole("switch", { name: t("settings.switches.isLeftHanded.title") }).click();
+    await pressButton(t("common.back"));
+    await openTab("Workshop");
+    await pressButton(t("restring.title"));
+    await pressButton(t("restring.next"));
+    await captureScreen("restring-left-handed");
+  },
+);
 
 scene("reminder of a deleted guitar", async ({ preview, captureScreen }) => {
   await preview.open("/restring", { guitar: "electric", profileId: "deleted" });

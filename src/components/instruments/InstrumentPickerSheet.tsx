@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { GroupedList, type ListGroup } from "@/components/GroupedList";
 import {
   CHROMATIC,
   findInstrument,
@@ -20,7 +21,6 @@ import { SPACING } from "@/themes";
 
 import { Button, OptionRow, SearchField, Sheet, StateIcon, StateView } from "../ui";
 import { FamilyIcon } from "./FamilyIcon";
-import { GroupedList, type ListGroup } from "./GroupedList";
 
 interface InstrumentPickerSheetProps {
   isOpen: boolean;

@@ -2,13 +2,13 @@ import PlusIcon from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { GroupedList, type ListGroup } from "@/components/GroupedList";
 import { getTuningInstrument, type Tuning } from "@/data/instruments";
 import { useInstrumentNames } from "@/hooks/useInstrumentNames";
 import { useProGate } from "@/hooks/useProGate";
 
 import { IconButton, Sheet } from "../ui";
 import { CustomTuningSheet, type TuningDraft } from "./CustomTuningSheet";
-import { GroupedList, type ListGroup } from "./GroupedList";
 import { TuningRow } from "./TuningRow";
 
 interface TuningPickerSheetProps {

@@ -15,21 +15,21 @@ interface TitleField {
 export function useTitleField(initialText: string, emptyError: string): TitleField {
   const { t } = useTranslation();
   const [text, setText] = useState(initialText);
-  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const title = normalizeName(text);
   const result = TITLE_SCHEMA.safeParse(title);
 
   function getError(): string | undefined {
     if (result.success) return undefined;
     if (title !== "") return t("setlists.errors.tooLong", { maximum: MAX_TITLE_LENGTH });
-    return wasSubmitted ? emptyError : undefined;
+    return isSubmitted ? emptyError : undefined;
   }
 
   return {
     fieldProps: { value: text, onChangeText: setText, error: getError() },
     isChanged: text !== initialText,
     submitTitle() {
-      setWasSubmitted(true);
+      setIsSubmitted(true);
       return result.data;
     },
   };

@@ -37,4 +37,5 @@ export * from "./Text";
 export * from "./TextField";
 export * from "./Tile";
 export { ToastProvider, useShowToast, useToastSuppression } from "./Toast";
+export * from "./Toast/useShowUndoToast";
 export * from "./Touchable";

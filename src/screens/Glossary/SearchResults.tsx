@@ -10,7 +10,7 @@ import WrenchIcon from "lucide-react-native/icons/wrench";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { GroupedList } from "@/components/instruments/GroupedList";
+import { GroupedList } from "@/components/GroupedList";
 import { NoSearchResults } from "@/components/NoSearchResults";
 import { IconWell } from "@/components/ui";
 import { TERM_IDS_BY_TOPIC, type TermId, type Topic, TOPICS } from "@/data/glossary/terms";

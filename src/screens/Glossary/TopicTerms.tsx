@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { GroupedList } from "@/components/instruments/GroupedList";
+import { GroupedList } from "@/components/GroupedList";
 import { TERM_IDS_BY_TOPIC, type TermId, type Topic } from "@/data/glossary/terms";
 
 import { TermCarousel } from "./TermCarousel";

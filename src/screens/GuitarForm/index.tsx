@@ -6,7 +6,7 @@ import { StyleSheet } from "react-native";
 
 import { StackScreen } from "@/components/StackScreen";
 import { TourTarget } from "@/components/tour";
-import { Button, ConfirmSheet, Text, TextField, type TextFieldHandle } from "@/components/ui";
+import { Button, DiscardSheet, Text, TextField, type TextFieldHandle } from "@/components/ui";
 import { DeleteGuitarSheet } from "@/components/workshop/DeleteGuitarSheet";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
@@ -122,13 +122,7 @@ export function GuitarFormScreen({
         onClose={() => setProfileToDelete(null)}
         onDeleted={closeForm}
       />
-      <ConfirmSheet
-        {...sheetProps}
-        title={t("common.discard.title")}
-        message={t("common.discard.message")}
-        confirmLabel={t("common.discard.confirm")}
-        cancelLabel={t("common.discard.cancel")}
-      />
+      <DiscardSheet {...sheetProps} />
     </StackScreen>
   );
 }

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { shallowEqual } from "react-redux";
 
-import { GroupedList } from "@/components/instruments/GroupedList";
+import { GroupedList } from "@/components/GroupedList";
 import { useSongFormat } from "@/components/setlists/useSongFormat";
 import { ActionRow, IconWell, SearchField, StateIcon, StateView } from "@/components/ui";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";

@@ -9,7 +9,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useSongFormat } from "@/components/setlists/useSongFormat";
-import { ListRow, Text, useShowToast } from "@/components/ui";
+import { ListRow, Text, useShowToast, useShowUndoToast } from "@/components/ui";
 import { useAppDispatch } from "@/hooks/useAppStore";
 import { removeSong } from "@/store/setlists/operations";
 import type { SetlistEntry } from "@/store/setlists/selectors";
@@ -37,6 +37,7 @@ export function SongRow({
   const palette = usePalette();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
+  const showUndoToast = useShowUndoToast();
   const { formatSetup } = useSongFormat();
   const { id: songId, title } = entry.song;
 
@@ -47,10 +48,10 @@ export function SongRow({
 
   function handleDelete(): void {
     const undoRemoval = dispatch(removeSong(setlistId, entry.storedIndex));
-    showToast({
+    showUndoToast({
       icon: TrashIcon,
       message: t("setlists.song.removed", { title }),
-      action: { label: t("common.undo"), onPress: undoRemoval },
+      onUndo: undoRemoval,
     });
   }
 

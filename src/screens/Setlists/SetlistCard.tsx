@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { SetlistNameSheet } from "@/components/setlists/SetlistNameSheet";
-import { RecordCard, Text, useShowToast, VStack } from "@/components/ui";
+import { RecordCard, Text, useShowUndoToast, VStack } from "@/components/ui";
 import { useAppDispatch } from "@/hooks/useAppStore";
 import { createSetlist, deleteSetlist } from "@/store/setlists/operations";
 import type { Setlist } from "@/store/setlists/schema";
@@ -30,7 +30,7 @@ export function SetlistCard({ setlist, isExpanded, maxSongCount }: SetlistCardPr
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const showToast = useShowToast();
+  const showUndoToast = useShowUndoToast();
   const overview = useSetOverview(setlist);
   const [openSheet, setOpenSheet] = useState<"rename" | "duplicate" | null>(null);
   const { id: setlistId, name } = setlist;
@@ -42,10 +42,10 @@ export function SetlistCard({ setlist, isExpanded, maxSongCount }: SetlistCardPr
 
   function handleDelete(): void {
     const undoDeletion = dispatch(deleteSetlist(setlistId));
-    showToast({
+    showUndoToast({
       icon: TrashIcon,
       message: t("setlists.deleted", { name }),
-      action: { label: t("common.undo"), onPress: undoDeletion },
+      onUndo: undoDeletion,
     });
   }
 

@@ -14,7 +14,7 @@ import {
   StateIcon,
   StateView,
   Text,
-  useShowToast,
+  useShowUndoToast,
 } from "@/components/ui";
 import { GuitarGate } from "@/components/workshop/GuitarGate";
 import { SOURCE_ICONS } from "@/components/workshop/sourceIcons";
@@ -44,7 +44,7 @@ export function SetupLogScreen(): ReactElement {
 function SetupLog({ guitar }: { guitar: Guitar }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const showToast = useShowToast();
+  const showUndoToast = useShowUndoToast();
   const entries = useAppSelector((state) => selectLogEntries(state, guitar.id));
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const closeSheet = (): void => setSheet(null);
@@ -52,10 +52,10 @@ function SetupLog({ guitar }: { guitar: Guitar }): ReactElement {
   function deleteEntry(entry: SetupLogEntry): void {
     closeSheet();
     dispatch(removeLogEntry(entry.id));
-    showToast({
+    showUndoToast({
       icon: TrashIcon,
       message: t("setupLog.deleted"),
-      action: { label: t("common.undo"), onPress: () => dispatch(saveLogEntry(entry)) },
+      onUndo: () => dispatch(saveLogEntry(entry)),
     });
   }
 

@@ -17,8 +17,6 @@ import { SPACING } from "@/themes";
 
 import { type Toast, ToastBanner } from "./ToastBanner";
 
-export type { Toast };
-
 const VISIBLE_DURATION_MS = { plain: 3500, withAction: 7000 };
 
 const ShowToastContext = createContext<(toast: Toast) => void>(() => {

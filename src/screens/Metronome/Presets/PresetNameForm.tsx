@@ -32,13 +32,13 @@ export function PresetNameForm({ preset, onDone }: PresetNameFormProps): ReactEl
   const dispatch = useAppDispatch();
   const presets = useAppSelector(selectPresets);
   const [text, setText] = useState(preset.name);
-  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const namedPreset = { ...preset, name: normalizeName(text) };
   const error = findNameError(namedPreset, presets);
   useDiscardGuard(text !== preset.name);
 
   function submitName(): void {
-    setWasSubmitted(true);
+    setIsSubmitted(true);
     if (error !== null) return;
     dispatch(savePreset(namedPreset));
     onDone();
@@ -50,7 +50,7 @@ export function PresetNameForm({ preset, onDone }: PresetNameFormProps): ReactEl
         label={t("metronome.presets.name")}
         hint={formatPattern(t, preset.pattern)}
         error={
-          wasSubmitted && error !== null
+          isSubmitted && error !== null
             ? t(`metronome.presets.errors.${error}`, { maximum: MAX_PRESET_NAME_LENGTH })
             : undefined
         }

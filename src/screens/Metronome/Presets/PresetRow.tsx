@@ -6,7 +6,7 @@ import TrashIcon from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ListRow, useShowToast } from "@/components/ui";
+import { ListRow, useShowUndoToast } from "@/components/ui";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { deletePreset, type MetronomePreset, savePreset } from "@/store/metronome/presetsSlice";
 import { selectPattern } from "@/store/metronome/selectors";
@@ -24,26 +24,26 @@ export function PresetRow({ preset, onPress, onRename }: PresetRowProps): ReactE
   const { t } = useTranslation();
   const palette = usePalette();
   const dispatch = useAppDispatch();
-  const showToast = useShowToast();
+  const showUndoToast = useShowUndoToast();
   const pattern = useAppSelector(selectPattern);
   const isLoaded = JSON.stringify(pattern) === JSON.stringify(preset.pattern);
 
-  function showUndoToast(icon: LucideIcon, message: string): void {
-    showToast({
+  function offerUndo(icon: LucideIcon, message: string): void {
+    showUndoToast({
       icon,
       message,
-      action: { label: t("common.undo"), onPress: () => dispatch(savePreset(preset)) },
+      onUndo: () => dispatch(savePreset(preset)),
     });
   }
 
   function handleOverwrite(): void {
     dispatch(savePreset({ ...preset, pattern }));
-    showUndoToast(RefreshIcon, t("metronome.presets.overwritten", { name: preset.name }));
+    offerUndo(RefreshIcon, t("metronome.presets.overwritten", { name: preset.name }));
   }
 
   function handleDelete(): void {
     dispatch(deletePreset(preset.id));
-    showUndoToast(TrashIcon, t("metronome.presets.deleted", { name: preset.name }));
+    offerUndo(TrashIcon, t("metronome.presets.deleted", { name: preset.name }));
   }
 
   return (

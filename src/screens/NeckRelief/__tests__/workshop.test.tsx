@@ -14,7 +14,7 @@ it("shows a saved relief on the Workshop's tile", async () => {
   expect(screen.getByText("0.40 mm · too much")).toBeOnTheScreen();
 });
 
-it("hands the camera's string height to Saddles", async () => {
+it("passes the camera's string height to Saddles", async () => {
   const { services } = await openNeckRelief();
   services.camera.updateScene({ actionMm12: 2.6 });
   await measureWithCamera();

@@ -22,7 +22,7 @@ it("acceptance 1: a 440 Hz tone shows A4 at 0 cents", async () => {
 it.each([
   [-14, "Tune up · −14 cents"],
   [9, "Tune down · +9 cents"],
-])("words a D string at %d cents as %s", async (cents, expectedText) => {
+])("formats a D string at %d cents as %s", async (cents, expectedText) => {
   const { playSignal } = await renderApp();
 
   await playSignal(createPluck(shiftByCents(146.83, cents)));

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CORNERS, createStylesHook, SPACING } from "@/themes";
 
-import { FadingScrollView, SectionLabel } from "../ui";
+import { FadingScrollView, SectionLabel } from "./ui";
 
 export interface ListGroup<Item> {
   title: string;
