@@ -1,7 +1,7 @@
 import { createRange } from "@/lib/math";
 import type { Setlist, Song } from "@/store/setlists/schema";
 
-export interface SetlistLibrary {
+interface SetlistLibrary {
   songs: Song[];
   setlists: Setlist[];
 }

@@ -9,7 +9,7 @@ import {
   type TimeSignature,
 } from "./timeSignature";
 
-export type SignatureParseResult =
+type SignatureParseResult =
   | { status: "parsed"; signature: TimeSignature }
   | { status: "invalidSyntax" | "ambiguous" | "invalidUnit" | "invalidBeatCount" | "sumMismatch" };
 

@@ -29,13 +29,13 @@ export interface PitchReading {
 }
 
 /** Every `timeMs` is a position in the audio stream. */
-export interface NoteTracker {
+interface NoteTracker {
   registerOnset(timeMs: number): void;
   processPeaks(peaks: SpectralPeak[], resolutionHz: number, timeMs: number): void;
   getReading(timeMs: number): PitchReading | null;
 }
 
-interface Note {
+interface TrackedNote {
   fundamental: FundamentalTracker;
   startMs: number;
   lastDetectedMs: number;
@@ -48,12 +48,16 @@ function isMeasurable(match: HarmonicMatch, peaks: SpectralPeak[], resolutionHz:
   return calculateTotalSnr(partials) >= MINIMUM_NOTE_SNR;
 }
 
-function hasExclusivePartial(note: Note, peaks: SpectralPeak[], resolutionHz: number): boolean {
+function hasExclusivePartial(
+  note: TrackedNote,
+  peaks: SpectralPeak[],
+  resolutionHz: number,
+): boolean {
   const partials = measurePartials(peaks, note.fundamental.getFrequencyHz(), resolutionHz);
   return partials.some(({ partialNumber }) => EXCLUSIVE_PARTIAL_NUMBERS.has(partialNumber));
 }
 
-function scoreNote(note: Note, matcher: HarmonicMatcher): HarmonicMatch {
+function scoreNote(note: TrackedNote, matcher: HarmonicMatcher): HarmonicMatch {
   const fundamentalHz = note.fundamental.getFrequencyHz();
   return { fundamentalHz, score: matcher.matchSeries(fundamentalHz).score };
 }
@@ -64,7 +68,7 @@ export function createNoteTracker(): NoteTracker {
   const humDetector = createHumDetector();
   const peakWeighter = createPeakWeighter();
   const noteSelector = createNoteSelector();
-  let note: Note | null = null;
+  let note: TrackedNote | null = null;
   let onsetMs = -Infinity;
   let latestPeaks: SpectralPeak[] = [];
 
@@ -79,7 +83,11 @@ export function createNoteTracker(): NoteTracker {
     return note?.startMs === onsetMs ? "attack" : "onset";
   }
 
-  function detectNewNote(peaks: SpectralPeak[], resolutionHz: number, timeMs: number): Note | null {
+  function detectNewNote(
+    peaks: SpectralPeak[],
+    resolutionHz: number,
+    timeMs: number,
+  ): TrackedNote | null {
     const phase = getPhase(timeMs);
     const weightedPeaks = peakWeighter.weightPeaks(peaks, resolutionHz);
     const matcher = createHarmonicMatcher(weightedPeaks, resolutionHz);
@@ -99,7 +107,7 @@ export function createNoteTracker(): NoteTracker {
   }
 
   /** The previous note's reading is held unchanged while a new attack is being identified. */
-  function isHeld({ startMs, lastDetectedMs }: Note, timeMs: number): boolean {
+  function isHeld({ startMs, lastDetectedMs }: TrackedNote, timeMs: number): boolean {
     const isWindowShort = timeMs - onsetMs < SHORT_WINDOW_MS;
     return startMs < onsetMs && isWindowShort && timeMs - lastDetectedMs < ATTACK_MS;
   }

@@ -7,7 +7,7 @@ import { createSlidingWindow } from "./slidingWindow";
 import { createSpectrumAnalyzer } from "./spectrum";
 
 /** A microphone can start with zeros or fade in, which must not make ambient hum an attack. */
-const WARM_UP_MS = 190;
+export const WARM_UP_MS = 190;
 /** An onset is reported up to this many blocks after the attack began. */
 const ONSET_DELAY_BLOCK_COUNT = 2;
 /** 40 ms: the first window after an onset. */

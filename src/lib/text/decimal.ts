@@ -1,10 +1,9 @@
+import { roundToDigits } from "../math";
 import { normalizeDashes } from "./normalize";
 
 const MINUS_SIGN = "−";
 
-export type DecimalParseResult =
-  | { status: "parsed"; value: number }
-  | { status: "empty" | "notANumber" };
+type DecimalParseResult = { status: "parsed"; value: number } | { status: "empty" | "notANumber" };
 
 /**
  * Parses a number as people type it: `25,5`, `.046`, ` +3 `. A comma is always a decimal
@@ -30,6 +29,6 @@ export function formatSignedDecimal(
   fractionDigits: number,
   separator: string,
 ): string {
-  const sign = Number(value.toFixed(fractionDigits)) > 0 ? "+" : "";
+  const sign = roundToDigits(value, fractionDigits) > 0 ? "+" : "";
   return sign + formatDecimal(value, fractionDigits, separator);
 }

@@ -58,7 +58,7 @@ export interface TunerOptions extends TargetSelection {
   toleranceCents: number;
 }
 
-export interface PitchFrame {
+interface PitchFrame {
   /** Null when no note sounds. */
   frequencyHz: number | null;
   noteAgeMs: number;

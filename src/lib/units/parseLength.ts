@@ -8,7 +8,7 @@ export interface LengthRange {
   maximumMm: number;
 }
 
-export type LengthParseResult =
+type LengthParseResult =
   | { status: "parsed"; lengthMm: number }
   | { status: "tooSmall" | "tooLarge"; lengthMm: number; limitMm: number }
   | { status: "unknownUnit"; unit: string }
@@ -41,7 +41,7 @@ function normalizeText(text: string): string {
     .trim();
 }
 
-/** Parses a decimal or a proper fraction. `251/2` is refused, because it may mean `25 1/2`. */
+/** Parses a decimal or a proper fraction. `251/2` is rejected, because it may mean `25 1/2`. */
 function parseQuantity(text: string): number | null {
   const fraction = FRACTION_PATTERN.exec(text);
   if (fraction === null) {

@@ -1,4 +1,5 @@
 import { calculateCents } from "@/lib/music/cents";
+import { WARM_UP_MS } from "@/lib/pitch/pitchDetector";
 
 import { type AudioFrame, createFrameAnalyzer } from "./frameAnalyzer";
 import {
@@ -11,8 +12,6 @@ import {
 
 /** About 100 ms before an onset describe what was already sounding. */
 const BACKGROUND_FRAME_COUNT = 12;
-/** A microphone that fades in must not start a measurement. */
-const WARM_UP_MS = 190;
 /** Onsets within this time are one attack, such as the pick's contact and its release. */
 const ATTACK_MS = 200;
 /** A sound without a pitch for this long after its onset has none. */
