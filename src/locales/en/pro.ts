@@ -16,7 +16,7 @@ export const pro = {
     makam: "Tune every perde of a makam or maqam.",
     ledDisplay: "Read your tuning from across the stage.",
     waveDisplay: "Watch the wave stand still when you’re in tune.",
-    instruments: "Tune over 100 instruments, banjo to tanbur.",
+    instruments: "Tune over 100 instruments, banjo to kanun.",
     fullMetronome: "Add subdivisions, accents and a speed trainer.",
     toneGenerator: "Hear any note on piano, violin, flute and more.",
     drone: "Train your ear against a steady drone.",
