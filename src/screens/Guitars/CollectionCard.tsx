@@ -88,8 +88,7 @@ export function CollectionCard({
       <HStack aria-hidden gap="lg" align="stretch">
         <StatusColumn label={t("guitars.strings")} status={strings}>
           <ProgressBar
-            ratio={strings.ageRatio}
-            color={strings.color}
+            ratio={strings.remainingRatio}
             accessibilityLabel={t("guitars.stringLife")}
           />
         </StatusColumn>

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 
 import { saveProfile } from "@/store/profiles/slice";
 import { mergeStoredEntries } from "@/store/rootReducer";
@@ -16,6 +16,16 @@ async function openGuitars() {
   return { store, nowMs: services.clock.getNowMs() };
 }
 
+async function openSampleCollection() {
+  const { store, nowMs } = await openGuitars();
+  const { profiles, entries } = createSampleCollection(nowMs);
+
+  act(() => {
+    for (const profile of profiles) store.dispatch(saveProfile(profile));
+    for (const entry of entries) store.dispatch(saveLogEntry(entry));
+  });
+}
+
 function getCard(name: string) {
   return screen.getByRole("button", { name: new RegExp(`^${name},`) });
 }
@@ -25,15 +35,20 @@ it.each([
   ["Goldtop", /Strings: Change now, Setup: 1 of 4 checked$/],
   ["Jazz Bass", /Strings: No date yet, Setup: Not checked$/],
 ])("labels %s with its strings and setup", async (name, expectedLabel) => {
-  const { store, nowMs } = await openGuitars();
-  const { profiles, entries } = createSampleCollection(nowMs);
-
-  act(() => {
-    for (const profile of profiles) store.dispatch(saveProfile(profile));
-    for (const entry of entries) store.dispatch(saveLogEntry(entry));
-  });
+  await openSampleCollection();
 
   expect(getCard(name)).toHaveAccessibleName(expectedLabel);
+});
+
+it.each([
+  ["Cedar classical", 73],
+  ["Goldtop", 0],
+])("fills the bar of %s with its remaining string life", async (name, expectedPercent) => {
+  await openSampleCollection();
+
+  const bar = within(getCard(name)).getByRole("progressbar", { includeHiddenElements: true });
+
+  expect(bar).toHaveAccessibilityValue({ now: expectedPercent });
 });
 
 it("counts the checks whose newest result needs work", async () => {
