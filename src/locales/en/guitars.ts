@@ -66,7 +66,7 @@ export const guitars = {
         "This guitar needs {{stringCount}} gauges, one per string. You entered {{typedCount}}.",
       notAGauge: "“{{text}}” is not a gauge. Write it like 10, .010 or 26w.",
       ambiguousUnit:
-        "“{{text}}” could be inches or millimetres. Write it like .046, 46 or 1.17 mm.",
+        "“{{text}}” could be inches or millimetres. Write it like .046, 46 or 1.17\u00a0mm.",
       outOfRange:
         "“{{text}}” is out of range. Gauges run from {{minimum}} to {{maximum}} thousandths of an inch.",
     },

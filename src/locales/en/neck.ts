@@ -214,7 +214,7 @@ export const neck = {
     },
     loosen: {
       title: "Loosen ¼ turn",
-      message: "Counter-clockwise, facing the adjuster. Stop if it resists.",
+      message: "Anticlockwise, facing the adjuster. Stop if it resists.",
     },
     onTarget: { title: "Leave it as it is", message: "This neck has the relief that suits it." },
     nearTarget: {

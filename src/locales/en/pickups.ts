@@ -23,7 +23,7 @@ export const pickups = {
     },
     even: {
       title: "Leave its tilt as it is",
-      advice: "The bass and treble sides are within 2 dB of each other.",
+      advice: "The bass and treble sides are within 2\u00a0dB of each other.",
     },
   },
   screwAdvice:

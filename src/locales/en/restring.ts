@@ -67,15 +67,15 @@ export const restring = {
     },
     tieBridge: {
       title: "Tie it to the bridge",
-      text: "Pass 6 cm (2½ in) through the hole, bring it back around the string, and twist it under itself: once if wound, three times if plain. Trap the end behind the block’s back edge.",
+      text: "Pass 6\u00a0cm (2½\u00a0in) through the hole, bring it back around the string, and twist it under itself: once if wound, three times if plain. Trap the end behind the block’s back edge.",
     },
     measureSlack: {
       title: "Measure the slack",
-      text: "Pull the string straight through its post, then ease it back by about 4 cm (1½ in), a little more for plain strings. Locking tuners need no slack.",
+      text: "Pull the string straight through its post, then ease it back by about 4\u00a0cm (1½\u00a0in), a little more for plain strings. Locking tuners need no slack.",
     },
     cutToLength: {
       title: "Cut it to length",
-      text: "Bend the string at a right angle 9 cm (3½ in) past its post. Cut 2 cm (¾ in) beyond the bend, which keeps the winding tight, and push that end down into the post.",
+      text: "Bend the string at a right angle 9\u00a0cm (3½\u00a0in) past its post. Cut 2\u00a0cm (¾\u00a0in) beyond the bend, which keeps the winding tight, and push that end down into the post.",
     },
     tieRoller: {
       title: "Wind it on the roller",

@@ -67,7 +67,8 @@ export const guitars: typeof en.guitars = {
       wrongCount:
         "Her tel için bir tane, toplam {{stringCount}} kalınlık gerekli. Sen {{typedCount}} tane girdin.",
       notAGauge: "“{{text}}” bir tel kalınlığı değil. 10, .010 ya da 26w gibi yaz.",
-      ambiguousUnit: "“{{text}}” inç de olabilir, milimetre de. .046, 46 ya da 1,17 mm gibi yaz.",
+      ambiguousUnit:
+        "“{{text}}” inç de olabilir, milimetre de. .046, 46 ya da 1,17\u00a0mm gibi yaz.",
       outOfRange:
         "“{{text}}” aralığın dışında. Kalınlık {{minimum}} ile {{maximum}} (binde bir inç) arasında olmalı.",
     },

@@ -23,7 +23,7 @@ export const pickups: typeof en.pickups = {
       advice:
         "Yükseklik vidasını yarım tur çevir ve yeniden ölç. Bas tarafı da yükseltebilirsin ama son perdeye basılı telin altında {{gap}} kalsın.",
     },
-    even: { title: "Eğimine dokunma", advice: "Bas ve tiz taraf arasında en çok 2 dB var." },
+    even: { title: "Eğimine dokunma", advice: "Bas ve tiz taraf arasında en çok 2\u00a0dB var." },
   },
   screwAdvice:
     "Çerçeveye ya da pena korumasına asılı manyetik, saat yönünün tersiyle iner; fazla çevirirsen vidasından düşer. Çoğu bastaki gibi ağaca vidalı olan ise saat yönüyle iner.",

@@ -33,7 +33,7 @@ export const pro: typeof en.pro = {
   },
   lockedSetlists: {
     title: "Bütün setin akortlu",
-    message: "Şarkılarını sırala, akort cihazı şarkıdan şarkıya seni izlesin.",
+    message: "Şarkılarını sırala, akort aleti şarkıdan şarkıya seni izlesin.",
     lapsedMessage: "Hazırladığın setler duruyor. Pro ile yeniden açılırlar.",
     songs: "Her şarkıya ayrı akort ve kapo",
     stage: "Yerden bile okunan akort ekranı",

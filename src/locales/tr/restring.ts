@@ -69,15 +69,15 @@ export const restring: typeof en.restring = {
     },
     tieBridge: {
       title: "Köprüye bağla",
-      text: "Delikten 6 cm geçir, ucu geri getirip telin altından dolaştır ve kendi üstüne sar: sarımlı telde bir, düz telde üç kez. Ucu, köprünün arka kenarının ardına sıkıştır.",
+      text: "Delikten 6\u00a0cm geçir, ucu geri getirip telin altından dolaştır ve kendi üstüne sar: sarımlı telde bir, düz telde üç kez. Ucu, köprünün arka kenarının ardına sıkıştır.",
     },
     measureSlack: {
       title: "Sarma payı bırak",
-      text: "Teli burgudan gergin geçir, sonra yaklaşık 4 cm geri çek; düz tellerde biraz daha fazla. Kilitli burgularda pay gerekmez.",
+      text: "Teli burgudan gergin geçir, sonra yaklaşık 4\u00a0cm geri çek; düz tellerde biraz daha fazla. Kilitli burgularda pay gerekmez.",
     },
     cutToLength: {
       title: "Boyuna göre kes",
-      text: "Teli burgusunun 9 cm ötesinden dik açıyla bük. Sarımı gevşemesin diye bükümün 2 cm ötesinden kes ve o ucu burgunun içine sok.",
+      text: "Teli burgusunun 9\u00a0cm ötesinden dik açıyla bük. Sarımı gevşemesin diye bükümün 2\u00a0cm ötesinden kes ve o ucu burgunun içine sok.",
     },
     tieRoller: {
       title: "Makaraya sar",

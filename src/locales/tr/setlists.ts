@@ -23,7 +23,7 @@ export const setlists: typeof en.setlists = {
   },
   empty: {
     title: "Sıradaki sahneni planla",
-    message: "Şarkılarını akort ve kapolarıyla sırala. Sahnede akort cihazı seni izlesin.",
+    message: "Şarkılarını akort ve kapolarıyla sırala. Sahnede akort aleti seni izlesin.",
   },
   missing: {
     title: "Burada çalacak bir şey yok",
@@ -95,7 +95,7 @@ export const setlists: typeof en.setlists = {
     },
     play: {
       title: "Sahneye çık",
-      message: "Sahne Modu akort cihazını her şarkıya göre ayarlar. Pedalla ellerin serbest kalır.",
+      message: "Sahne Modu akort aletini her şarkıya göre ayarlar. Pedalla ellerin serbest kalır.",
     },
   },
 };

@@ -33,7 +33,7 @@ export const stage: typeof en.stage = {
   tour: {
     song: {
       title: "Bu şarkıya hazır",
-      message: "Akort cihazı her şarkının akordunu ve kaposunu izler, neyi değiştireceğini söyler.",
+      message: "Akort aleti her şarkının akordunu ve kaposunu izler, neyi değiştireceğini söyler.",
     },
     navigation: { title: "Sette ilerle", message: "Buraya dokun ya da pedalına bas." },
     pedal: {

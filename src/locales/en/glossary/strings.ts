@@ -3,7 +3,7 @@ export const strings = {
     name: "Gauge",
     summary: "The thickness of a string",
     detail:
-      "It is given in thousandths of an inch, so a 10 is .010 in, about 0.25\u00a0mm. A set is named after its outer strings, as in 10–46. Lighter gauges are easier to press and bend.",
+      "It is given in thousandths of an inch, so a 10 is .010\u00a0in, about 0.25\u00a0mm. A set is named after its outer strings, as in 10–46. Lighter gauges are easier to press and bend.",
   },
   tension: {
     name: "Tension",
@@ -15,7 +15,7 @@ export const strings = {
     name: "Scale length",
     summary: "The vibrating length of an open string",
     detail:
-      "Measure from the nut to fret 12, and double it. Most guitars are between 628 and 650\u00a0mm (24.75 to 25.6 in), and most basses 864\u00a0mm (34 in).",
+      "Measure from the nut to fret 12, and double it. Most guitars are between 628 and 650\u00a0mm (24.75 to 25.6\u00a0in), and most basses 864\u00a0mm (34\u00a0in).",
   },
   woundString: {
     name: "Wound string",

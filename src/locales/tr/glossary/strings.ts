@@ -5,7 +5,7 @@ export const strings: typeof en.strings = {
     name: "Tel kalınlığı",
     summary: "Telin çapı",
     detail:
-      "İnçin binde biriyle söylenir: 10’luk tel 0,010 inç, yaklaşık 0,25\u00a0mm’dir. Takım, 10–46 gibi en ince ve en kalın teliyle anılır. İnce tellere basmak ve onları bükmek daha kolaydır.",
+      "İnçin binde biriyle söylenir: 10’luk tel 0,010\u00a0inç, yaklaşık 0,25\u00a0mm’dir. Takım, 10–46 gibi en ince ve en kalın teliyle anılır. İnce tellere basmak ve onları bükmek daha kolaydır.",
   },
   tension: {
     name: "Tel gerilimi",
