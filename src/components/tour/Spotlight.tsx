@@ -88,6 +88,7 @@ const useStyles = createStylesHook((palette) => ({
     gap: SPACING.md,
     padding: SPACING.lg,
     backgroundColor: palette.glass,
+    boxShadow: `0 0 16px -4px ${palette.backdrop}`,
   },
   arrow: {
     position: "absolute",
