@@ -90,7 +90,8 @@ scene("makam mode", async ({ page, preview, captureScreen, pressButton, t }) => 
     await pressButton(name);
     await captureScreen(`makam-${tradition}-picker`);
     await pressButton(t("common.close"));
-    await page.waitForTimeout(SHEET_ANIMATION_MS);
+    // The closed sheet returns the focus to its cell, which scrolls the display away.
+    await page.getByRole("dialog").waitFor({ state: "detached" });
     await scrollToDisplay(page);
     await captureScreen(`makam-${tradition}-advanced`);
     await leaveAdvancedMode(page, t);

@@ -6,8 +6,14 @@ scene("chords", async ({ page, preview, captureScreen, captureTour, pressButton,
       .getByRole("button", { name: new RegExp(` ${typeName}$`) })
       .last()
       .click();
+  const scrollToChord = (typeName: string) =>
+    page
+      .getByRole("button", { name: typeName })
+      .first()
+      .evaluate((card) => card.scrollIntoView());
 
   await preview.open("/practice", { time: "2027-01-08T17:00" });
+  await scrollToChord(t("chords.types.major"));
   await captureScreen("chords-first");
   await pressButton(`${t("chords.title")}, ${t("chords.summary")}`);
   await captureScreen("chords-by-root");
@@ -36,9 +42,7 @@ scene("chords", async ({ page, preview, captureScreen, captureTour, pressButton,
   await pressButton(t("common.close"));
 
   await pressButton(t("common.back"));
-  await page
-    .getByRole("button", { name: t("chords.types.13") })
-    .evaluate((card) => card.scrollIntoView());
+  await scrollToChord(t("chords.types.13"));
   await captureScreen("chords-recent");
 });
 

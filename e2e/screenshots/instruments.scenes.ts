@@ -1,28 +1,28 @@
 import { scene } from "./scene";
 
-/** A tuning of each layout, and a tone on one of its strings. */
+/** A tuning of each layout, a tone on one of its strings, and the expected direction. */
 const LAYOUTS = {
-  "guitar-standard": "110",
-  "dan-bau-standard": "130.2",
-  "erhu-standard": "440",
-  "ukulele-standard": "329.63",
-  "bass-5-standard": "73",
-  "guitar-7-standard": "146.83",
-  "guitar-8-standard": "197",
-  "pedal-steel-e9": "185",
-  "guitar-12-standard": "164.81",
-  "mandolin-standard": "437",
-  "oud-arabic": "146.83",
-  "baglama-bozuk": "220",
-  "violin-standard": "293.66",
-  "bass-viol-standard": "131.5",
-  "pedal-harp-c": "261.63",
-  "kanun-turkish": "442",
-  "guqin-standard": "110",
-  "koto-hirajoshi": "392",
-  "theorbo-standard": "196",
-  "chromatic-standard": "367.9",
-  "alto-saxophone-standard": "443",
+  "guitar-standard": ["110", "inTune"],
+  "dan-bau-standard": ["130.2", "up"],
+  "erhu-standard": ["440", "inTune"],
+  "ukulele-standard": ["329.63", "inTune"],
+  "bass-5-standard": ["73", "up"],
+  "guitar-7-standard": ["146.83", "inTune"],
+  "guitar-8-standard": ["197", "down"],
+  "pedal-steel-e9": ["185", "inTune"],
+  "guitar-12-standard": ["164.81", "inTune"],
+  "mandolin-standard": ["437", "up"],
+  "oud-arabic": ["146.83", "inTune"],
+  "baglama-bozuk": ["220", "inTune"],
+  "violin-standard": ["293.66", "inTune"],
+  "bass-viol-standard": ["131.5", "down"],
+  "pedal-harp-c": ["261.63", "inTune"],
+  "kanun-turkish": ["442", "down"],
+  "guqin-standard": ["110", "inTune"],
+  "koto-hirajoshi": ["392", "inTune"],
+  "theorbo-standard": ["196", "inTune"],
+  "chromatic-standard": ["367.9", "up"],
+  "alto-saxophone-standard": ["443", "down"],
 };
 
 scene("instrument layouts", async ({ page, preview, captureScreen, t }) => {
@@ -34,12 +34,12 @@ scene("instrument layouts", async ({ page, preview, captureScreen, t }) => {
   const directions = Object.values(t("tuner.direction", { returnObjects: true }));
   const reading = page.getByText(new RegExp(`^(${directions.join("|")}) ·`));
 
-  for (const [tuningId, toneHz] of Object.entries(LAYOUTS)) {
+  for (const [tuningId, [toneHz, direction]] of Object.entries(LAYOUTS)) {
     await preview.setControls({ sound: "silence", tuningId });
     await reading.waitFor({ state: "hidden" });
     await preview.setControls({ toneHz, sound: "tone" });
-    const isInTune = (await reading.innerText()).startsWith(t("tuner.direction.inTune"));
-    if (isInTune) await tunedString.first().waitFor();
+    await reading.filter({ hasText: t(`tuner.direction.${direction}`) }).waitFor();
+    if (direction === "inTune") await tunedString.first().waitFor();
     await captureScreen(`instrument-${tuningId}`);
   }
 });

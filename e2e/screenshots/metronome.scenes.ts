@@ -78,6 +78,7 @@ scene("metronome, editing presets", async ({ page, preview, captureScreen, press
   await pressButton(t("common.delete"));
   await page.getByText(t("common.undo")).waitFor();
   await captureScreen("metronome-preset-deleted");
+  await page.getByRole("alert").click();
 
   await page.getByText("Alternate picking").click({ delay: LONG_PRESS_MS });
   await pressButton(t("metronome.presets.rename"));

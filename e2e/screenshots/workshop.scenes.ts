@@ -116,8 +116,9 @@ scene(
         remainingSteps.delete(title);
       }
       await pressButton(t("restring.finish"));
+      if (preset === "bass") await captureScreen("restring-finished");
+      await page.getByRole("alert").click();
     }
-    await captureScreen("restring-finished");
   },
 );
 
