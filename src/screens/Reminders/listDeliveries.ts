@@ -3,7 +3,10 @@ import { addYears } from "date-fns/addYears";
 import { set } from "date-fns/set";
 import { setDay } from "date-fns/setDay";
 
-import type { NotificationTrigger } from "@/services/notifications/NotificationService";
+import {
+  hasFutureOccurrence,
+  type NotificationTrigger,
+} from "@/services/notifications/NotificationService";
 import { deriveNotifications } from "@/store/reminders/deriveNotifications";
 import { selectDeliveryProblem } from "@/store/reminders/selectors";
 import { REMINDER_KINDS, type ReminderKind } from "@/store/reminders/slice";
@@ -30,10 +33,12 @@ function getNextTimeMs(trigger: NotificationTrigger, nowMs: number): number {
   return currentPeriodMs > nowMs ? currentPeriodMs : nextPeriodMs;
 }
 
-/** Returns a delivery for each scheduled notification, earliest first, and none while none can arrive. */
+/** Returns a delivery for each future notification, earliest first, and none while none can arrive. */
 export function listDeliveries(context: ProjectionContext): Delivery[] {
   if (selectDeliveryProblem(context.state) !== null) return [];
-  const notifications = deriveNotifications(context);
+  const notifications = deriveNotifications(context).filter(({ trigger }) =>
+    hasFutureOccurrence(trigger, context.nowMs),
+  );
 
   return REMINDER_KINDS.flatMap((kind) =>
     notifications

@@ -44,6 +44,11 @@ it("moves a weekly reminder whose time has passed today to the next week", async
   expect(times).toEqual(["2027-01-10 18:00", "2027-01-15 18:00"]);
 });
 
+it("omits a reminder that was due within the last hour", async () => {
+  const times = await listTimes("2027-01-11T09:20", { weeklyOn: true });
+  expect(times[0]).toBe("2027-01-18 09:00");
+});
+
 it("keeps the clock time across a daylight saving change", async () => {
   setTimeZone("Europe/London");
   const times = await listTimes("2027-03-27T12:00", { practiceOn: true, practiceDays: [1] });
