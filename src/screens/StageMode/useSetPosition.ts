@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
 
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
@@ -27,6 +28,7 @@ interface SetPosition {
 
 /** The position is stored, so that a set can resume. Leaving at the last song resets it. */
 export function useSetPosition(setlist: Setlist): SetPosition {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const entries = useAppSelector((state) => selectEntries(state, setlist));
@@ -37,7 +39,9 @@ export function useSetPosition(setlist: Setlist): SetPosition {
   const [history, setHistory] = useState(() => entries.slice(0, index + 1));
   if (history.at(-1)?.id !== entry.id) setHistory([...history, entry]);
 
-  useAnnouncement(entry.song.title);
+  // Consecutive entries can have the same title, and only a changed text is announced.
+  const position = t("stage.position", { number: index + 1, total: entries.length });
+  useAnnouncement(`${entry.song.title}, ${position}`);
 
   useEffect(() => {
     dispatch(enterStageMode(setlist.id));

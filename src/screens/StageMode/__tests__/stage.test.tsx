@@ -70,6 +70,16 @@ describe("the song", () => {
     expect(screen.getByText(expectedCaption)).toBeOnTheScreen();
   });
 
+  it("is announced when the previous one has the same title", async () => {
+    const [firstSong, secondSong] = SAMPLE_LIBRARY.songs;
+    const { services } = await openStage(saveSongs([{ ...secondSong, title: firstSong.title }]));
+    services.screenReader.isEnabled.setValue(true);
+
+    await pressPedal(services);
+
+    expect(services.screenReader.state.announcements).toEqual(["The Water Is Wide, 2 of 12"]);
+  });
+
   it("keeps the targets of a deleted custom tuning", async () => {
     const notes = ["C2", "F2", "C3", "F3", "A3", "D4"];
     const courseSizes = notes.map(() => 1);
