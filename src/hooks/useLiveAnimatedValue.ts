@@ -1,5 +1,6 @@
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 import { Animated, Easing } from "react-native";
+import useLatestCallback from "use-latest-callback";
 
 import type { Observable } from "@/lib/observable";
 
@@ -27,12 +28,19 @@ export function useLiveAnimatedValue<Value>(
   const lastPositionRef = useRef(initialPosition);
   const isFocused = useIsScreenFocused();
 
-  useObservableListener(observable, (value) => {
+  const animateToValue = useLatestCallback((value: Value) => {
     const toValue = selectPosition(value);
     if (!isFocused || Math.abs(toValue - lastPositionRef.current) < MIN_CHANGE) return;
     lastPositionRef.current = toValue;
     Animated.timing(animatedValue, { toValue, ...SMOOTHING }).start();
   });
+
+  useObservableListener(observable, animateToValue);
+
+  // `observable` may have changed while the screen was unfocused.
+  useEffect(() => {
+    if (isFocused) animateToValue(observable.getValue());
+  }, [isFocused, observable, animateToValue]);
 
   return animatedValue;
 }
