@@ -47,6 +47,22 @@ test("the low string stays above the now-playing bar on a small phone", async ({
   await expect.poll(getClearancePx).toBeGreaterThan(0);
 });
 
+test("a one-string instrument keeps one layout when no height is free", async ({
+  page,
+  preview,
+}) => {
+  await page.setViewportSize({ width: 320, height: 400 });
+  await preview.open("/", { plan: "yearly", tuningId: "dan-bau-standard" });
+  await page.getByRole("button", { name: /^String 1, C/ }).waitFor();
+
+  async function isButtonRetained() {
+    const button = await page.getByRole("button", { name: /^String 1/ }).elementHandle();
+    await page.waitForTimeout(1000);
+    return button!.evaluate((element) => element.isConnected);
+  }
+  await expect.poll(isButtonRetained).toBe(true);
+});
+
 test("the dev panel stands beside the app in a wide window", async ({ page, preview }) => {
   await page.setViewportSize({ width: 1280, height: 900 });
   await preview.open();

@@ -21,6 +21,9 @@ const MIN_SCALE = MIN_TARGET_SIZE / BUTTON_SIZE;
 const BADGE_CLEARANCE = SPACING.sm;
 const ROW_HALF_HEIGHT = BUTTON_SIZE / 2 + 5;
 
+/** One row of pegs always fits. `StringRow` is higher, so the two layouts would alternate endlessly. */
+const MIN_DRAWING_HEIGHT = Math.ceil(2 * ROW_HALF_HEIGHT * MIN_SCALE);
+
 /** A headstock with a button at each peg. In a height that cuts a button off, the buttons form a row. */
 export function Head({
   shape,
@@ -93,6 +96,6 @@ export function Head({
 const styles = StyleSheet.create({
   container: { flexGrow: 1, minHeight: MIN_TARGET_SIZE, marginHorizontal: -BADGE_CLEARANCE },
   rowContainer: { justifyContent: "center", paddingHorizontal: BADGE_CLEARANCE },
-  drawingContainer: { alignItems: "center", overflow: "hidden" },
+  drawingContainer: { minHeight: MIN_DRAWING_HEIGHT, alignItems: "center", overflow: "hidden" },
   layer: { position: "absolute" },
 });
