@@ -18,7 +18,7 @@ export const pro: typeof en.pro = {
     makam: "Makamın her perdesini komasıyla akort et.",
     ledDisplay: "Akordunu sahnenin öbür ucundan oku.",
     waveDisplay: "Akort tutunca dalganın durduğunu gör.",
-    instruments: "Bançodan tambura 100’den fazla çalgı.",
+    instruments: "Bançodan kanuna 100’den fazla çalgı.",
     fullMetronome: "Alt bölümler, vurgular ve hız çalışması ekle.",
     toneGenerator: "Her notayı piyano, keman ya da flütten dinle.",
     drone: "Kulağını sabit bir dem sesiyle eğit.",
