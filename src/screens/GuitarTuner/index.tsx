@@ -2,12 +2,11 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { MicrophoneGate } from "@/components/MicrophoneGate";
 import { StackScreen } from "@/components/StackScreen";
 import { TourTarget } from "@/components/tour";
-import { StringRow, StringSelector } from "@/components/tuner/strings";
+import { StringSelector } from "@/components/tuner/strings";
 import { TUNER_DISPLAY_ASPECT_RATIO, TunerDisplay } from "@/components/tuner/TunerDisplay";
 import { TunerFeedback } from "@/components/tuner/TunerFeedback";
 import { useStringTuner } from "@/components/tuner/useStringTuner";
@@ -21,9 +20,6 @@ import type { Guitar } from "@/store/profiles/selectors";
 import type { RootStackParamList } from "@/types/routes";
 
 type ScreenProps = NativeStackScreenProps<RootStackParamList, "GuitarTuner">;
-
-/** A shorter screen has no room for the headstock above the button. */
-const MIN_HEADSTOCK_SCREEN_HEIGHT = 780;
 
 /** Tunes the open strings in equal temperament, which the setup tools assume, whatever the Tuner tab is set to. */
 export function GuitarTunerScreen(props: ScreenProps): ReactElement {
@@ -54,8 +50,6 @@ function GuitarTuner({
     toleranceCents: IN_TUNE_TOLERANCE_CENTS,
   });
   const { tuner, lockedTarget, prompt } = session;
-  const Strings =
-    useSafeAreaFrame().height < MIN_HEADSTOCK_SCREEN_HEIGHT ? StringRow : StringSelector;
 
   function finishTuning(): void {
     if (!navigation.isFocused()) return;
@@ -75,7 +69,7 @@ function GuitarTuner({
           <TunerDisplay tuner={tuner} lockedTarget={lockedTarget} prompt={prompt} />
         </TourTarget>
         <TourTarget name="strings" style={styles.strings}>
-          <Strings {...session} />
+          <StringSelector {...session} />
         </TourTarget>
         <TunerFeedback tuner={tuner} />
       </MicrophoneGate>
@@ -85,5 +79,5 @@ function GuitarTuner({
 
 const styles = StyleSheet.create({
   display: { width: "100%", aspectRatio: TUNER_DISPLAY_ASPECT_RATIO },
-  strings: { flexGrow: 1, justifyContent: "center" },
+  strings: { flexGrow: 1 },
 });
