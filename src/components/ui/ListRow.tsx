@@ -30,10 +30,10 @@ export function ListRow({
     >
       {leading}
       <VStack gap="xxs" isFlexible>
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={3}>
           {recordProps.title}
         </Text>
-        <Text variant="callout" color="secondaryLabel" numberOfLines={2}>
+        <Text variant="callout" color="secondaryLabel" numberOfLines={3}>
           {subtitle}
         </Text>
       </VStack>
