@@ -8,7 +8,7 @@ export const tuner = {
   semitones_one: "{{count}} semitone",
   semitones_other: "{{count}} semitones",
   commas: "{{value}} commas",
-  frequency: "{{value}} Hz",
+  frequency: "{{value}}\u00a0Hz",
   displays: { needle: "Needle", led: "LED", wave: "Wave" },
   meters: { cent: "CENTS", comma: "COMMAS", level: "LEVEL" },
   tooTight: "Too tight! The string may break",

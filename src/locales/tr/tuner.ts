@@ -10,7 +10,7 @@ export const tuner: typeof en.tuner = {
   semitones_one: "{{count}} yarım ses",
   semitones_other: "{{count}} yarım ses",
   commas: "{{value}} koma",
-  frequency: "{{value}} Hz",
+  frequency: "{{value}}\u00a0Hz",
   displays: { needle: "İbre", led: "LED", wave: "Dalga" },
   meters: { cent: "SENT", comma: "KOMA", level: "SEVİYE" },
   tooTight: "Çok gergin! Tel kopabilir",
