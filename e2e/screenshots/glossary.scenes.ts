@@ -20,9 +20,9 @@ scene("glossary", async ({ page, preview, captureScreen, captureTour, pressButto
   await captureScreen("glossary-topic-harmony");
   await captureTour("glossary-topic", 2);
   await page
-    .getByRole("button", { name: `${t("glossary.terms.chordDiagram.name")}, ` })
+    .getByRole("button", { name: `${t("glossary.terms.barre.name")}, ` })
     .first()
-    .scrollIntoViewIfNeeded();
+    .evaluate((card) => card.scrollIntoView({ block: "nearest", inline: "center" }));
   await captureScreen("glossary-topic-swiped");
   await page.getByRole("searchbox").fill("xyz");
   await captureScreen("glossary-no-results");
