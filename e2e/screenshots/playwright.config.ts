@@ -7,6 +7,7 @@ import type { SceneOptions } from "./scene";
 export default defineConfig<SceneOptions>({
   ...baseConfig,
   testMatch: "*.scenes.ts",
+  workers: "50%",
   use: { ...baseConfig.use, deviceScaleFactor: 2, contextOptions: { reducedMotion: "reduce" } },
   projects: [
     { name: "dark", use: { colorScheme: "dark" } },
