@@ -18,7 +18,7 @@ const SCREENSHOTS_BY_FILE_NAME: Record<string, string[]> = {
     "light/advanced-in-tune",
     "dark/strum-partial",
     "retro/tuner-flat",
-    "dark/stage",
+    "dark/stage-portrait-needle",
   ],
   "tools.png": [
     "light/workshop",
