@@ -37,6 +37,8 @@ const sharedConfig = {
 
 module.exports = {
   testTimeout: 120_000,
+  // A worker's heap grows with each test file, and on two cores one worker runs them all.
+  workerIdleMemoryLimit: "1GB",
   projects: [
     {
       ...sharedConfig,
